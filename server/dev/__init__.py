@@ -1,0 +1,1 @@
+"""Development entry point, sample data and test logins. Not part of the wheel."""

@@ -1,0 +1,1 @@
+"""Havenline's API server and background worker."""

@@ -1,0 +1,1 @@
+"""Traveller accounts: invitations, sign-in, sessions and profiles."""

@@ -1,0 +1,82 @@
+"""Session tokens: signed JWTs that name a revocable `user_sessions` row."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from havenline.accounts.models import User, UserSession
+from havenline.accounts.schemas import SessionRead, UserRead
+from havenline.clients.models import ClientCompany
+from havenline.clients.schemas import ClientRead
+from havenline.clients.service import get_client
+from havenline.core.clock import get_current_time
+from havenline.core.errors import ApiError, UnauthorizedError
+from havenline.core.settings import Settings
+
+TOKEN_LIFETIME = timedelta(days=180)
+TOKEN_ALGORITHM = "HS256"
+
+# Built once, because every traveller request runs it.
+SESSION_QUERY = (
+    select(User.id, User.client_id, ClientCompany.feature_flags, ClientCompany.active)
+    .join_from(UserSession, User)
+    .join(ClientCompany)
+    .where(UserSession.id == bindparam("session_id"), User.active)
+)
+
+
+@dataclass(frozen=True, slots=True)
+class Traveller:
+    """The authenticated caller of a traveller route."""
+
+    session_id: UUID
+    user_id: UUID
+    client_id: UUID
+    feature_flags: list[str]
+
+
+def encode_session_token(settings: Settings, session_id: UUID) -> str:
+    claims = {"sid": str(session_id), "exp": get_current_time() + TOKEN_LIFETIME}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def decode_session_token(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            settings.secret_key.get_secret_value(),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["exp", "sid"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
+    return UUID(claims["sid"])
+
+
+async def create_session(db: AsyncSession, settings: Settings, user: User) -> SessionRead:
+    session = UserSession(user_id=user.id)
+    db.add(session)
+    await db.flush()
+    await db.refresh(user)
+    return SessionRead(
+        token=encode_session_token(settings, session.id),
+        user=UserRead.model_validate(user),
+        client=ClientRead.model_validate(await get_client(db, user.client_id)),
+    )
+
+
+async def authenticate_traveller(
+    db: AsyncSession | AsyncConnection, settings: Settings, token: str
+) -> Traveller:
+    session_id = decode_session_token(settings, token)
+    row = (await db.execute(SESSION_QUERY, {"session_id": session_id})).first()
+    if row is None:
+        raise UnauthorizedError
+    user_id, client_id, feature_flags, is_client_active = row
+    if not is_client_active:
+        raise ApiError(403, "client_inactive", "The client company's access has ended.")
+    return Traveller(session_id, user_id, client_id, feature_flags)

@@ -1,0 +1,1 @@
+"""Emergency alerts: state transitions, staff notices and escalation."""

@@ -1,0 +1,115 @@
+from datetime import datetime
+from typing import Self
+from uuid import UUID
+
+from pydantic import Field, computed_field, model_validator
+
+from havenline.accounts.schemas import TravellerRead
+from havenline.alerts.models import AlertEventType, AlertKind, AlertState
+from havenline.core.schemas import (
+    AccuracyMeters,
+    ApiModel,
+    CountryCode,
+    Latitude,
+    Longitude,
+    LongText,
+    ShortText,
+    Timestamp,
+)
+
+
+class AlertCreate(ApiModel):
+    id: UUID
+    created_at: Timestamp
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    accuracy_m: AccuracyMeters | None = None
+    position_age_seconds: float = Field(
+        default=0, description="Age of the position when the request left the phone."
+    )
+    stay_city: ShortText | None = None
+    stay_country_code: CountryCode | None = None
+    note: LongText | None = None
+    cancelled_at: Timestamp | None = Field(
+        default=None, description="Set when the traveller cancelled before delivery."
+    )
+
+    @model_validator(mode="after")
+    def check_coordinate_pair(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self
+
+
+class AlertCancel(ApiModel):
+    cancelled_at: Timestamp
+
+
+class AlertRead(ApiModel):
+    id: UUID
+    user_id: UUID | None
+    client_id: UUID
+    thread_id: UUID | None
+    kind: AlertKind
+    state: AlertState
+    note: str | None
+    lat: float | None
+    lng: float | None
+    accuracy_m: float | None
+    position_recorded_at: datetime | None
+    stay_city: str | None
+    stay_country_code: str | None
+    created_at: datetime
+    received_at: datetime
+    acknowledged_at: datetime | None
+    acknowledged_by_name: str | None
+    cancelled_at: datetime | None
+    cancel_requested_at: datetime | None = Field(
+        description="A cancellation arrived too late to close the alert; an officer must confirm."
+    )
+    safe_reported_at: datetime | None
+    closed_at: datetime | None
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def position_text(self) -> str:
+        """The coordinates, else the Stay city, else "position unknown"."""
+        if self.lat is not None and self.lng is not None:
+            accuracy = "" if self.accuracy_m is None else f" (within {self.accuracy_m:.0f} m)"
+            return f"{self.lat:.5f}, {self.lng:.5f}{accuracy}"
+        if self.stay_city:
+            stay_location = ", ".join(filter(None, [self.stay_city, self.stay_country_code]))
+            return f"{stay_location} (from the stay, no position)"
+        return "position unknown"
+
+
+class AlertList(ApiModel):
+    items: list[AlertRead]
+    next_cursor: str | None
+
+
+class StaffAlertRead(AlertRead):
+    traveller: TravellerRead | None = None
+
+
+class StaffAlertList(ApiModel):
+    items: list[StaffAlertRead]
+    next_cursor: str | None
+
+
+class AlertEventRead(ApiModel):
+    type: AlertEventType
+    staff_name: str | None
+    occurred_at: datetime
+
+
+class StaffAlertDetail(StaffAlertRead):
+    timeline: list[AlertEventRead]
+
+
+class AlertWebhookBody(ApiModel):
+    """`deliveryId` is the same in every retry of one notice."""
+
+    delivery_id: str
+    event: AlertEventType
+    alert: StaffAlertRead

@@ -1,0 +1,62 @@
+"""The ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from havenline.core.database import open_database, open_engine
+from havenline.core.error_handlers import register_error_handlers
+from havenline.core.logging import configure_logging
+from havenline.core.schemas import ErrorResponse
+from havenline.core.settings import Settings
+from havenline.realtime.listener import run_change_listener
+from havenline.routers import ROUTERS
+
+ALERT_POOL_SIZE = 5
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    async with (
+        open_database(app.state.settings) as session_factory,
+        open_engine(app.state.settings, ALERT_POOL_SIZE, "AUTOCOMMIT") as alert_engine,
+        run_change_listener(app.state.settings, session_factory) as change_listener,
+    ):
+        app.state.session_factory = session_factory
+        app.state.alert_engine = alert_engine
+        app.state.change_listener = change_listener
+        yield
+
+
+def build_api() -> FastAPI:
+    """Return the application without settings, which is enough to export its OpenAPI file."""
+    app = FastAPI(
+        title="Havenline",
+        version=version("havenline"),
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}},
+        # FastAPI's documentation pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = build_api()
+    app.state.settings = settings
+    return app
+
+
+def create_app_from_environment() -> FastAPI:
+    """The factory that each process of `havenline serve` calls."""
+    configure_logging()
+    return create_app(Settings())

@@ -1,0 +1,1 @@
+"""Client companies and the services they offer their travellers."""

@@ -1,0 +1,53 @@
+"""Support for CLI commands: settings, one transaction, and errors without a traceback."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from typing import NoReturn, TypeVar
+
+import asyncpg
+import typer
+from pydantic import BaseModel, ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from havenline.core.database import open_database
+from havenline.core.errors import ApiError, describe_validation_errors
+from havenline.core.settings import DatabaseSettings
+
+Result = TypeVar("Result")
+Model = TypeVar("Model", bound=BaseModel)
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise typer.Exit(1)
+
+
+def load_settings(settings_class: type[Model]) -> Model:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        causes = [f"{str(cause['loc'][0]).upper()}: {cause['msg']}" for cause in error.errors()]
+        exit_with_error(f"invalid environment. {'; '.join(causes)}")
+
+
+def validate_options(model_class: type[Model], **options: object) -> Model:
+    """Validate command options with an API schema. An option that is None counts as omitted."""
+    try:
+        return model_class(**{name: value for name, value in options.items() if value is not None})
+    except ValidationError as error:
+        exit_with_error(describe_validation_errors(error.errors()))
+
+
+def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
+    settings = load_settings(DatabaseSettings)
+
+    async def run_operation() -> Result:
+        async with open_database(settings) as session_factory, session_factory.begin() as db:
+            return await operation(db)
+
+    try:
+        return asyncio.run(run_operation())
+    except ApiError as error:
+        exit_with_error(error.message)
+    except (OSError, asyncpg.PostgresError) as error:
+        exit_with_error(f"cannot use the database at DATABASE_URL: {error}")

@@ -1,0 +1,108 @@
+"""Engine construction and the declarative base of all models."""
+
+import enum
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from typing import Annotated, Any
+from uuid import UUID, uuid4
+
+import asyncpg
+from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text, event, func
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
+from sqlalchemy.pool import ConnectionPoolEntry
+
+from havenline.core.clock import get_current_time
+from havenline.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+# Server defaults let a console insert rows with plain SQL.
+PrimaryKey = Annotated[
+    UUID, mapped_column(primary_key=True, default=uuid4, server_default=func.gen_random_uuid())
+]
+InsertTime = Annotated[datetime, mapped_column(default=get_current_time, server_default=func.now())]
+UserReference = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+ClientReference = Annotated[UUID, mapped_column(ForeignKey("client_companies.id"))]
+
+
+def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            datetime: DateTime(timezone=True),
+            dict[str, Any]: JSONB,
+            enum.Enum: Enum(enum.Enum, values_callable=get_enum_values),
+            enum.StrEnum: Enum(enum.Enum, values_callable=get_enum_values),
+            float: Double,
+            list[dict[str, Any]]: JSONB,
+            list[str]: ARRAY(Text),
+            str: Text,
+        },
+    )
+
+
+async def open_connection(settings: DatabaseSettings) -> asyncpg.Connection:
+    """Connect through asyncpg's own URL parser, which accepts libpq options such as `sslmode`."""
+    return await asyncpg.connect(str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS)
+
+
+def reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, as it does on a restart.
+
+    asyncpg notices that by itself, so the three round trips of `pool_pre_ping` are unnecessary.
+    """
+    if entry.driver_connection is None or entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+@asynccontextmanager
+async def open_engine(
+    settings: DatabaseSettings, pool_size: int, isolation_level: str = "READ COMMITTED"
+) -> AsyncIterator[AsyncEngine]:
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=lambda: open_connection(settings),
+        isolation_level=isolation_level,
+        pool_size=pool_size,
+        max_overflow=0,
+        # Bound parameters hold coordinates and message text, which must not reach the logs.
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    try:
+        yield engine
+    finally:
+        await engine.dispose()
+
+
+@asynccontextmanager
+async def open_database(
+    settings: DatabaseSettings, pool_size: int = 10
+) -> AsyncIterator[SessionFactory]:
+    async with open_engine(settings, pool_size) as engine:
+        yield async_sessionmaker(engine, expire_on_commit=False)

@@ -1,0 +1,74 @@
+"""Base model and field types of the API. Each input rule is declared here once."""
+
+from datetime import UTC, datetime
+from typing import Annotated
+
+import pycountry
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    Field,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+KOSOVO_COUNTRY_CODE = "XK"
+COUNTRY_CODES = frozenset(
+    [KOSOVO_COUNTRY_CODE, *(country.alpha_2 for country in pycountry.countries)]
+)
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        str_strip_whitespace=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+
+
+def reject_nul_character(value: str) -> str:
+    if "\x00" in value:
+        raise ValueError("must not contain a NUL character")
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    try:
+        return value.astimezone(UTC)
+    except OverflowError as error:
+        raise ValueError("must lie between the years 1 and 9999 in UTC") from error
+
+
+def normalize_country_code(value: str) -> str:
+    if value.upper() not in COUNTRY_CODES:
+        raise ValueError("must be an ISO 3166-1 alpha-2 code or XK")
+    return value.upper()
+
+
+# PostgreSQL cannot store NUL in text, so every stored string type carries this validator.
+WITHOUT_NUL = AfterValidator(reject_nul_character)
+
+ShortText = Annotated[str, StringConstraints(max_length=200), WITHOUT_NUL]
+RequiredShortText = Annotated[str, StringConstraints(min_length=1, max_length=200), WITHOUT_NUL]
+LongText = Annotated[str, StringConstraints(max_length=4000), WITHOUT_NUL]
+RequiredLongText = Annotated[str, StringConstraints(min_length=1, max_length=4000), WITHOUT_NUL]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+PhoneNumber = Annotated[str, StringConstraints(pattern=r"^\+?[0-9(][0-9 ()./-]{0,28}[0-9]$")]
+CountryCode = Annotated[str, AfterValidator(normalize_country_code)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+AccuracyMeters = Annotated[float, Field(ge=0)]
+RiskLevel = Annotated[int, Field(ge=1, le=5)]

@@ -1,0 +1,1 @@
+"""Country risk assessments and official travel advice."""

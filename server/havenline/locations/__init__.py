@@ -1,0 +1,1 @@
+"""Shared positions and the log of who read them."""

@@ -1,0 +1,1 @@
+"""Alembic migrations. They only move forward; a rollback restores a backup."""

@@ -1,0 +1,453 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "client_companies",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email_domains", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hotline_number", sa.Text(), nullable=False),
+        sa.Column("sms_number", sa.Text(), nullable=True),
+        sa.Column(
+            "feature_flags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("webhook_url", sa.Text(), nullable=True),
+        sa.Column("webhook_secret", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_companies")),
+    )
+    op.create_table(
+        "country_risks",
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "sections", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
+        sa.Column(
+            "emergency_numbers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
+        sa.Column(
+            "updated_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.CheckConstraint("level BETWEEN 1 AND 5", name=op.f("ck_country_risks_level_range")),
+        sa.PrimaryKeyConstraint("country_code", name=op.f("pk_country_risks")),
+    )
+    op.create_table(
+        "outbox_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "queue",
+            sa.Enum("alert", "webhook", "interactive", "bulk", name="outboxqueue"),
+            nullable=False,
+        ),
+        sa.Column("task_name", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "next_attempt_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
+    )
+    op.create_index(
+        op.f("ix_outbox_entries_queue_next_attempt_at"),
+        "outbox_entries",
+        ["queue", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "security_areas",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("polygon", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "holes", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
+        sa.Column("valid_until", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("level BETWEEN 1 AND 5", name=op.f("ck_security_areas_level_range")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_security_areas")),
+    )
+    op.create_index(
+        op.f("ix_security_areas_country_code"), "security_areas", ["country_code"], unique=False
+    )
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("hospital", "office", "hotel", "embassy", "other", name="placetype"),
+            nullable=False,
+        ),
+        sa.Column("source", sa.Enum("provider", "company", name="placesource"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("address_text", sa.Text(), server_default="", nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "source = 'provider' OR client_id IS NOT NULL",
+            name=op.f("ck_places_company_has_client"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_places_client_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_index(op.f("ix_places_country_code"), "places", ["country_code"], unique=False)
+    op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("role", sa.Enum("officer", "operator", name="staffrole"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(role = 'officer') = (client_id IS NOT NULL)",
+            name=op.f("ck_staff_members_officer_has_client"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_staff_members_client_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_staff_members_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_staff_members_client_id"), "staff_members", ["client_id"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("mobile", sa.Text(), nullable=True),
+        sa.Column("home_country", sa.Text(), nullable=True),
+        sa.Column("emergency_contact_name", sa.Text(), nullable=True),
+        sa.Column("emergency_contact_phone", sa.Text(), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("unregistered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("tracking_opt_in", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_users_client_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_client_id"), "users", ["client_id"], unique=False)
+    op.create_table(
+        "location_accesses",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("context", sa.Enum("alert", name="accesscontext"), nullable=False),
+        sa.Column(
+            "accessed_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_location_accesses_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_location_accesses_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_location_accesses")),
+    )
+    op.create_index(
+        op.f("ix_location_accesses_user_id_accessed_at"),
+        "location_accesses",
+        ["user_id", "accessed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "location_points",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "reason", sa.Enum("tracking", "emergency", name="locationreason"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_location_points_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_location_points")),
+    )
+    op.create_index(
+        op.f("ix_location_points_user_id_recorded_at"),
+        "location_points",
+        ["user_id", "recorded_at"],
+        unique=False,
+    )
+    op.create_table(
+        "message_counters",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_message_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_message_counters")),
+    )
+    op.create_table(
+        "stays",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("accommodation", sa.Text(), server_default="", nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_stays_date_order")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_stays_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stays")),
+    )
+    op.create_index(
+        op.f("ix_stays_country_code_end_date"), "stays", ["country_code", "end_date"], unique=False
+    )
+    op.create_index(op.f("ix_stays_user_id"), "stays", ["user_id"], unique=False)
+    op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("alert", "warning", "conversation", name="threadkind"), nullable=False
+        ),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_threads_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "emergency_alerts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("emergency", "missed_check_in", name="alertkind"),
+            server_default="emergency",
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("sent", "acknowledged", "cancelled", "resolved", name="alertstate"),
+            server_default="sent",
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("position_recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("stay_city", sa.Text(), nullable=True),
+        sa.Column("stay_country_code", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "received_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("acknowledged_by_name", sa.Text(), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("safe_reported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("escalation_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_escalation_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_emergency_alerts_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_emergency_alerts_thread_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_emergency_alerts_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_alerts")),
+        sa.UniqueConstraint("thread_id", name=op.f("uq_emergency_alerts_thread_id")),
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_client_id_received_at"),
+        "emergency_alerts",
+        ["client_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_next_escalation_at"),
+        "emergency_alerts",
+        ["next_escalation_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_emergency_alerts_open",
+        "emergency_alerts",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('sent', 'acknowledged')"),
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_received_at"), "emergency_alerts", ["received_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_emergency_alerts_user_id_received_at"),
+        "emergency_alerts",
+        ["user_id", "received_at"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Text(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum("traveller", "officer", "system", name="senderrole"),
+            nullable=False,
+        ),
+        sa.Column("sender_name", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "severity",
+            sa.Enum("info", "warning", "critical", name="severity"),
+            server_default="info",
+            nullable=False,
+        ),
+        sa.Column(
+            "sent_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
+        ),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("id ~ '^[A-Za-z0-9_.:-]{1,100}$'", name=op.f("ck_messages_id_format")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("user_id", "sequence", name=op.f("uq_messages_user_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_thread_id_sequence"), "messages", ["thread_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "alert_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "raised",
+                "notified",
+                "notification_failed",
+                "reminded",
+                "escalated",
+                "acknowledged",
+                "cancel_requested",
+                "safe_reported",
+                "signed_in_elsewhere",
+                "unregistered",
+                "checked_in_late",
+                "cancelled",
+                "resolved",
+                name="alerteventtype",
+            ),
+            nullable=False,
+        ),
+        sa.Column("staff_name", sa.Text(), nullable=True),
+        sa.Column(
+            "occurred_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["emergency_alerts.id"],
+            name=op.f("fk_alert_events_alert_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_events")),
+    )
+    op.create_index(op.f("ix_alert_events_alert_id"), "alert_events", ["alert_id"], unique=False)

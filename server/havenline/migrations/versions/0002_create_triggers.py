@@ -1,0 +1,65 @@
+"""Create the triggers that number messages and publish changes.
+
+They are triggers so that a row that a console writes with SQL is delivered like any other.
+"""
+
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+ASSIGN_MESSAGE_SEQUENCE = """
+CREATE FUNCTION assign_message_sequence() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO message_counters AS counter (user_id, last_sequence)
+    SELECT user_id, 1 FROM threads WHERE id = NEW.thread_id
+    ON CONFLICT (user_id) DO UPDATE SET last_sequence = counter.last_sequence + 1
+    RETURNING user_id, last_sequence INTO NEW.user_id, NEW.sequence;
+    RETURN NEW;
+END $$
+"""
+
+# A NOTIFY payload over 7,999 bytes fails the transaction, so one holds 75 ids of up to 100 bytes.
+NOTIFY_CHANGED_ROWS = """
+CREATE FUNCTION notify_changed_rows() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify(TG_ARGV[0], string_agg(id::text, ','))
+    FROM (SELECT id, (row_number() OVER () - 1) / 75 AS chunk_index FROM changed_rows) AS numbered
+    GROUP BY chunk_index ORDER BY chunk_index;
+    RETURN NULL;
+END $$
+"""
+
+NOTIFY_ACCESS_REVOKED = """
+CREATE FUNCTION notify_access_revoked() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('access_revoked', OLD.id::text);
+    RETURN NULL;
+END $$
+"""
+
+TRIGGERS = [
+    """assign_sequence BEFORE INSERT ON messages
+       FOR EACH ROW EXECUTE FUNCTION assign_message_sequence()""",
+    """notify_insert AFTER INSERT ON messages REFERENCING NEW TABLE AS changed_rows
+       FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('message_created')""",
+    """notify_insert AFTER INSERT ON emergency_alerts REFERENCING NEW TABLE AS changed_rows
+       FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('alert_changed')""",
+    """notify_update AFTER UPDATE ON emergency_alerts REFERENCING NEW TABLE AS changed_rows
+       FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('alert_changed')""",
+    """notify_revocation AFTER DELETE ON user_sessions
+       FOR EACH ROW EXECUTE FUNCTION notify_access_revoked()""",
+    """notify_revocation AFTER UPDATE OF active ON users
+       FOR EACH ROW WHEN (NOT NEW.active) EXECUTE FUNCTION notify_access_revoked()""",
+    """notify_revocation AFTER UPDATE OF active ON client_companies
+       FOR EACH ROW WHEN (NOT NEW.active) EXECUTE FUNCTION notify_access_revoked()""",
+    """notify_revocation AFTER UPDATE OF revoked_at OR DELETE ON staff_members
+       FOR EACH ROW EXECUTE FUNCTION notify_access_revoked()""",
+]
+
+
+def upgrade() -> None:
+    for function in (ASSIGN_MESSAGE_SEQUENCE, NOTIFY_CHANGED_ROWS, NOTIFY_ACCESS_REVOKED):
+        op.execute(function)
+    for trigger in TRIGGERS:
+        op.execute(f"CREATE TRIGGER {trigger}")

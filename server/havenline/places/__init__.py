@@ -1,0 +1,1 @@
+"""Hospitals, company places and security areas."""

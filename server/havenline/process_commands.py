@@ -1,0 +1,80 @@
+"""The commands that run the server's processes."""
+
+import asyncio
+import json
+import signal
+from typing import Annotated
+
+import structlog
+import typer
+import uvicorn
+
+from havenline.core.commands import load_settings, run_in_transaction
+from havenline.core.logging import configure_logging
+from havenline.core.settings import Settings
+from havenline.migrations.runner import apply_migrations
+from havenline.openapi import build_openapi_document
+from havenline.worker import start_worker
+
+MAX_FRAME_BYTES = 64 * 1024
+
+commands = typer.Typer()
+logger = structlog.get_logger()
+
+
+@commands.command("migrate")
+def migrate_database() -> None:
+    """Apply the database migrations."""
+    run_in_transaction(apply_migrations)
+
+
+@commands.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="Number of server processes.")] = 1,
+) -> None:
+    """Serve the HTTP API and the WebSockets."""
+    load_settings(Settings)
+    configure_logging()
+    uvicorn.run(
+        "havenline.app:create_app_from_environment",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=20,
+        ws_max_size=MAX_FRAME_BYTES,
+        # Compression doubles the memory per socket, and the frames are small.
+        ws_per_message_deflate=False,
+    )
+
+
+async def wait_for_termination_signal() -> None:
+    is_terminating = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, is_terminating.set)
+    await is_terminating.wait()
+
+
+@commands.command()
+def run_worker() -> None:
+    """Send mail and webhooks, and run the periodic jobs."""
+    settings = load_settings(Settings)
+    configure_logging()
+
+    async def run_until_terminated() -> None:
+        async with start_worker(settings):
+            logger.info("worker_started")
+            await wait_for_termination_signal()
+
+    asyncio.run(run_until_terminated())
+
+
+@commands.command()
+def export_openapi() -> None:
+    """Print the OpenAPI document."""
+    typer.echo(json.dumps(build_openapi_document(), indent=2))

@@ -1,0 +1,1 @@
+"""WebSocket delivery of database changes."""

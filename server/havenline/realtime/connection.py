@@ -1,0 +1,124 @@
+"""The life of one socket: authentication, then a reader and a writer until either side closes."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+
+from fastapi import WebSocket, WebSocketDisconnect, status
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from havenline.accounts.sessions import Traveller
+from havenline.core.errors import ApiError, UnauthorizedError, describe_validation_errors
+from havenline.messages.schemas import MessageCreate, StaffMessageCreate
+from havenline.messages.service import send_staff_message, send_traveller_message
+from havenline.realtime.hub import Principal, Subscriber
+from havenline.realtime.listener import ChangeListener
+from havenline.realtime.schemas import (
+    AuthenticateFrame,
+    ClientFrame,
+    ErrorFrame,
+    MessageSendFrame,
+    PingFrame,
+    PongFrame,
+    ReadyFrame,
+)
+
+AUTHENTICATION_TIMEOUT_SECONDS = 5.0
+SEND_TIMEOUT_SECONDS = 15.0
+# A refused socket closes with 4000 plus the HTTP status of the refusal: 4401, 4403 or 4422.
+APPLICATION_CLOSE_CODE_BASE = 4000
+
+Authenticator = Callable[[AsyncSession, str], Awaitable[Principal]]
+
+
+async def receive_frame(websocket: WebSocket) -> ClientFrame:
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    try:
+        return ClientFrame.model_validate_json(message.get("text") or message.get("bytes") or "")
+    except ValidationError as error:
+        cause = describe_validation_errors(error.errors())
+        raise ApiError(422, "validation_error", cause) from error
+
+
+async def authenticate_socket(websocket: WebSocket, authenticator: Authenticator) -> Principal:
+    frame = (await receive_frame(websocket)).root
+    if not isinstance(frame, AuthenticateFrame):
+        raise UnauthorizedError
+    # `ready` promises every later change, which requires an active LISTEN.
+    await websocket.app.state.change_listener.is_listening.wait()
+    async with websocket.app.state.session_factory.begin() as db:
+        return await authenticator(db, frame.data.token)
+
+
+async def store_sent_message(db: AsyncSession, sender: Principal, values: MessageCreate) -> None:
+    """The sender's confirmation is the `message:new` frame that the insert trigger causes."""
+    if isinstance(sender, Traveller):
+        await send_traveller_message(db, sender.user_id, values)
+    else:
+        reply = StaffMessageCreate(id=values.id, body=values.body)
+        await send_staff_message(db, sender, values.thread_id, reply)
+
+
+async def read_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
+    while True:
+        try:
+            frame = (await receive_frame(websocket)).root
+            if isinstance(frame, PingFrame):
+                subscriber.enqueue_frame(PongFrame().model_dump_json())
+            elif isinstance(frame, MessageSendFrame):
+                async with websocket.app.state.session_factory.begin() as db:
+                    await store_sent_message(db, subscriber.principal, frame.data)
+        except ApiError as error:
+            subscriber.enqueue_frame(ErrorFrame(data=error).model_dump_json())
+
+
+async def write_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
+    while True:
+        frame = await subscriber.frames.get()
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            await websocket.send_text(frame)
+
+
+async def exchange_frames(websocket: WebSocket, principal: Principal) -> None:
+    """Return when the hub asks for the socket to close. Raise what the reader or writer raises."""
+    listener: ChangeListener = websocket.app.state.change_listener
+    with listener.hub.register_subscriber(principal) as subscriber:
+        if not listener.is_listening.is_set():
+            return
+        subscriber.enqueue_frame(ReadyFrame().model_dump_json())
+        futures = [
+            asyncio.create_task(read_frames(websocket, subscriber)),
+            asyncio.create_task(write_frames(websocket, subscriber)),
+            subscriber.close_request,
+        ]
+        try:
+            finished, _pending = await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
+            await asyncio.gather(*finished)
+        finally:
+            for future in futures:
+                future.cancel()
+
+
+async def close_socket(websocket: WebSocket, code: int, reason: str) -> None:
+    # The client can disconnect at the same moment, or have stopped reading.
+    with suppress(WebSocketDisconnect, RuntimeError, TimeoutError):
+        await asyncio.wait_for(websocket.close(code, reason), SEND_TIMEOUT_SECONDS)
+
+
+async def serve_socket(websocket: WebSocket, authenticator: Authenticator) -> None:
+    await websocket.accept()
+    try:
+        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+            principal = await authenticate_socket(websocket, authenticator)
+        await exchange_frames(websocket, principal)
+    except WebSocketDisconnect:
+        return
+    except ApiError as error:
+        await close_socket(websocket, APPLICATION_CLOSE_CODE_BASE + error.status_code, error.code)
+    except TimeoutError:
+        await close_socket(websocket, status.WS_1008_POLICY_VIOLATION, "timeout")
+    else:
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER, "reconnect")

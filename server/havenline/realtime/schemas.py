@@ -1,0 +1,66 @@
+"""WebSocket frames. They are exported in the OpenAPI file, so the app's types are generated."""
+
+from typing import Annotated, Literal
+
+from pydantic import Field, RootModel
+
+from havenline.alerts.schemas import AlertRead
+from havenline.core.schemas import ApiModel, ErrorResponse, LongText
+from havenline.messages.schemas import MessageCreate, MessageRead
+
+
+class EmptyData(ApiModel):
+    pass
+
+
+class Credentials(ApiModel):
+    token: LongText
+
+
+class AuthenticateFrame(ApiModel):
+    event: Literal["authenticate"]
+    data: Credentials
+
+
+class PingFrame(ApiModel):
+    event: Literal["ping"]
+
+
+class MessageSendFrame(ApiModel):
+    event: Literal["message:send"]
+    data: MessageCreate
+
+
+class ClientFrame(RootModel[AuthenticateFrame | PingFrame | MessageSendFrame]):
+    root: Annotated[AuthenticateFrame | PingFrame | MessageSendFrame, Field(discriminator="event")]
+
+
+class ReadyFrame(ApiModel):
+    event: Literal["ready"] = "ready"
+    data: EmptyData = EmptyData()
+
+
+class PongFrame(ApiModel):
+    event: Literal["pong"] = "pong"
+    data: EmptyData = EmptyData()
+
+
+class MessageNewFrame(ApiModel):
+    event: Literal["message:new"] = "message:new"
+    data: MessageRead
+
+
+class AlertStateFrame(ApiModel):
+    event: Literal["alert:state"] = "alert:state"
+    data: AlertRead
+
+
+class ErrorFrame(ApiModel):
+    event: Literal["error"] = "error"
+    data: ErrorResponse
+
+
+class ServerFrame(
+    RootModel[ReadyFrame | PongFrame | MessageNewFrame | AlertStateFrame | ErrorFrame]
+):
+    pass

@@ -1,0 +1,27 @@
+"""Every router of the API. Routes are matched in this order, so alerts come first."""
+
+import havenline.accounts.router
+import havenline.alerts.router
+import havenline.alerts.staff_router
+import havenline.core.health
+import havenline.destinations.router
+import havenline.locations.router
+import havenline.messages.router
+import havenline.messages.staff_router
+import havenline.places.router
+import havenline.realtime.router
+import havenline.stays.router
+
+ROUTERS = (
+    havenline.alerts.router.router,
+    havenline.accounts.router.router,
+    havenline.alerts.staff_router.router,
+    havenline.core.health.router,
+    havenline.destinations.router.router,
+    havenline.locations.router.router,
+    havenline.messages.router.router,
+    havenline.messages.staff_router.router,
+    havenline.places.router.router,
+    havenline.realtime.router.router,
+    havenline.stays.router.router,
+)

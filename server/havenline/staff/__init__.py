@@ -1,0 +1,1 @@
+"""Officers and operators, and their API tokens."""

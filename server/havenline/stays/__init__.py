@@ -1,0 +1,1 @@
+"""Travellers' trips."""
