@@ -76,6 +76,7 @@ async def create_scenario(db: Database, settings: AppSettings) -> dict[str, Any]
     [user, *_colleagues] = await seed_client(db, sample)
     return {
         "session": await create_session(db, settings, user),
+        "databaseUrl": str(settings.database_url),
         "emailDomain": sample.domain,
         "officerToken": get_officer_token(sample.domain),
         "operatorToken": OPERATOR_TOKEN,

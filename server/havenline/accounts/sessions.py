@@ -61,9 +61,15 @@ async def create_session(db: AsyncSession, settings: Settings, user: User) -> Se
     session = UserSession(user_id=user.id)
     db.add(session)
     await db.flush()
-    await db.refresh(user)
+    return await issue_token(db, settings, user.id, session.id)
+
+
+async def issue_token(
+    db: AsyncSession, settings: Settings, user_id: UUID, session_id: UUID
+) -> SessionRead:
+    user = await db.get_one(User, user_id, populate_existing=True)
     return SessionRead(
-        token=encode_session_token(settings, session.id),
+        token=encode_session_token(settings, session_id),
         user=UserRead.model_validate(user),
         client=ClientRead.model_validate(await get_client(db, user.client_id)),
     )

@@ -1,8 +1,8 @@
-from fastapi import APIRouter, Depends, Request, Response
+from fastapi import APIRouter, Depends, Response
 
 from havenline.accounts.dependencies import get_current_traveller
 from havenline.core.dependencies import Database
-from havenline.core.etag import create_conditional_response
+from havenline.core.etag import IfNoneMatch, create_conditional_response
 from havenline.destinations import service
 from havenline.destinations.schemas import CountryList
 
@@ -12,5 +12,7 @@ router = APIRouter(
 
 
 @router.get("", response_model=CountryList)
-async def list_countries(request: Request, db: Database) -> Response:
-    return create_conditional_response(request, CountryList(items=await service.list_countries(db)))
+async def list_countries(db: Database, if_none_match: IfNoneMatch = "") -> Response:
+    return create_conditional_response(
+        if_none_match, CountryList(items=await service.list_countries(db))
+    )

@@ -1,8 +1,8 @@
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Response
 
 from havenline.accounts.dependencies import CurrentTraveller
 from havenline.core.dependencies import Database
-from havenline.core.etag import create_conditional_response
+from havenline.core.etag import IfNoneMatch, create_conditional_response
 from havenline.core.schemas import CountryCode
 from havenline.places import service
 from havenline.places.schemas import AreaList, PlaceList
@@ -12,14 +12,16 @@ router = APIRouter(prefix="/countries/{code}", tags=["places"])
 
 @router.get("/places", response_model=PlaceList)
 async def list_places(
-    code: CountryCode, request: Request, traveller: CurrentTraveller, db: Database
+    code: CountryCode, traveller: CurrentTraveller, db: Database, if_none_match: IfNoneMatch = ""
 ) -> Response:
     places = await service.list_places(db, traveller.client_id, code)
-    return create_conditional_response(request, PlaceList(items=places))
+    return create_conditional_response(if_none_match, PlaceList(items=places))
 
 
 @router.get("/areas", response_model=AreaList)
 async def list_areas(
-    code: CountryCode, request: Request, _traveller: CurrentTraveller, db: Database
+    code: CountryCode, _traveller: CurrentTraveller, db: Database, if_none_match: IfNoneMatch = ""
 ) -> Response:
-    return create_conditional_response(request, AreaList(items=await service.list_areas(db, code)))
+    return create_conditional_response(
+        if_none_match, AreaList(items=await service.list_areas(db, code))
+    )

@@ -1,0 +1,443 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    raiseAlert: build.mutation<RaiseAlertApiResponse, RaiseAlertApiArg>({
+      query: queryArg => ({
+        url: `/alerts`,
+        method: 'POST',
+        body: queryArg.alertCreate,
+      }),
+    }),
+    listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+      query: queryArg => ({
+        url: `/alerts`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    cancelAlert: build.mutation<CancelAlertApiResponse, CancelAlertApiArg>({
+      query: queryArg => ({
+        url: `/alerts/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: 'POST',
+        body: queryArg.alertCancel,
+      }),
+    }),
+    reportSafe: build.mutation<ReportSafeApiResponse, ReportSafeApiArg>({
+      query: queryArg => ({
+        url: `/alerts/${encodeURIComponent(String(queryArg.id))}/safe`,
+        method: 'POST',
+      }),
+    }),
+    refreshSession: build.mutation<
+      RefreshSessionApiResponse,
+      RefreshSessionApiArg
+    >({
+      query: () => ({ url: `/auth/refresh`, method: 'POST' }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateAccount: build.mutation<
+      UpdateAccountApiResponse,
+      UpdateAccountApiArg
+    >({
+      query: queryArg => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.userUpdate,
+      }),
+    }),
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/health` }),
+    }),
+    listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>({
+      query: queryArg => ({
+        url: `/countries`,
+        headers: {
+          'If-None-Match': queryArg['If-None-Match'],
+        },
+      }),
+    }),
+    uploadLocations: build.mutation<
+      UploadLocationsApiResponse,
+      UploadLocationsApiArg
+    >({
+      query: queryArg => ({
+        url: `/locations`,
+        method: 'POST',
+        body: queryArg.locationBatch,
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: queryArg => ({
+        url: `/messages`,
+        params: {
+          since: queryArg.since,
+        },
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: queryArg => ({
+        url: `/messages`,
+        method: 'POST',
+        body: queryArg.messageCreate,
+      }),
+    }),
+    listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
+      query: queryArg => ({
+        url: `/countries/${encodeURIComponent(String(queryArg.code))}/places`,
+        headers: {
+          'If-None-Match': queryArg['If-None-Match'],
+        },
+      }),
+    }),
+    listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
+      query: queryArg => ({
+        url: `/countries/${encodeURIComponent(String(queryArg.code))}/areas`,
+        headers: {
+          'If-None-Match': queryArg['If-None-Match'],
+        },
+      }),
+    }),
+    listStays: build.query<ListStaysApiResponse, ListStaysApiArg>({
+      query: () => ({ url: `/stays` }),
+    }),
+    exchangeFrames: build.mutation<
+      ExchangeFramesApiResponse,
+      ExchangeFramesApiArg
+    >({
+      query: queryArg => ({
+        url: `/realtime`,
+        method: 'POST',
+        body: queryArg.clientFrame,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type RaiseAlertApiResponse =
+  /** status 201 Successful Response */ AlertRead;
+export type RaiseAlertApiArg = {
+  alertCreate: AlertCreate;
+};
+export type ListAlertsApiResponse =
+  /** status 200 Successful Response */ AlertList;
+export type ListAlertsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CancelAlertApiResponse =
+  /** status 200 Successful Response */ AlertRead;
+export type CancelAlertApiArg = {
+  id: string;
+  alertCancel: AlertCancel;
+};
+export type ReportSafeApiResponse =
+  /** status 200 Successful Response */ AlertRead;
+export type ReportSafeApiArg = {
+  id: string;
+};
+export type RefreshSessionApiResponse =
+  /** status 200 Successful Response */ SessionRead;
+export type RefreshSessionApiArg = void;
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ AccountRead;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ AccountRead;
+export type UpdateAccountApiArg = {
+  userUpdate: UserUpdate;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type ListCountriesApiResponse =
+  /** status 200 Successful Response */ CountryList;
+export type ListCountriesApiArg = {
+  'If-None-Match'?: string;
+};
+export type UploadLocationsApiResponse =
+  /** status 200 Successful Response */ LocationBatchResult;
+export type UploadLocationsApiArg = {
+  locationBatch: LocationBatch;
+};
+export type ListMessagesApiResponse =
+  /** status 200 Successful Response */ MessageList;
+export type ListMessagesApiArg = {
+  since?: number;
+};
+export type SendMessageApiResponse =
+  /** status 201 Successful Response */ MessageRead;
+export type SendMessageApiArg = {
+  messageCreate: MessageCreate;
+};
+export type ListPlacesApiResponse =
+  /** status 200 Successful Response */ PlaceList;
+export type ListPlacesApiArg = {
+  code: string;
+  'If-None-Match'?: string;
+};
+export type ListAreasApiResponse =
+  /** status 200 Successful Response */ AreaList;
+export type ListAreasApiArg = {
+  code: string;
+  'If-None-Match'?: string;
+};
+export type ListStaysApiResponse =
+  /** status 200 Successful Response */ StayList;
+export type ListStaysApiArg = void;
+export type ExchangeFramesApiResponse = /** status 200  */ ServerFrame;
+export type ExchangeFramesApiArg = {
+  clientFrame: ClientFrame;
+};
+export type AlertKind = 'emergency' | 'missed_check_in';
+export type AlertState = 'sent' | 'acknowledged' | 'cancelled' | 'resolved';
+export type AlertRead = {
+  id: string;
+  userId: string | null;
+  clientId: string;
+  threadId: string | null;
+  kind: AlertKind;
+  state: AlertState;
+  note: string | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  positionRecordedAt: string | null;
+  stayCity: string | null;
+  stayCountryCode: string | null;
+  createdAt: string;
+  receivedAt: string;
+  acknowledgedAt: string | null;
+  acknowledgedByName: string | null;
+  cancelledAt: string | null;
+  /** A cancellation arrived too late to close the alert; an officer must confirm. */
+  cancelRequestedAt: string | null;
+  safeReportedAt: string | null;
+  closedAt: string | null;
+  /** The coordinates, else the Stay city, else "position unknown". */
+  positionText: string;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+};
+export type AlertCreate = {
+  id: string;
+  createdAt: string;
+  lat?: number | null;
+  lng?: number | null;
+  accuracyM?: number | null;
+  /** Age of the position when the request left the phone. */
+  positionAgeSeconds?: number;
+  stayCity?: string | null;
+  stayCountryCode?: string | null;
+  note?: string | null;
+  /** Set when the traveller cancelled before delivery. */
+  cancelledAt?: string | null;
+};
+export type AlertList = {
+  items: AlertRead[];
+  nextCursor: string | null;
+};
+export type AlertCancel = {
+  cancelledAt: string;
+};
+export type UserRead = {
+  id: string;
+  clientId: string;
+  email: string;
+  name: string | null;
+  mobile: string | null;
+  homeCountry: string | null;
+  emergencyContactName: string | null;
+  emergencyContactPhone: string | null;
+  trackingEnabled: boolean;
+  createdAt: string;
+  trackingOptIn: boolean;
+  pushToken: string | null;
+};
+export type ClientRead = {
+  id: string;
+  name: string;
+  hotlineNumber: string;
+  smsNumber: string | null;
+  featureFlags: string[];
+};
+export type SessionRead = {
+  token: string;
+  user: UserRead;
+  client: ClientRead;
+};
+export type AccountRead = {
+  id: string;
+  clientId: string;
+  email: string;
+  name: string | null;
+  mobile: string | null;
+  homeCountry: string | null;
+  emergencyContactName: string | null;
+  emergencyContactPhone: string | null;
+  trackingEnabled: boolean;
+  createdAt: string;
+  trackingOptIn: boolean;
+  pushToken: string | null;
+  client: ClientRead;
+};
+export type UserUpdate = {
+  name?: string | null;
+  mobile?: string | null;
+  homeCountry?: string | null;
+  emergencyContactName?: string | null;
+  emergencyContactPhone?: string | null;
+  pushToken?: string | null;
+  trackingEnabled?: boolean | null;
+};
+export type Health = {
+  status: 'ok';
+};
+export type EmergencyNumber = {
+  label: string;
+  number: string;
+};
+export type CountrySummary = {
+  countryCode: string;
+  level: number | null;
+  emergencyNumbers: EmergencyNumber[];
+};
+export type CountryList = {
+  items: CountrySummary[];
+};
+export type LocationBatchResult = {
+  acceptedCount: number;
+};
+export type LocationReason = 'tracking' | 'emergency';
+export type LocationPointCreate = {
+  id: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  recordedAt: string;
+  reason: LocationReason;
+};
+export type LocationBatch = {
+  points: LocationPointCreate[];
+  /** Device time of the request; corrects a wrong device clock. */
+  sentAt?: string | null;
+};
+export type SenderRole = 'traveller' | 'officer' | 'system';
+export type Severity = 'info' | 'warning' | 'critical';
+export type MessageRead = {
+  id: string;
+  threadId: string;
+  sequence: number;
+  senderRole: SenderRole;
+  senderName: string | null;
+  body: string;
+  severity: Severity;
+  sentAt: string;
+  readAt: string | null;
+};
+export type MessageList = {
+  items: MessageRead[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type MessageCreate = {
+  id: string;
+  threadId: string;
+  body: string;
+};
+export type PlaceType = 'hospital' | 'office' | 'hotel' | 'embassy' | 'other';
+export type PlaceSource = 'provider' | 'company';
+export type PlaceRead = {
+  id: string;
+  clientId: string | null;
+  countryCode: string;
+  type: PlaceType;
+  source: PlaceSource;
+  name: string;
+  lat: number;
+  lng: number;
+  addressText: string;
+  phone: string | null;
+  notes: string | null;
+};
+export type PlaceList = {
+  items: PlaceRead[];
+};
+export type AreaRead = {
+  id: string;
+  countryCode: string;
+  level: number;
+  label: string;
+  polygon: number[][];
+  holes: number[][][];
+  validUntil: string | null;
+};
+export type AreaList = {
+  items: AreaRead[];
+};
+export type StayRead = {
+  id: string;
+  userId: string;
+  countryCode: string;
+  city: string;
+  accommodation: string;
+  startDate: string;
+  endDate: string;
+  lat: number | null;
+  lng: number | null;
+};
+export type StayList = {
+  items: StayRead[];
+};
+export type EmptyData = {};
+export type ReadyFrame = {
+  event: 'ready';
+  data: EmptyData;
+};
+export type PongFrame = {
+  event: 'pong';
+  data: EmptyData;
+};
+export type MessageNewFrame = {
+  event: 'message:new';
+  data: MessageRead;
+};
+export type AlertStateFrame = {
+  event: 'alert:state';
+  data: AlertRead;
+};
+export type ErrorFrame = {
+  event: 'error';
+  data: ErrorResponse;
+};
+export type ServerFrame =
+  ReadyFrame | PongFrame | MessageNewFrame | AlertStateFrame | ErrorFrame;
+export type Credentials = {
+  token: string;
+};
+export type AuthenticateFrame = {
+  event: 'authenticate';
+  data: Credentials;
+};
+export type MessageSendFrame = {
+  event: 'message:send';
+  data: MessageCreate;
+};
+export type PingFrame = {
+  event: 'ping';
+};
+export type ClientFrame =
+  | ({
+      event: 'authenticate';
+    } & AuthenticateFrame)
+  | ({
+      event: 'message:send';
+    } & MessageSendFrame)
+  | ({
+      event: 'ping';
+    } & PingFrame);

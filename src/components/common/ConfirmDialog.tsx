@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { Dialog, type DialogProps } from './Dialog';
+
+interface ConfirmDialogProps extends DialogProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isBusy?: boolean;
+  onConfirm(): void;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  isBusy,
+  onConfirm,
+  children,
+  ...dialogProps
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog {...dialogProps}>
+      {children}
+      <Button
+        label={confirmLabel}
+        variant={dialogProps.tone === 'danger' ? 'danger' : 'primary'}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="plain"
+        onPress={dialogProps.onClose}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<
+  Values extends FieldValues,
+> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A TextField bound to a react-hook-form field. The schema's messages are shown as they are. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

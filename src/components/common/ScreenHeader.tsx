@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorName } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** A tab has a large title and no back button. */
+  isTab?: boolean;
+  headerAction?: ReactNode;
+  color?: ColorName;
+}
+
+export function ScreenHeader({
+  title,
+  isTab = false,
+  headerAction,
+  color,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const marginTop = useSafeAreaInsets().top;
+  return (
+    <View style={[styles.header, isTab && styles.tabHeader, { marginTop }]}>
+      {!isTab && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          color={color}
+          onPress={navigation.goBack}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant={isTab ? 'display' : 'headline'}
+        color={color}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {headerAction}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
+  tabHeader: { paddingHorizontal: spacing.lg },
+  title: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { useAppSelector } from '../../store/hooks';
+import { selectLatestOpenAlert } from '../../store/selectors/alertSelectors';
+import { BannerHeightContext } from '../common/ScreenFrame';
+import { AlertBanner } from './AlertBanner';
+
+interface AlertBannerLayoutProps {
+  isBannerAllowed: boolean;
+  children: ReactNode;
+}
+
+/** Shows the open alert's banner above `children`. The banner then takes the top safe area inset. */
+export function AlertBannerLayout({
+  isBannerAllowed,
+  children,
+}: AlertBannerLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const openAlert = useAppSelector(selectLatestOpenAlert);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const alert = isBannerAllowed ? openAlert : undefined;
+  return (
+    <>
+      {alert && (
+        <AlertBanner
+          alert={alert}
+          onPress={() =>
+            navigation.navigate(
+              'Emergency',
+              { alertId: alert.id },
+              { pop: true },
+            )
+          }
+          onHeightChange={setBannerHeight}
+        />
+      )}
+      <BannerHeightContext value={alert ? bannerHeight : 0}>
+        <SafeAreaInsetsContext value={alert ? { ...insets, top: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
+      </BannerHeightContext>
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlertSteps } from '../../hooks/useAlertSteps';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { usePhaseAnnouncement } from '../../hooks/usePhaseAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectLatestOfficerMessage } from '../../store/selectors/messageSelectors';
+import { selectIsOnline } from '../../store/slices/deviceSlice';
+import { cancelAlert, reportSafe } from '../../store/thunks/alertThunks';
+import { composeAlertSms } from '../../store/thunks/handOffThunks';
+import { getAlertPhase } from '../../utils/alertPhase';
+import { isAlertOpen, type LocalAlert } from '../../utils/localAlert';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { HeroScreen } from '../common/HeroScreen';
+import { StepList } from '../common/StepList';
+import { AlertEndButton } from './AlertEndButton';
+import { AlertHero } from './AlertHero';
+import { CallHotlineButton } from './CallHotlineButton';
+import { LocalHelpRows } from './LocalHelpRows';
+import { NearestHospitalButton } from './NearestHospitalButton';
+import { OfficerReplyCard } from './OfficerReplyCard';
+import { PHASE_APPEARANCES } from './phaseAppearance';
+
+interface AlertViewProps {
+  alert: LocalAlert;
+}
+
+export function AlertView({ alert }: AlertViewProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const now = useCurrentTime(1_000);
+  const isOnline = useAppSelector(selectIsOnline);
+  const threadId = alert.server?.threadId;
+  const reply = useAppSelector(state =>
+    selectLatestOfficerMessage(state, threadId),
+  );
+  const steps = useAlertSteps(alert, now);
+  const phase = getAlertPhase(alert, now);
+  const isCallUrgent =
+    phase === 'sending' || phase === 'notDelivered' || phase === 'unanswered';
+  usePhaseAnnouncement(phase);
+
+  function openThread(): void {
+    if (threadId) {
+      navigation.navigate('Thread', { threadId });
+    }
+  }
+
+  const messageButton = threadId && (
+    <Button
+      label={t('emergency.message')}
+      icon="message-text-outline"
+      variant="secondary"
+      onPress={openThread}
+    />
+  );
+
+  return (
+    <HeroScreen
+      heroColor={PHASE_APPEARANCES[phase].fill}
+      hero={
+        <AlertHero
+          alert={alert}
+          phase={phase}
+          isOnline={isOnline}
+          onMinimise={navigation.goBack}
+        />
+      }
+      footer={
+        <AlertEndButton
+          alert={alert}
+          now={now}
+          onCancel={() => dispatch(cancelAlert(alert.id))}
+          onReportSafe={() => dispatch(reportSafe(alert.id))}
+          onClose={navigation.goBack}
+        />
+      }
+    >
+      {reply && <OfficerReplyCard message={reply} onReply={openThread} />}
+      {isCallUrgent ? (
+        <>
+          <CallHotlineButton />
+          {alert.deliveredAt === null && (
+            <Button
+              label={t('emergency.textHotline')}
+              icon="message-alert-outline"
+              variant="secondary"
+              onPress={() => dispatch(composeAlertSms(alert))}
+            />
+          )}
+          {messageButton}
+          <StepList steps={steps} />
+          <LocalHelpRows />
+        </>
+      ) : (
+        <>
+          <StepList steps={steps} />
+          <CallHotlineButton
+            variant={isAlertOpen(alert) ? 'primary' : 'secondary'}
+          />
+          <ButtonRow>
+            {messageButton}
+            <NearestHospitalButton />
+          </ButtonRow>
+        </>
+      )}
+    </HeroScreen>
+  );
+}

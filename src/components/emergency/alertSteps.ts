@@ -1,0 +1,257 @@
+/** The rows of the Emergency screen's progress card. Each states only what is confirmed. */
+import type { TFunction } from 'i18next';
+import type { LocationReason } from '../../api/generatedApi';
+import { formatCoordinates } from '../../utils/coordinates';
+import type { Formatters } from '../../utils/formatters';
+import {
+  getPendingRequestType,
+  isAlertOpen,
+  RETRY_INTERVAL_MS,
+  type LocalAlert,
+} from '../../utils/localAlert';
+import { MINUTE_MS } from '../../utils/time';
+import type { Step } from '../common/StepList';
+
+const CURRENT_POSITION_MAX_AGE_MS = 5 * MINUTE_MS;
+
+export interface AlertStepInput {
+  alert: LocalAlert;
+  now: number;
+  isSaved: boolean;
+  isLocationDenied: boolean;
+  lastSharedAt: number | null;
+  trackingReason: LocationReason | null;
+  onAllowLocation(): void;
+  t: TFunction;
+  formatters: Formatters;
+}
+
+function buildSavedStep({
+  alert,
+  isSaved,
+  t,
+  formatters,
+}: AlertStepInput): Step {
+  if (!isSaved) {
+    return {
+      status: 'failed',
+      title: t('emergency.step.unsaved'),
+      detail: t('emergency.step.unsavedDetail'),
+    };
+  }
+  const position = alert.position
+    ? formatCoordinates(alert.position)
+    : t('emergency.step.noPosition');
+  const detail = `${formatters.formatTime(alert.createdAt)} · ${position}`;
+  return { status: 'done', title: t('emergency.step.saved'), detail };
+}
+
+function describeDeliveredPosition({
+  alert: { server },
+  t,
+  formatters,
+}: AlertStepInput): string | null {
+  if (!server) {
+    return null;
+  }
+  const { positionRecordedAt: recordedAt, accuracyM, stayCity } = server;
+  if (!recordedAt) {
+    return stayCity
+      ? t('emergency.step.withStay', { city: stayCity })
+      : t('emergency.step.noPosition');
+  }
+  const parts = [t('emergency.step.withPosition')];
+  if (
+    Date.parse(server.receivedAt) - Date.parse(recordedAt) >
+    CURRENT_POSITION_MAX_AGE_MS
+  ) {
+    parts.push(
+      t('emergency.step.positionTime', {
+        time: formatters.formatDateTime(recordedAt),
+      }),
+    );
+  } else if (accuracyM !== null) {
+    parts.push(
+      t('emergency.step.accuracy', {
+        distance: formatters.formatDistance(accuracyM),
+      }),
+    );
+  }
+  return parts.join(', ');
+}
+
+function buildDeliveryStep(input: AlertStepInput): Step {
+  const { alert, t, formatters } = input;
+  if (alert.deliveredAt === null) {
+    return buildSavedStep(input);
+  }
+  const details = [
+    formatters.formatTime(alert.deliveredAt),
+    describeDeliveredPosition(input),
+  ];
+  return {
+    status: 'done',
+    title: t('emergency.step.delivered'),
+    detail: details.filter(Boolean).join(' · '),
+  };
+}
+
+function buildSharingStep(input: AlertStepInput): Step | null {
+  const { alert, now, isLocationDenied, lastSharedAt, onAllowLocation, t } =
+    input;
+  if (!isAlertOpen(alert) || alert.cancelledAt !== null) {
+    return null;
+  }
+  if (isLocationDenied) {
+    return {
+      status: 'failed',
+      title: t('emergency.step.noPermission'),
+      detail: t('emergency.step.noPermissionDetail'),
+      action: {
+        label: t('emergency.step.allowLocation'),
+        onPress: onAllowLocation,
+      },
+    };
+  }
+  if (alert.deliveredAt === null) {
+    return null;
+  }
+  return lastSharedAt !== null &&
+    now - lastSharedAt < CURRENT_POSITION_MAX_AGE_MS
+    ? {
+        status: 'done',
+        title: t('emergency.step.sharing'),
+        detail: t('emergency.step.sharingDetail'),
+      }
+    : {
+        status: 'running',
+        title: t('emergency.step.locating'),
+        detail: t('emergency.step.locatingDetail'),
+      };
+}
+
+function buildOfficerStep({
+  alert,
+  t,
+  formatters,
+}: AlertStepInput): Step | null {
+  if (alert.server?.acknowledgedAt) {
+    const title = t(
+      isAlertOpen(alert)
+        ? 'emergency.step.responding'
+        : 'emergency.step.responded',
+    );
+    return {
+      status: 'done',
+      title,
+      detail: formatters.formatTime(alert.server.acknowledgedAt),
+    };
+  }
+  return alert.deliveredAt !== null &&
+    isAlertOpen(alert) &&
+    alert.cancelledAt === null
+    ? {
+        status: 'upcoming',
+        title: t('emergency.step.waiting'),
+        detail: t('emergency.step.waitingDetail'),
+      }
+    : null;
+}
+
+function buildTravellerUpdateStep({
+  alert,
+  t,
+  formatters,
+}: AlertStepInput): Step | null {
+  if (alert.cancelledAt !== null) {
+    return {
+      status: 'done',
+      title: t('emergency.step.cancelled'),
+      detail: formatters.formatTime(alert.cancelledAt),
+    };
+  }
+  if (!isAlertOpen(alert)) {
+    return null;
+  }
+  if (alert.server?.safeReportedAt) {
+    return {
+      status: 'done',
+      title: t('emergency.step.safeReported'),
+      detail: t('emergency.step.safeReportedDetail'),
+    };
+  }
+  return alert.isSafeReported
+    ? { status: 'running', title: t('emergency.step.safePending') }
+    : null;
+}
+
+function buildRetryStep({ alert, now, t }: AlertStepInput): Step | null {
+  const requestType = getPendingRequestType(alert);
+  if (requestType !== 'raise' && requestType !== 'cancel') {
+    return null;
+  }
+  if (!alert.hasFailedAttempt) {
+    return { status: 'running', title: t('emergency.step.sending') };
+  }
+  const remainingMs = (alert.lastAttemptAt ?? now) + RETRY_INTERVAL_MS - now;
+  return {
+    status: 'running',
+    title: t('emergency.step.nextTry', {
+      count: Math.max(1, Math.ceil(remainingMs / 1000)),
+    }),
+    detail: t('emergency.step.attempts', { count: alert.attemptCount }),
+  };
+}
+
+function buildResolutionStep({
+  alert: { server, cancelledAt },
+  t,
+  formatters,
+}: AlertStepInput): Step | null {
+  const title = t('emergency.step.resolved');
+  if (server?.state === 'resolved') {
+    return {
+      status: 'done',
+      title,
+      detail: server.closedAt
+        ? formatters.formatTime(server.closedAt)
+        : undefined,
+    };
+  }
+  return server?.state === 'acknowledged' && cancelledAt === null
+    ? { status: 'upcoming', title, detail: t('emergency.step.resolvedDetail') }
+    : null;
+}
+
+function buildTrackingOutcomeStep({
+  alert,
+  trackingReason,
+  t,
+}: AlertStepInput): Step | null {
+  if (isAlertOpen(alert)) {
+    return null;
+  }
+  return trackingReason
+    ? {
+        status: 'done',
+        title: t('emergency.step.sharingContinues'),
+        detail: t(`emergency.step.sharingContinuesDetail.${trackingReason}`),
+      }
+    : {
+        status: 'done',
+        title: t('emergency.step.sharingEnded'),
+        detail: t('emergency.step.sharingEndedDetail'),
+      };
+}
+
+export function buildAlertSteps(input: AlertStepInput): Step[] {
+  return [
+    buildDeliveryStep(input),
+    buildSharingStep(input),
+    buildOfficerStep(input),
+    buildTravellerUpdateStep(input),
+    buildRetryStep(input),
+    buildResolutionStep(input),
+    buildTrackingOutcomeStep(input),
+  ].filter(step => step !== null);
+}

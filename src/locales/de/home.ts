@@ -1,0 +1,8 @@
+export const home = {
+  greeting: {
+    morning: 'Guten Morgen',
+    afternoon: 'Guten Tag',
+    evening: 'Guten Abend',
+  },
+  unknownCountry: 'Wo sind Sie?',
+};

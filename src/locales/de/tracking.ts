@@ -1,0 +1,5 @@
+export const tracking = {
+  title: 'Standort teilen',
+  sharing: 'Standort wird geteilt',
+  off: 'Aus',
+};

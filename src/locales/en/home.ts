@@ -1,0 +1,8 @@
+export const home = {
+  greeting: {
+    morning: 'Good morning',
+    afternoon: 'Good afternoon',
+    evening: 'Good evening',
+  },
+  unknownCountry: 'Where are you?',
+};

@@ -1,0 +1,5 @@
+export const tracking = {
+  title: 'Share my location',
+  sharing: 'Sharing location',
+  off: 'Off',
+};

@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+/** The screens of a signed-in traveller. */
+export function TravellerNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Emergency"
+        component={EmergencyScreen}
+        options={{ animation: 'fade', animationDuration: 150 }}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Destinations: undefined;
+  Map: { countryCode: string } | undefined;
+  Messages: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  DestinationDetail: { countryCode: string };
+  EditProfile: undefined;
+  Emergency: { alertId: string };
+  NearestHospital: undefined;
+  Places: { countryCode: string } | undefined;
+  SelfTest: undefined;
+  Services: undefined;
+  Settings: undefined;
+  StayForm: { stayId?: string; countryCode?: string } | undefined;
+  Stays: undefined;
+  Thread: { threadId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> =
+  NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

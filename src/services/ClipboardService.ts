@@ -1,0 +1,4 @@
+export interface ClipboardService {
+  readText(): Promise<string>;
+  writeText(text: string): void;
+}

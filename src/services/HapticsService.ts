@@ -1,0 +1,5 @@
+export type HapticPattern = 'tick' | 'impact' | 'success';
+
+export interface HapticsService {
+  playPattern(pattern: HapticPattern): void;
+}

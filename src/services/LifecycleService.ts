@@ -1,0 +1,4 @@
+export interface LifecycleService {
+  isForeground(): boolean;
+  onForegroundChange(listener: (isForeground: boolean) => void): void;
+}

@@ -1,0 +1,26 @@
+import type { BackgroundService } from './BackgroundService';
+import type { ClipboardService } from './ClipboardService';
+import type { HapticsService } from './HapticsService';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { LifecycleService } from './LifecycleService';
+import type { LinkService } from './LinkService';
+import type { LocaleService } from './LocaleService';
+import type { LocationService } from './LocationService';
+import type { NetworkService } from './NetworkService';
+import type { PermissionService } from './PermissionService';
+import type { TokenStorage } from './TokenStorage';
+
+/** Every device capability that the app uses. The entry point provides the implementations. */
+export interface Services {
+  background: BackgroundService;
+  clipboard: ClipboardService;
+  haptics: HapticsService;
+  lifecycle: LifecycleService;
+  links: LinkService;
+  locale: LocaleService;
+  location: LocationService;
+  network: NetworkService;
+  permissions: PermissionService;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+}

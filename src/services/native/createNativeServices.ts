@@ -1,0 +1,29 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { AppConfig } from '../../AppConfig';
+import type { Services } from '../Services';
+import { nativeBackground } from './nativeBackground';
+import { nativeClipboard } from './nativeClipboard';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeLifecycle } from './nativeLifecycle';
+import { nativeLinks } from './nativeLinks';
+import { nativeLocale } from './nativeLocale';
+import { nativeLocation } from './nativeLocation';
+import { createNativeNetwork } from './nativeNetwork';
+import { nativePermissions } from './nativePermissions';
+import { nativeTokenStorage } from './nativeTokenStorage';
+
+export function createNativeServices(config: AppConfig): Services {
+  return {
+    background: nativeBackground,
+    clipboard: nativeClipboard,
+    haptics: nativeHaptics,
+    lifecycle: nativeLifecycle,
+    links: nativeLinks,
+    locale: nativeLocale,
+    location: nativeLocation,
+    network: createNativeNetwork(config.apiUrl),
+    permissions: nativePermissions,
+    storage: createAsyncStorage('havenline'),
+    tokenStorage: nativeTokenStorage,
+  };
+}

@@ -1,0 +1,62 @@
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  requestMultiple,
+  requestNotifications,
+  type Permission,
+  type PermissionStatus as LibraryStatus,
+} from 'react-native-permissions';
+import type {
+  PermissionName,
+  PermissionService,
+  PermissionStatus,
+} from '../PermissionService';
+
+function getPlatformPermissions(
+  name: Exclude<PermissionName, 'notifications'>,
+): Permission[] {
+  const { ANDROID, IOS } = PERMISSIONS;
+  const ios = {
+    camera: [IOS.CAMERA],
+    location: [IOS.LOCATION_WHEN_IN_USE],
+    backgroundLocation: [IOS.LOCATION_ALWAYS],
+  };
+  const android = {
+    camera: [ANDROID.CAMERA],
+    location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+    backgroundLocation: [ANDROID.ACCESS_BACKGROUND_LOCATION],
+  };
+  return (Platform.OS === 'ios' ? ios : android)[name];
+}
+
+/** One grant is enough: an approximate position is still a position. */
+function combineStatuses(statuses: LibraryStatus[]): PermissionStatus {
+  if (statuses.includes('granted') || statuses.includes('limited')) {
+    return 'granted';
+  }
+  if (statuses.includes('denied')) {
+    return 'requestable';
+  }
+  return statuses.includes('blocked') ? 'blocked' : 'unavailable';
+}
+
+export const nativePermissions: PermissionService = {
+  async checkPermission(name) {
+    return combineStatuses(
+      name === 'notifications'
+        ? [(await checkNotifications()).status]
+        : Object.values(await checkMultiple(getPlatformPermissions(name))),
+    );
+  },
+  async requestPermission(name) {
+    return combineStatuses(
+      name === 'notifications'
+        ? [(await requestNotifications(['alert', 'badge', 'sound'])).status]
+        : Object.values(await requestMultiple(getPlatformPermissions(name))),
+    );
+  },
+  openSystemSettings: () => openSettings(),
+};

@@ -1,0 +1,17 @@
+import { startAlertListeners } from './alertListeners';
+import { startDeviceListeners } from './deviceListeners';
+import type { ListenerContext } from './listenerSupport';
+import { startRealtimeListeners } from './realtimeListeners';
+import { startSessionListeners } from './sessionListeners';
+import { startSyncListeners } from './syncListeners';
+import { startTrackingListeners } from './trackingListeners';
+
+/** Starts everything that runs without a screen. Call it once, after the stored state has loaded. */
+export function startListeners(context: ListenerContext): void {
+  startSessionListeners(context);
+  startDeviceListeners(context);
+  startAlertListeners(context);
+  startSyncListeners(context);
+  startRealtimeListeners(context);
+  startTrackingListeners(context);
+}

@@ -1,0 +1,64 @@
+import {
+  combineReducers,
+  type Reducer,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { baseApi } from '../api/baseApi';
+import type { KeyValueStorage } from '../services/KeyValueStorage';
+import { alertsReducer } from './slices/alertsSlice';
+import { countriesReducer } from './slices/countriesSlice';
+import { deviceReducer } from './slices/deviceSlice';
+import { feedbackReducer } from './slices/feedbackSlice';
+import { messagesReducer } from './slices/messagesSlice';
+import { positionReducer } from './slices/positionSlice';
+import { sessionReducer } from './slices/sessionSlice';
+import { settingsReducer } from './slices/settingsSlice';
+import { staysReducer } from './slices/staysSlice';
+import { trackingReducer } from './slices/trackingSlice';
+import { writeQueueReducer } from './slices/writeQueueSlice';
+
+/** Raise it, and add a redux-persist migration, when the shape of a persisted slice changes. */
+export const STORAGE_VERSION = 1;
+
+/** Each has its own storage entry. All of them load before the first screen, so keep them small. */
+const PERSISTED_REDUCERS = {
+  alerts: alertsReducer,
+  countries: countriesReducer,
+  position: positionReducer,
+  session: sessionReducer,
+  settings: settingsReducer,
+  stays: staysReducer,
+  tracking: trackingReducer,
+  writeQueue: writeQueueReducer,
+};
+
+const TRANSIENT_REDUCERS = {
+  api: baseApi.reducer,
+  device: deviceReducer,
+  feedback: feedbackReducer,
+  messages: messagesReducer,
+};
+
+export type RootState = StateFromReducersMapObject<
+  typeof PERSISTED_REDUCERS & typeof TRANSIENT_REDUCERS
+>;
+
+export function createRootReducer(
+  storage: KeyValueStorage,
+): Reducer<RootState> {
+  const persistedEntries = Object.entries(PERSISTED_REDUCERS).map(
+    ([key, reducer]) => [
+      key,
+      // With a timeout, redux-persist would overwrite an entry whose read is merely slow.
+      persistReducer(
+        { key, storage, version: STORAGE_VERSION, timeout: 0 },
+        reducer as Reducer,
+      ),
+    ],
+  );
+  return combineReducers({
+    ...(Object.fromEntries(persistedEntries) as typeof PERSISTED_REDUCERS),
+    ...TRANSIENT_REDUCERS,
+  });
+}
