@@ -1,0 +1,71 @@
+import type { PhonePlatform } from '../../src/services/LinkService';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '../../src/services/PermissionService';
+import type { Coordinates } from '../../src/utils/coordinates';
+import { ObservableState } from './ObservableState';
+
+/** The phone that the fake services simulate. The Device panel and the tests change it. */
+export interface FakeDeviceState {
+  platform: PhonePlatform;
+  languageCode: string;
+  isAirplaneMode: boolean;
+  isForeground: boolean;
+  /** null simulates a location provider that never answers. */
+  position: Coordinates | null;
+  permissions: Record<PermissionName, PermissionStatus>;
+  /** What the user answers to a permission prompt. */
+  promptAnswer: 'granted' | 'blocked';
+  canOpenLinks: boolean;
+  lastOpenedUrl: string | null;
+  incomingLink: { url: string } | null;
+  clipboardText: string;
+  isKeychainLocked: boolean;
+  backgroundWakeCount: number;
+  keepRunningCount: number;
+}
+
+export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
+  platform: 'ios',
+  languageCode: 'en',
+  isAirplaneMode: false,
+  isForeground: true,
+  position: { lat: -1.2864, lng: 36.8172 },
+  permissions: {
+    camera: 'requestable',
+    location: 'granted',
+    backgroundLocation: 'granted',
+    notifications: 'granted',
+  },
+  promptAnswer: 'granted',
+  canOpenLinks: true,
+  lastOpenedUrl: null,
+  incomingLink: null,
+  clipboardText: '',
+  isKeychainLocked: false,
+  backgroundWakeCount: 0,
+  keepRunningCount: 0,
+};
+
+export class FakeDevice extends ObservableState<FakeDeviceState> {
+  constructor(overrides: Partial<FakeDeviceState> = {}) {
+    const permissions = {
+      ...DEFAULT_DEVICE_STATE.permissions,
+      ...overrides.permissions,
+    };
+    super({ ...DEFAULT_DEVICE_STATE, ...overrides, permissions });
+  }
+
+  setPermission(name: PermissionName, status: PermissionStatus): void {
+    this.updateState({
+      permissions: { ...this.state.permissions, [name]: status },
+    });
+  }
+
+  wakeApp(): void {
+    this.updateState({
+      backgroundWakeCount: this.state.backgroundWakeCount + 1,
+    });
+  }
+}

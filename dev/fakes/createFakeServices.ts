@@ -1,0 +1,49 @@
+import type { Services } from '../../src/services/Services';
+import { createFakeBackground } from './fakeBackground';
+import type { FakeDevice } from './FakeDevice';
+import { createFakeLinks } from './fakeLinks';
+import { createFakeLocation } from './fakeLocation';
+import { createFakeNetwork, type Transport } from './fakeNetwork';
+import { createFakePermissions } from './fakePermissions';
+import { createFakeTokenStorage } from './fakeTokenStorage';
+import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
+
+/** What differs between the browser preview and Jest. */
+export interface FakeHost {
+  transport: Transport;
+  storage: KeyValueStorage;
+  keychain: KeyValueStorage;
+}
+
+export function createFakeServices(
+  device: FakeDevice,
+  { transport, keychain, ...hostServices }: FakeHost,
+): Services {
+  return {
+    ...hostServices,
+    background: createFakeBackground(device),
+    clipboard: {
+      readText: async () => device.state.clipboardText,
+      writeText: clipboardText => device.updateState({ clipboardText }),
+    },
+    haptics: { playPattern: () => undefined },
+    lifecycle: {
+      isForeground: () => device.state.isForeground,
+      onForegroundChange: listener =>
+        device.observeField('isForeground', listener),
+    },
+    links: createFakeLinks(device),
+    locale: {
+      getLocale: () => ({
+        languageCodes: [device.state.languageCode],
+        regionCode: 'GB',
+        uses24HourClock: true,
+        usesMetricSystem: true,
+      }),
+    },
+    location: createFakeLocation(device),
+    network: createFakeNetwork(device, transport),
+    permissions: createFakePermissions(device),
+    tokenStorage: createFakeTokenStorage(device, keychain),
+  };
+}

@@ -1,0 +1,200 @@
+import { baseApi as api } from '../../src/api/baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: build => ({
+    listStaffAlerts: build.query<
+      ListStaffAlertsApiResponse,
+      ListStaffAlertsApiArg
+    >({
+      query: queryArg => ({
+        url: `/staff/alerts`,
+        params: {
+          state: queryArg.state,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getStaffAlert: build.query<GetStaffAlertApiResponse, GetStaffAlertApiArg>({
+      query: queryArg => ({
+        url: `/staff/alerts/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    resolveAlert: build.mutation<ResolveAlertApiResponse, ResolveAlertApiArg>({
+      query: queryArg => ({
+        url: `/staff/alerts/${encodeURIComponent(String(queryArg.id))}/resolve`,
+        method: 'POST',
+      }),
+    }),
+    listThreadMessages: build.query<
+      ListThreadMessagesApiResponse,
+      ListThreadMessagesApiArg
+    >({
+      query: queryArg => ({
+        url: `/staff/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+        params: {
+          since: queryArg.since,
+        },
+      }),
+    }),
+    sendStaffMessage: build.mutation<
+      SendStaffMessageApiResponse,
+      SendStaffMessageApiArg
+    >({
+      query: queryArg => ({
+        url: `/staff/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+        method: 'POST',
+        body: queryArg.staffMessageCreate,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as staffApi };
+export type ListStaffAlertsApiResponse =
+  /** status 200 Successful Response */ StaffAlertList;
+export type ListStaffAlertsApiArg = {
+  state?: AlertState[] | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetStaffAlertApiResponse =
+  /** status 200 Successful Response */ StaffAlertDetail;
+export type GetStaffAlertApiArg = {
+  id: string;
+};
+export type ResolveAlertApiResponse =
+  /** status 200 Successful Response */ StaffAlertDetail;
+export type ResolveAlertApiArg = {
+  id: string;
+};
+export type ListThreadMessagesApiResponse =
+  /** status 200 Successful Response */ MessageList;
+export type ListThreadMessagesApiArg = {
+  id: string;
+  since?: number;
+};
+export type SendStaffMessageApiResponse =
+  /** status 201 Successful Response */ MessageRead;
+export type SendStaffMessageApiArg = {
+  id: string;
+  staffMessageCreate: StaffMessageCreate;
+};
+export type AlertKind = 'emergency' | 'missed_check_in';
+export type AlertState = 'sent' | 'acknowledged' | 'cancelled' | 'resolved';
+export type TravellerRead = {
+  id: string;
+  clientId: string;
+  email: string;
+  name: string | null;
+  mobile: string | null;
+  homeCountry: string | null;
+  emergencyContactName: string | null;
+  emergencyContactPhone: string | null;
+  trackingEnabled: boolean;
+  createdAt: string;
+};
+export type StaffAlertRead = {
+  id: string;
+  userId: string | null;
+  clientId: string;
+  threadId: string | null;
+  kind: AlertKind;
+  state: AlertState;
+  note: string | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  positionRecordedAt: string | null;
+  stayCity: string | null;
+  stayCountryCode: string | null;
+  createdAt: string;
+  receivedAt: string;
+  acknowledgedAt: string | null;
+  acknowledgedByName: string | null;
+  cancelledAt: string | null;
+  /** A cancellation arrived too late to close the alert; an officer must confirm. */
+  cancelRequestedAt: string | null;
+  safeReportedAt: string | null;
+  closedAt: string | null;
+  traveller: TravellerRead | null;
+  /** The coordinates, else the Stay city, else "position unknown". */
+  positionText: string;
+};
+export type StaffAlertList = {
+  items: StaffAlertRead[];
+  nextCursor: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+};
+export type AlertEventType =
+  | 'raised'
+  | 'notified'
+  | 'notification_failed'
+  | 'reminded'
+  | 'escalated'
+  | 'acknowledged'
+  | 'cancel_requested'
+  | 'safe_reported'
+  | 'signed_in_elsewhere'
+  | 'unregistered'
+  | 'checked_in_late'
+  | 'cancelled'
+  | 'resolved';
+export type AlertEventRead = {
+  type: AlertEventType;
+  staffName: string | null;
+  occurredAt: string;
+};
+export type StaffAlertDetail = {
+  id: string;
+  userId: string | null;
+  clientId: string;
+  threadId: string | null;
+  kind: AlertKind;
+  state: AlertState;
+  note: string | null;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  positionRecordedAt: string | null;
+  stayCity: string | null;
+  stayCountryCode: string | null;
+  createdAt: string;
+  receivedAt: string;
+  acknowledgedAt: string | null;
+  acknowledgedByName: string | null;
+  cancelledAt: string | null;
+  /** A cancellation arrived too late to close the alert; an officer must confirm. */
+  cancelRequestedAt: string | null;
+  safeReportedAt: string | null;
+  closedAt: string | null;
+  traveller: TravellerRead | null;
+  timeline: AlertEventRead[];
+  /** The coordinates, else the Stay city, else "position unknown". */
+  positionText: string;
+};
+export type SenderRole = 'traveller' | 'officer' | 'system';
+export type Severity = 'info' | 'warning' | 'critical';
+export type MessageRead = {
+  id: string;
+  threadId: string;
+  sequence: number;
+  senderRole: SenderRole;
+  senderName: string | null;
+  body: string;
+  severity: Severity;
+  sentAt: string;
+  readAt: string | null;
+};
+export type MessageList = {
+  items: MessageRead[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type StaffMessageCreate = {
+  id: string;
+  body: string;
+  severity?: Severity;
+};
