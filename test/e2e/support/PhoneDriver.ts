@@ -1,0 +1,70 @@
+import { expect, type Page } from '@playwright/test';
+import type { FakeDeviceState } from '../../../dev/fakes/FakeDevice';
+import type { SessionRead } from '../../../src/api/generatedApi';
+import { createI18n } from '../../../src/locales/createI18n';
+
+/** Operates the app and its fake device in the preview. */
+export class PhoneDriver {
+  /** Translates to the language of the browser context. */
+  readonly t;
+
+  constructor(
+    readonly page: Page,
+    languageCode: string,
+  ) {
+    this.t = createI18n().getFixedT(languageCode);
+  }
+
+  /** Opens a fresh install. */
+  async openApp(deviceState: Partial<FakeDeviceState> = {}) {
+    await this.page.addInitScript(state => {
+      if (window === window.top && !localStorage.getItem('device')) {
+        localStorage.setItem('device', JSON.stringify(state));
+      }
+    }, deviceState);
+    await this.page.goto('/');
+  }
+
+  async openSignedIn(
+    session: SessionRead,
+    deviceState: Partial<FakeDeviceState> = {},
+  ) {
+    await this.openApp(deviceState);
+    await this.page.evaluate(value => window.preview.signIn(value), session);
+  }
+
+  async restartApp() {
+    await this.page.reload();
+  }
+
+  async updateDevice(changes: Partial<FakeDeviceState>) {
+    await this.page.evaluate(
+      value => window.preview.device.updateState(value),
+      changes,
+    );
+  }
+
+  readDevice() {
+    return this.page.evaluate(() => window.preview.device.state);
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getHeading(name: string | RegExp) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  /** Screens below the top of the stack stay in the page, so this matches visible text only. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  async holdEmergencyButton() {
+    await this.getButton(this.t('emergency.button.label')).hover();
+    await this.page.mouse.down();
+    await expect(this.getButton(this.t('emergency.minimise'))).toBeVisible();
+    await this.page.mouse.up();
+  }
+}

@@ -1,0 +1,57 @@
+import { selectOwnWrites } from '../../src/store/selectors/writeQueueSelectors';
+import { raiseAlert } from '../../src/store/thunks/alertThunks';
+import { enqueueWrite } from '../../src/store/thunks/writeQueueThunks';
+import { createErrorResponse, hangRequest } from '../support/FakeApi';
+import { startSignedInPhone } from '../support/TestPhone';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await startSignedInPhone();
+});
+
+function enqueueName(name) {
+  return phone.dispatchAction(
+    enqueueWrite('updateAccount', { userUpdate: { name } }),
+  );
+}
+
+it('sends writes in order after a restart', async () => {
+  await enqueueName('First');
+  await enqueueName('Second');
+  await jest.advanceTimersByTimeAsync(100);
+  const names = [];
+  phone.api.handleRoute('PATCH /me', ({ body }) => {
+    names.push(body.name);
+    return { data: body };
+  });
+
+  await phone.restartApp();
+
+  expect(names).toEqual(['First', 'Second']);
+});
+
+it('keeps a rejected write without blocking the next one', async () => {
+  await enqueueName('Invalid');
+  await enqueueName('Valid');
+  phone.api.handleRoute('PATCH /me', ({ body }) =>
+    body.name === 'Invalid'
+      ? createErrorResponse(422, 'validation_error')
+      : { data: body },
+  );
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(selectOwnWrites(phone.state)).toMatchObject([
+    { rejection: { status: 422 } },
+  ]);
+});
+
+it('does not make an alert wait behind a hanging write', async () => {
+  phone.api.handleRoute('PATCH /me', hangRequest);
+  await enqueueName('Slow');
+
+  await phone.dispatchAction(raiseAlert());
+
+  expect(phone.api.listRequests('POST /alerts')).toHaveLength(1);
+});

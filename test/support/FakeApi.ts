@@ -1,0 +1,81 @@
+/**
+ * The network of a test. A request without a handler fails like a network error. A handler gets
+ * `{ body, params, headers }` and returns `{ status = 200, data, headers }`.
+ */
+export class FakeApi {
+  requests = [];
+  sockets = [];
+  handlers = new Map();
+
+  /** `route` is like "POST /alerts". A later handler for the same route replaces the earlier one. */
+  handleRoute(route, handler) {
+    this.handlers.set(route, handler);
+  }
+
+  listRequests(route) {
+    return this.requests.filter(request => request.route === route);
+  }
+
+  httpAdapter = async config => {
+    const request = {
+      route: `${config.method.toUpperCase()} ${config.url}`,
+      body: config.data && JSON.parse(config.data),
+      params: config.params,
+      headers: config.headers,
+    };
+    this.requests.push(request);
+    const handler = this.handlers.get(request.route) ?? failRequest;
+    const timeout = new Promise((_resolve, reject) =>
+      setTimeout(reject, config.timeout),
+    );
+    const response = await Promise.race([timeout, handler(request)]);
+    return { status: 200, headers: {}, config, ...response };
+  };
+
+  WebSocket = createSocketClass(this.sockets);
+}
+
+export async function failRequest() {
+  throw new Error('Network error.');
+}
+
+export function hangRequest() {
+  return new Promise(() => undefined);
+}
+
+export function createErrorResponse(status, code, headers = {}) {
+  return { status, data: { code, message: code }, headers };
+}
+
+/** A socket stays in the connecting state until the test calls `acceptConnection`. */
+function createSocketClass(sockets) {
+  return class FakeSocket extends EventTarget {
+    readyState = 0;
+    sentFrames = [];
+
+    constructor() {
+      super();
+      sockets.push(this);
+    }
+
+    acceptConnection() {
+      this.readyState = 1;
+      this.dispatchEvent(new Event('open'));
+    }
+
+    emitFrame(event, data = {}) {
+      this.dispatchEvent(
+        new MessageEvent('message', { data: JSON.stringify({ event, data }) }),
+      );
+    }
+
+    send(text) {
+      this.sentFrames.push(JSON.parse(text));
+    }
+
+    close(code = 1000) {
+      this.readyState = 3;
+      this.dispatchEvent(Object.assign(new Event('close'), { code }));
+    }
+  };
+}

@@ -1,0 +1,26 @@
+const MAX_ENTRY_BYTES = 2 * 1024 * 1024;
+
+/** Refuses entries over 2 MB, as Android's storage does. */
+export class MemoryStorage {
+  entries = new Map<string, string>();
+  isWriteFailing = false;
+
+  async getItem(key) {
+    return this.entries.get(key) ?? null;
+  }
+
+  async setItem(key, value) {
+    if (this.isWriteFailing || Buffer.byteLength(value) > MAX_ENTRY_BYTES) {
+      throw new Error(`The write of key ${key} failed.`);
+    }
+    this.entries.set(key, value);
+  }
+
+  async removeItem(key) {
+    this.entries.delete(key);
+  }
+
+  async getAllKeys() {
+    return [...this.entries.keys()];
+  }
+}
