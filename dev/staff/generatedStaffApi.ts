@@ -1,11 +1,11 @@
-import { baseApi as api } from '../../src/api/baseApi';
+import { baseApi as api } from "../../src/api/baseApi";
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
+  endpoints: (build) => ({
     listStaffAlerts: build.query<
       ListStaffAlertsApiResponse,
       ListStaffAlertsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/staff/alerts`,
         params: {
           state: queryArg.state,
@@ -15,21 +15,21 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getStaffAlert: build.query<GetStaffAlertApiResponse, GetStaffAlertApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/staff/alerts/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
     resolveAlert: build.mutation<ResolveAlertApiResponse, ResolveAlertApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/staff/alerts/${encodeURIComponent(String(queryArg.id))}/resolve`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
     listThreadMessages: build.query<
       ListThreadMessagesApiResponse,
       ListThreadMessagesApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/staff/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
         params: {
           since: queryArg.since,
@@ -40,9 +40,9 @@ const injectedRtkApi = api.injectEndpoints({
       SendStaffMessageApiResponse,
       SendStaffMessageApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/staff/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.staffMessageCreate,
       }),
     }),
@@ -79,8 +79,8 @@ export type SendStaffMessageApiArg = {
   id: string;
   staffMessageCreate: StaffMessageCreate;
 };
-export type AlertKind = 'emergency' | 'missed_check_in';
-export type AlertState = 'sent' | 'acknowledged' | 'cancelled' | 'resolved';
+export type AlertKind = "emergency" | "missed_check_in";
+export type AlertState = "sent" | "acknowledged" | "cancelled" | "resolved";
 export type TravellerRead = {
   id: string;
   clientId: string;
@@ -129,19 +129,19 @@ export type ErrorResponse = {
   message: string;
 };
 export type AlertEventType =
-  | 'raised'
-  | 'notified'
-  | 'notification_failed'
-  | 'reminded'
-  | 'escalated'
-  | 'acknowledged'
-  | 'cancel_requested'
-  | 'safe_reported'
-  | 'signed_in_elsewhere'
-  | 'unregistered'
-  | 'checked_in_late'
-  | 'cancelled'
-  | 'resolved';
+  | "raised"
+  | "notified"
+  | "notification_failed"
+  | "reminded"
+  | "escalated"
+  | "acknowledged"
+  | "cancel_requested"
+  | "safe_reported"
+  | "signed_in_elsewhere"
+  | "unregistered"
+  | "checked_in_late"
+  | "cancelled"
+  | "resolved";
 export type AlertEventRead = {
   type: AlertEventType;
   staffName: string | null;
@@ -175,8 +175,8 @@ export type StaffAlertDetail = {
   /** The coordinates, else the Stay city, else "position unknown". */
   positionText: string;
 };
-export type SenderRole = 'traveller' | 'officer' | 'system';
-export type Severity = 'info' | 'warning' | 'critical';
+export type SenderRole = "traveller" | "officer" | "system";
+export type Severity = "info" | "warning" | "critical";
 export type MessageRead = {
   id: string;
   threadId: string;

@@ -1,15 +1,15 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
+  endpoints: (build) => ({
     raiseAlert: build.mutation<RaiseAlertApiResponse, RaiseAlertApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/alerts`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.alertCreate,
       }),
     }),
     listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/alerts`,
         params: {
           cursor: queryArg.cursor,
@@ -18,23 +18,23 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     cancelAlert: build.mutation<CancelAlertApiResponse, CancelAlertApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/alerts/${encodeURIComponent(String(queryArg.id))}/cancel`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.alertCancel,
       }),
     }),
     reportSafe: build.mutation<ReportSafeApiResponse, ReportSafeApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/alerts/${encodeURIComponent(String(queryArg.id))}/safe`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
     refreshSession: build.mutation<
       RefreshSessionApiResponse,
       RefreshSessionApiArg
     >({
-      query: () => ({ url: `/auth/refresh`, method: 'POST' }),
+      query: () => ({ url: `/auth/refresh`, method: "POST" }),
     }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/me` }),
@@ -43,9 +43,9 @@ const injectedRtkApi = api.injectEndpoints({
       UpdateAccountApiResponse,
       UpdateAccountApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/me`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.userUpdate,
       }),
     }),
@@ -53,10 +53,10 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({ url: `/health` }),
     }),
     listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/countries`,
         headers: {
-          'If-None-Match': queryArg['If-None-Match'],
+          "If-None-Match": queryArg["If-None-Match"],
         },
       }),
     }),
@@ -64,14 +64,14 @@ const injectedRtkApi = api.injectEndpoints({
       UploadLocationsApiResponse,
       UploadLocationsApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/locations`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.locationBatch,
       }),
     }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/messages`,
         params: {
           since: queryArg.since,
@@ -79,25 +79,25 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/messages`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.messageCreate,
       }),
     }),
     listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/countries/${encodeURIComponent(String(queryArg.code))}/places`,
         headers: {
-          'If-None-Match': queryArg['If-None-Match'],
+          "If-None-Match": queryArg["If-None-Match"],
         },
       }),
     }),
     listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/countries/${encodeURIComponent(String(queryArg.code))}/areas`,
         headers: {
-          'If-None-Match': queryArg['If-None-Match'],
+          "If-None-Match": queryArg["If-None-Match"],
         },
       }),
     }),
@@ -108,9 +108,9 @@ const injectedRtkApi = api.injectEndpoints({
       ExchangeFramesApiResponse,
       ExchangeFramesApiArg
     >({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/realtime`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.clientFrame,
       }),
     }),
@@ -156,7 +156,7 @@ export type GetHealthApiArg = void;
 export type ListCountriesApiResponse =
   /** status 200 Successful Response */ CountryList;
 export type ListCountriesApiArg = {
-  'If-None-Match'?: string;
+  "If-None-Match"?: string;
 };
 export type UploadLocationsApiResponse =
   /** status 200 Successful Response */ LocationBatchResult;
@@ -177,13 +177,13 @@ export type ListPlacesApiResponse =
   /** status 200 Successful Response */ PlaceList;
 export type ListPlacesApiArg = {
   code: string;
-  'If-None-Match'?: string;
+  "If-None-Match"?: string;
 };
 export type ListAreasApiResponse =
   /** status 200 Successful Response */ AreaList;
 export type ListAreasApiArg = {
   code: string;
-  'If-None-Match'?: string;
+  "If-None-Match"?: string;
 };
 export type ListStaysApiResponse =
   /** status 200 Successful Response */ StayList;
@@ -192,8 +192,8 @@ export type ExchangeFramesApiResponse = /** status 200  */ ServerFrame;
 export type ExchangeFramesApiArg = {
   clientFrame: ClientFrame;
 };
-export type AlertKind = 'emergency' | 'missed_check_in';
-export type AlertState = 'sent' | 'acknowledged' | 'cancelled' | 'resolved';
+export type AlertKind = "emergency" | "missed_check_in";
+export type AlertState = "sent" | "acknowledged" | "cancelled" | "resolved";
 export type AlertRead = {
   id: string;
   userId: string | null;
@@ -296,7 +296,7 @@ export type UserUpdate = {
   trackingEnabled?: boolean | null;
 };
 export type Health = {
-  status: 'ok';
+  status: "ok";
 };
 export type EmergencyNumber = {
   label: string;
@@ -313,7 +313,7 @@ export type CountryList = {
 export type LocationBatchResult = {
   acceptedCount: number;
 };
-export type LocationReason = 'tracking' | 'emergency';
+export type LocationReason = "tracking" | "emergency";
 export type LocationPointCreate = {
   id: string;
   lat: number;
@@ -327,8 +327,8 @@ export type LocationBatch = {
   /** Device time of the request; corrects a wrong device clock. */
   sentAt?: string | null;
 };
-export type SenderRole = 'traveller' | 'officer' | 'system';
-export type Severity = 'info' | 'warning' | 'critical';
+export type SenderRole = "traveller" | "officer" | "system";
+export type Severity = "info" | "warning" | "critical";
 export type MessageRead = {
   id: string;
   threadId: string;
@@ -350,8 +350,8 @@ export type MessageCreate = {
   threadId: string;
   body: string;
 };
-export type PlaceType = 'hospital' | 'office' | 'hotel' | 'embassy' | 'other';
-export type PlaceSource = 'provider' | 'company';
+export type PlaceType = "hospital" | "office" | "hotel" | "embassy" | "other";
+export type PlaceSource = "provider" | "company";
 export type PlaceRead = {
   id: string;
   clientId: string | null;
@@ -396,23 +396,23 @@ export type StayList = {
 };
 export type EmptyData = {};
 export type ReadyFrame = {
-  event: 'ready';
+  event: "ready";
   data: EmptyData;
 };
 export type PongFrame = {
-  event: 'pong';
+  event: "pong";
   data: EmptyData;
 };
 export type MessageNewFrame = {
-  event: 'message:new';
+  event: "message:new";
   data: MessageRead;
 };
 export type AlertStateFrame = {
-  event: 'alert:state';
+  event: "alert:state";
   data: AlertRead;
 };
 export type ErrorFrame = {
-  event: 'error';
+  event: "error";
   data: ErrorResponse;
 };
 export type ServerFrame =
@@ -421,23 +421,23 @@ export type Credentials = {
   token: string;
 };
 export type AuthenticateFrame = {
-  event: 'authenticate';
+  event: "authenticate";
   data: Credentials;
 };
 export type MessageSendFrame = {
-  event: 'message:send';
+  event: "message:send";
   data: MessageCreate;
 };
 export type PingFrame = {
-  event: 'ping';
+  event: "ping";
 };
 export type ClientFrame =
   | ({
-      event: 'authenticate';
+      event: "authenticate";
     } & AuthenticateFrame)
   | ({
-      event: 'message:send';
+      event: "message:send";
     } & MessageSendFrame)
   | ({
-      event: 'ping';
+      event: "ping";
     } & PingFrame);

@@ -133,6 +133,7 @@
     left: max(454px, 50% - 68px);
     display: flex;
     max-width: 540px;
+    background: none;
   }
   .panels-close {
     display: none;
