@@ -1,4 +1,5 @@
 import type { PhonePlatform } from '../../src/services/LinkService';
+import type { AppNotification } from '../../src/services/NotificationService';
 import type {
   PermissionName,
   PermissionStatus,
@@ -24,6 +25,13 @@ export interface FakeDeviceState {
   isKeychainLocked: boolean;
   backgroundWakeCount: number;
   keepRunningCount: number;
+  /** The displayed notifications, newest first. */
+  notifications: AppNotification[];
+  /** Earliest first. */
+  scheduledNotifications: (AppNotification & { displayTime: number })[];
+  /** A press that the app has not handled yet. */
+  pressedNotification: AppNotification | null;
+  soundCount: number;
 }
 
 export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
@@ -46,6 +54,10 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   isKeychainLocked: false,
   backgroundWakeCount: 0,
   keepRunningCount: 0,
+  notifications: [],
+  scheduledNotifications: [],
+  pressedNotification: null,
+  soundCount: 0,
 };
 
 export class FakeDevice extends ObservableState<FakeDeviceState> {
@@ -60,6 +72,16 @@ export class FakeDevice extends ObservableState<FakeDeviceState> {
   setPermission(name: PermissionName, status: PermissionStatus): void {
     this.updateState({
       permissions: { ...this.state.permissions, [name]: status },
+    });
+  }
+
+  pressNotification(notification: AppNotification): void {
+    this.updateState({
+      isForeground: true,
+      pressedNotification: notification,
+      notifications: this.state.notifications.filter(
+        ({ id }) => id !== notification.id,
+      ),
     });
   }
 

@@ -4,6 +4,7 @@ import type { FakeDevice } from './FakeDevice';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeNetwork, type Transport } from './fakeNetwork';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakePermissions } from './fakePermissions';
 import { createFakeTokenStorage } from './fakeTokenStorage';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
@@ -43,6 +44,7 @@ export function createFakeServices(
     },
     location: createFakeLocation(device),
     network: createFakeNetwork(device, transport),
+    notifications: createFakeNotifications(device),
     permissions: createFakePermissions(device),
     tokenStorage: createFakeTokenStorage(device, keychain),
   };

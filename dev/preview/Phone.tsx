@@ -5,6 +5,7 @@ import {
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
+import { NotificationList } from './NotificationList';
 import type { PreviewControls } from './previewControls';
 import { useDeviceState } from './useDeviceState';
 
@@ -37,6 +38,7 @@ export function Phone({
       </div>
       {!isForeground && (
         <div className="phone-launcher">
+          <NotificationList device={device} />
           <p>Havenline is in the background.</p>
           <button onClick={() => device.updateState({ isForeground: true })}>
             Open Havenline

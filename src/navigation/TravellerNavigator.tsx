@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useRequestedRoute } from './useRequestedRoute';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 /** The screens of a signed-in traveller. */
 export function TravellerNavigator(): ReactElement {
+  useRequestedRoute();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

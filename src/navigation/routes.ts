@@ -23,6 +23,13 @@ export type RootRoutes = {
   Thread: { threadId: string };
 };
 
+/** A route with its parameters, as plain data. */
+export type RouteTarget = {
+  [Name in keyof RootRoutes]: undefined extends RootRoutes[Name]
+    ? { name: Name; params?: RootRoutes[Name] }
+    : { name: Name; params: RootRoutes[Name] };
+}[keyof RootRoutes];
+
 export type RootScreenProps<Name extends keyof RootRoutes> =
   NativeStackScreenProps<RootRoutes, Name>;
 

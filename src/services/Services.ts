@@ -7,6 +7,7 @@ import type { LinkService } from './LinkService';
 import type { LocaleService } from './LocaleService';
 import type { LocationService } from './LocationService';
 import type { NetworkService } from './NetworkService';
+import type { NotificationService } from './NotificationService';
 import type { PermissionService } from './PermissionService';
 import type { TokenStorage } from './TokenStorage';
 
@@ -20,6 +21,7 @@ export interface Services {
   locale: LocaleService;
   location: LocationService;
   network: NetworkService;
+  notifications: NotificationService;
   permissions: PermissionService;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

@@ -11,6 +11,7 @@ import { countriesReducer } from './slices/countriesSlice';
 import { deviceReducer } from './slices/deviceSlice';
 import { feedbackReducer } from './slices/feedbackSlice';
 import { messagesReducer } from './slices/messagesSlice';
+import { navigationReducer } from './slices/navigationSlice';
 import { positionReducer } from './slices/positionSlice';
 import { sessionReducer } from './slices/sessionSlice';
 import { settingsReducer } from './slices/settingsSlice';
@@ -38,6 +39,7 @@ const TRANSIENT_REDUCERS = {
   device: deviceReducer,
   feedback: feedbackReducer,
   messages: messagesReducer,
+  navigation: navigationReducer,
 };
 
 export type RootState = StateFromReducersMapObject<

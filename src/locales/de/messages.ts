@@ -1,1 +1,8 @@
-export const messages = {};
+export const messages = {
+  channels: {
+    critical: 'Kritische Warnungen',
+    warning: 'Warnungen und Erinnerungen',
+    info: 'Nachrichten',
+    silent: 'Lautlose Nachrichten',
+  },
+};

@@ -1,1 +1,8 @@
-export const messages = {};
+export const messages = {
+  channels: {
+    critical: 'Critical warnings',
+    warning: 'Warnings and reminders',
+    info: 'Messages',
+    silent: 'Silent messages',
+  },
+};

@@ -9,6 +9,7 @@ import { nativeLinks } from './nativeLinks';
 import { nativeLocale } from './nativeLocale';
 import { nativeLocation } from './nativeLocation';
 import { createNativeNetwork } from './nativeNetwork';
+import { createNativeNotifications } from './nativeNotifications';
 import { nativePermissions } from './nativePermissions';
 import { nativeTokenStorage } from './nativeTokenStorage';
 
@@ -22,6 +23,7 @@ export function createNativeServices(config: AppConfig): Services {
     locale: nativeLocale,
     location: nativeLocation,
     network: createNativeNetwork(config.apiUrl),
+    notifications: createNativeNotifications(),
     permissions: nativePermissions,
     storage: createAsyncStorage('havenline'),
     tokenStorage: nativeTokenStorage,

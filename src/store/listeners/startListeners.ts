@@ -1,6 +1,7 @@
 import { startAlertListeners } from './alertListeners';
 import { startDeviceListeners } from './deviceListeners';
 import type { ListenerContext } from './listenerSupport';
+import { startNotificationListeners } from './notificationListeners';
 import { startRealtimeListeners } from './realtimeListeners';
 import { startSessionListeners } from './sessionListeners';
 import { startSyncListeners } from './syncListeners';
@@ -10,6 +11,7 @@ import { startTrackingListeners } from './trackingListeners';
 export function startListeners(context: ListenerContext): void {
   startSessionListeners(context);
   startDeviceListeners(context);
+  startNotificationListeners(context);
   startAlertListeners(context);
   startSyncListeners(context);
   startRealtimeListeners(context);
