@@ -1,23 +1,62 @@
-"""The log of staff reads of travellers' positions."""
+"""The log of who read travellers' positions."""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import insert
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from havenline.accounts.models import User
+from havenline.core.clock import get_current_time
+from havenline.core.pagination import Page, PageRequest, fetch_page
 from havenline.locations.models import AccessContext, LocationAccess
 from havenline.staff.models import StaffMember
 
 
+def build_upsert_statement() -> Insert:
+    """Selecting from `users` skips a concurrently erased user, and the order prevents deadlocks."""
+    names = ("staff_id", "context", "hour_start", "first_read_at", "last_read_at")
+    columns = LocationAccess.__table__.columns
+    reads = (
+        select(User.id, *(bindparam(name, type_=columns[name].type) for name in names))
+        .where(User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid))))
+        .order_by(User.id)
+        .with_for_update(read=True, key_share=True)
+    )
+    statement = insert(LocationAccess).from_select(
+        ["user_id", *names], reads, include_defaults=False
+    )
+    return statement.on_conflict_do_update(
+        index_elements=["user_id", "hour_start", "staff_id", "context"],
+        set_={
+            "last_read_at": statement.excluded.last_read_at,
+            "read_count": LocationAccess.read_count + 1,
+        },
+    )
+
+
+UPSERT_READS = build_upsert_statement()
+
+
 async def record_position_reads(
-    db: AsyncSession, staff: StaffMember, user_ids: Collection[UUID], context: AccessContext
+    db: AsyncSession, staff: StaffMember | None, user_ids: Collection[UUID], context: AccessContext
 ) -> None:
-    if user_ids:
-        await db.execute(
-            insert(LocationAccess),
-            [
-                {"user_id": user_id, "staff_id": staff.id, "context": context}
-                for user_id in user_ids
-            ],
-        )
+    """Count one read of each of `user_ids`. `staff` is None for a webhook delivery."""
+    if not user_ids:
+        return
+    now = get_current_time()
+    parameters = {
+        "user_ids": list(user_ids),
+        "staff_id": staff.id if staff else None,
+        "context": context,
+        "hour_start": now.replace(minute=0, second=0, microsecond=0),
+        "first_read_at": now,
+        "last_read_at": now,
+    }
+    await (await db.connection()).execute(UPSERT_READS, parameters)
+
+
+async def list_accesses(db: AsyncSession, user_id: UUID, page: PageRequest) -> Page[LocationAccess]:
+    query = select(LocationAccess).where(LocationAccess.user_id == user_id)
+    return await fetch_page(db, query, LocationAccess.hour_start, LocationAccess.id, page)

@@ -2,7 +2,14 @@ from uuid import UUID
 
 from pydantic import Field
 
-from havenline.core.schemas import AccuracyMeters, ApiModel, Latitude, Longitude, Timestamp
+from havenline.core.schemas import (
+    AccuracyMeters,
+    ApiModel,
+    CountryCode,
+    Latitude,
+    Longitude,
+    Timestamp,
+)
 from havenline.locations.models import LocationReason
 
 
@@ -13,6 +20,7 @@ class LocationPointCreate(ApiModel):
     accuracy_m: AccuracyMeters
     recorded_at: Timestamp
     reason: LocationReason
+    country_code: CountryCode | None = None
 
 
 class LocationBatch(ApiModel):
