@@ -321,6 +321,7 @@ export type LocationPointCreate = {
   accuracyM: number;
   recordedAt: string;
   reason: LocationReason;
+  countryCode?: string | null;
 };
 export type LocationBatch = {
   points: LocationPointCreate[];

@@ -179,17 +179,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_client_id"), "users", ["client_id"], unique=False)
     op.create_table(
+        "history_deletions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_history_deletions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_history_deletions")),
+    )
+    op.create_table(
         "location_accesses",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("staff_id", sa.Uuid(), nullable=False),
-        sa.Column("context", sa.Enum("alert", name="accesscontext"), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
         sa.Column(
-            "accessed_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
+            "context",
+            sa.Enum(
+                "alert", "webhook", "traveller_list", "history", "warning", name="accesscontext"
+            ),
             nullable=False,
         ),
+        sa.Column("hour_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("first_read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_count", sa.Integer(), server_default="1", nullable=False),
         sa.ForeignKeyConstraint(
             ["staff_id"], ["staff_members.id"], name=op.f("fk_location_accesses_staff_id")
         ),
@@ -197,12 +210,17 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_location_accesses_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_location_accesses")),
+        sa.UniqueConstraint(
+            "user_id",
+            "hour_start",
+            "staff_id",
+            "context",
+            name=op.f("uq_location_accesses_user_id_hour_start_staff_id_context"),
+            postgresql_nulls_not_distinct=True,
+        ),
     )
     op.create_index(
-        op.f("ix_location_accesses_user_id_accessed_at"),
-        "location_accesses",
-        ["user_id", "accessed_at"],
-        unique=False,
+        op.f("ix_location_accesses_hour_start"), "location_accesses", ["hour_start"], unique=False
     )
     op.create_table(
         "location_points",
@@ -211,6 +229,7 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=True),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "reason", sa.Enum("tracking", "emergency", name="locationreason"), nullable=False
@@ -219,6 +238,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_location_points_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_location_points")),
+    )
+    op.create_index(
+        op.f("ix_location_points_recorded_at"), "location_points", ["recorded_at"], unique=False
     )
     op.create_index(
         op.f("ix_location_points_user_id_recorded_at"),
@@ -279,6 +301,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_table(
+        "tracking_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("has_device_time", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_tracking_changes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tracking_changes")),
+    )
+    op.create_index(
+        op.f("ix_tracking_changes_user_id"), "tracking_changes", ["user_id"], unique=False
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -378,6 +415,30 @@ def upgrade() -> None:
         ["user_id", "received_at"],
         unique=False,
     )
+    op.create_table(
+        "latest_positions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "reason", sa.Enum("tracking", "emergency", name="locationreason"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"], ["location_points.id"], name=op.f("fk_latest_positions_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_latest_positions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_latest_positions")),
+    )
+    op.create_index(
+        op.f("ix_latest_positions_country_code"), "latest_positions", ["country_code"], unique=False
+    )
+    op.create_index(op.f("ix_latest_positions_id"), "latest_positions", ["id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Text(), server_default=sa.text("gen_random_uuid()"), nullable=False),

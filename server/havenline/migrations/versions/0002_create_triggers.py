@@ -1,4 +1,4 @@
-"""Create the triggers that number messages and publish changes.
+"""Create the triggers that number messages, copy latest positions and publish changes.
 
 They are triggers so that a row that a console writes with SQL is delivered like any other.
 """
@@ -38,7 +38,26 @@ BEGIN
 END $$
 """
 
+COPY_LATEST_POSITIONS = """
+CREATE FUNCTION copy_latest_positions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO latest_positions AS latest
+        (user_id, id, lat, lng, accuracy_m, country_code, recorded_at, reason)
+    SELECT DISTINCT ON (user_id)
+        user_id, id, lat, lng, accuracy_m, country_code, recorded_at, reason
+    FROM changed_rows ORDER BY user_id, recorded_at DESC
+    ON CONFLICT (user_id) DO UPDATE SET
+        id = excluded.id, lat = excluded.lat, lng = excluded.lng, accuracy_m = excluded.accuracy_m,
+        country_code = excluded.country_code, recorded_at = excluded.recorded_at,
+        reason = excluded.reason
+    WHERE latest.recorded_at < excluded.recorded_at;
+    RETURN NULL;
+END $$
+"""
+
 TRIGGERS = [
+    """copy_latest AFTER INSERT ON location_points REFERENCING NEW TABLE AS changed_rows
+       FOR EACH STATEMENT EXECUTE FUNCTION copy_latest_positions()""",
     """assign_sequence BEFORE INSERT ON messages
        FOR EACH ROW EXECUTE FUNCTION assign_message_sequence()""",
     """notify_insert AFTER INSERT ON messages REFERENCING NEW TABLE AS changed_rows
@@ -59,7 +78,12 @@ TRIGGERS = [
 
 
 def upgrade() -> None:
-    for function in (ASSIGN_MESSAGE_SEQUENCE, NOTIFY_CHANGED_ROWS, NOTIFY_ACCESS_REVOKED):
+    for function in (
+        COPY_LATEST_POSITIONS,
+        ASSIGN_MESSAGE_SEQUENCE,
+        NOTIFY_CHANGED_ROWS,
+        NOTIFY_ACCESS_REVOKED,
+    ):
         op.execute(function)
     for trigger in TRIGGERS:
         op.execute(f"CREATE TRIGGER {trigger}")
