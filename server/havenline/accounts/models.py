@@ -1,10 +1,12 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, false, func, true
+from sqlalchemy import BigInteger, Identity, UniqueConstraint, exists, false, func, true
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
+from havenline.core.clock import get_current_time
 from havenline.core.database import Base, ClientReference, InsertTime, PrimaryKey, UserReference
 
 
@@ -53,3 +55,61 @@ class UserSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserReference] = mapped_column(index=True)
     created_at: Mapped[InsertTime]
+    # Set by a later sign-in. The session then lasts only while the user has an open alert.
+    superseded_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class InvitationStatus(StrEnum):
+    VALID = "valid"
+    EXPIRED = "expired"
+    USED = "used"
+
+
+class Invitation(Base):
+    __tablename__ = "invitations"
+
+    id: Mapped[PrimaryKey]
+    client_id: Mapped[ClientReference]
+    email: Mapped[str] = mapped_column(index=True)
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    used_at: Mapped[datetime | None]
+
+    @property
+    def status(self) -> InvitationStatus:
+        if self.used_at is not None:
+            return InvitationStatus.USED
+        if self.expires_at <= get_current_time():
+            return InvitationStatus.EXPIRED
+        return InvitationStatus.VALID
+
+
+class OneTimeCode(Base):
+    """A mailed code. Only the caller that `requester_key` names can guess or replace it."""
+
+    __tablename__ = "one_time_codes"
+    __table_args__ = (UniqueConstraint("email", "requester_key"),)
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str]
+    requester_key: Mapped[str]
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(server_default="0")
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class AuthEventType(StrEnum):
+    CODE_SENT = "code_sent"
+    GUESS_FAILED = "guess_failed"
+
+
+class AuthEvent(Base):
+    """Counted by the rate limits. `subject` is a sign-in's address or an invitation's id."""
+
+    __tablename__ = "auth_events"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    subject: Mapped[str] = mapped_column(index=True)
+    source: Mapped[str]
+    type: Mapped[AuthEventType]
+    occurred_at: Mapped[InsertTime] = mapped_column(index=True)

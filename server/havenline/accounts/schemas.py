@@ -1,14 +1,21 @@
 from datetime import datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import Field, StringConstraints
+
+from havenline.accounts.models import InvitationStatus
 from havenline.clients.schemas import ClientRead
 from havenline.core.schemas import (
     ApiModel,
     CountryCode,
+    EmailAddress,
     LongText,
     PhoneNumber,
     RequiredShortText,
 )
+
+MAX_INVITATIONS_PER_REQUEST = 10_000
 
 
 class UserUpdate(ApiModel):
@@ -51,3 +58,48 @@ class SessionRead(ApiModel):
     token: str
     user: UserRead
     client: ClientRead
+
+
+class InvitationLookup(ApiModel):
+    code: LongText
+
+
+class InvitationRead(ApiModel):
+    status: InvitationStatus
+    client_name: str
+
+
+class InvitationsCreate(ApiModel):
+    emails: list[LongText] = Field(min_length=1, max_length=MAX_INVITATIONS_PER_REQUEST)
+    client_id: UUID | None = Field(default=None, description="Required of an operator.")
+
+
+class InvitationResult(ApiModel):
+    email: str
+    status: Literal["invited", "rejected"]
+    reason: str | None = None
+
+
+class InvitationResultList(ApiModel):
+    items: list[InvitationResult]
+
+
+class EmailCodeCreate(ApiModel):
+    """Without `invitationCode`, this is a sign-in of a registered user."""
+
+    invitation_code: LongText | None = None
+    email: EmailAddress
+    requester_id: UUID | None = Field(
+        default=None,
+        description="A random id that ties a sign-in code to the caller. Without it, the code is "
+        "tied to the caller's IP address.",
+    )
+
+
+class EmailCodeRead(ApiModel):
+    expires_in_seconds: int
+    resend_after_seconds: int
+
+
+class EmailCodeVerification(EmailCodeCreate):
+    one_time_code: Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]

@@ -1,10 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from havenline.accounts.invitations import expire_invitations
 from havenline.accounts.models import User
 from havenline.accounts.schemas import AccountRead, UserRead, UserUpdate
+from havenline.accounts.sessions import revoke_sessions
 from havenline.clients.schemas import ClientRead
 from havenline.clients.service import get_client
 from havenline.core.errors import NotFoundError
@@ -36,3 +38,17 @@ async def get_user_for_staff(db: AsyncSession, staff: StaffMember, user_id: UUID
     if user is None:
         raise NotFoundError("Traveller", user_id)
     return user
+
+
+async def lock_address(db: AsyncSession, email: str) -> None:
+    """Serialize the transactions that change the access of `email`, across all processes."""
+    await db.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
+
+
+async def deactivate_user(db: AsyncSession, user: User) -> None:
+    """End the access of `user` until they accept a new invitation. Open alerts stay open."""
+    await lock_address(db, user.email)
+    await expire_invitations(db, user.client_id, [user.email])
+    await revoke_sessions(db, user)
+    await set_tracking_opt_in(db, user.id, False)
+    user.active = False

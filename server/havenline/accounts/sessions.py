@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from havenline.accounts.models import User, UserSession
@@ -20,13 +20,20 @@ from havenline.core.settings import Settings
 TOKEN_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
 
+IS_ENDED_SESSION = UserSession.superseded_at.is_not(None) & ~User.has_open_alert
+
 # Built once, because every traveller request runs it.
 SESSION_QUERY = (
     select(User.id, User.client_id, ClientCompany.feature_flags, ClientCompany.active)
     .join_from(UserSession, User)
     .join(ClientCompany)
-    .where(UserSession.id == bindparam("session_id"), User.active)
+    .where(UserSession.id == bindparam("session_id"), User.active, ~IS_ENDED_SESSION)
 )
+
+
+class ClientInactiveError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(403, "client_inactive", "The client company's access has ended.")
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,6 +71,28 @@ async def create_session(db: AsyncSession, settings: Settings, user: User) -> Se
     return await issue_token(db, settings, user.id, session.id)
 
 
+async def supersede_sessions(db: AsyncSession, user: User) -> None:
+    """End the sessions of `user`: now, or when their last open alert closes."""
+    if user.has_open_alert:
+        await db.execute(
+            update(UserSession)
+            .where(UserSession.user_id == user.id)
+            .values(superseded_at=get_current_time())
+        )
+    else:
+        await revoke_sessions(db, user)
+
+
+async def revoke_sessions(db: AsyncSession, user: User) -> None:
+    await db.execute(delete(UserSession).where(UserSession.user_id == user.id))
+    user.push_token = None
+
+
+async def delete_ended_sessions(db: AsyncSession) -> None:
+    """Their tokens are already refused. Deleting the rows closes their sockets."""
+    await db.execute(delete(UserSession).where(UserSession.user_id == User.id, IS_ENDED_SESSION))
+
+
 async def issue_token(
     db: AsyncSession, settings: Settings, user_id: UUID, session_id: UUID
 ) -> SessionRead:
@@ -84,5 +113,5 @@ async def authenticate_traveller(
         raise UnauthorizedError
     user_id, client_id, feature_flags, is_client_active = row
     if not is_client_active:
-        raise ApiError(403, "client_inactive", "The client company's access has ended.")
+        raise ClientInactiveError
     return Traveller(session_id, user_id, client_id, feature_flags)
