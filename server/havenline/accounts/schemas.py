@@ -14,6 +14,7 @@ from havenline.core.schemas import (
     PhoneNumber,
     RequiredShortText,
 )
+from havenline.imports.results import Rejection
 
 MAX_INVITATIONS_PER_REQUEST = 10_000
 
@@ -74,14 +75,23 @@ class InvitationsCreate(ApiModel):
     client_id: UUID | None = Field(default=None, description="Required of an operator.")
 
 
+class Invitee(ApiModel):
+    email: EmailAddress
+
+
 class InvitationResult(ApiModel):
     email: str
     status: Literal["invited", "rejected"]
-    reason: str | None = None
+    cause: str | None = None
 
 
 class InvitationResultList(ApiModel):
     items: list[InvitationResult]
+
+
+class InvitationImportReport(ApiModel):
+    invited: list[Invitee]
+    rejections: list[Rejection]
 
 
 class EmailCodeCreate(ApiModel):

@@ -1,10 +1,13 @@
+import asyncio
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Form, UploadFile
 
-from havenline.accounts import service
-from havenline.accounts.invitees import invite_addresses
-from havenline.accounts.schemas import InvitationResultList, InvitationsCreate
+from havenline.accounts import invitations, service
+from havenline.accounts.invitees import create_invitee_parser
+from havenline.imports.files import read_upload
+from havenline.accounts.schemas import InvitationImportReport, InvitationResultList, InvitationsCreate
 from havenline.core.dependencies import Database
 from havenline.core.errors import ApiError, NotFoundError
 from havenline.staff.dependencies import CurrentStaff
@@ -28,7 +31,25 @@ async def create_invitations(
 ) -> InvitationResultList:
     """Mail an invitation to each acceptable address. The results are in the order of `emails`."""
     client_id = resolve_inviting_client_id(staff, request.client_id)
-    return InvitationResultList(items=await invite_addresses(db, client_id, request.emails))
+    parser = await create_invitee_parser(db, client_id)
+    results = await asyncio.to_thread(lambda: list(map(parser.evaluate_address, request.emails)))
+    await invitations.create_invitations(db, client_id, parser.accepted_emails)
+    return InvitationResultList(items=results)
+
+
+@router.post("/invitations/import")
+async def import_invitations(
+    file: UploadFile,
+    staff: CurrentStaff,
+    db: Database,
+    requested_id: Annotated[UUID | None, Form(alias="clientId")] = None,
+) -> InvitationImportReport:
+    """Mail an invitation to each acceptable address in a CSV or XLSX file."""
+    client_id = resolve_inviting_client_id(staff, requested_id)
+    parser = await create_invitee_parser(db, client_id)
+    parsed = await asyncio.to_thread(parser.parse_file, await read_upload(file))
+    await invitations.create_invitations(db, client_id, parser.accepted_emails)
+    return InvitationImportReport(invited=parsed.records, rejections=parsed.rejections)
 
 
 @router.post("/travellers/{id}/deactivate", status_code=204)
