@@ -1,6 +1,35 @@
 import { baseApi as api } from "../../src/api/baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    createInvitations: build.mutation<
+      CreateInvitationsApiResponse,
+      CreateInvitationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/invitations`,
+        method: "POST",
+        body: queryArg.invitationsCreate,
+      }),
+    }),
+    importInvitations: build.mutation<
+      ImportInvitationsApiResponse,
+      ImportInvitationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/invitations/import`,
+        method: "POST",
+        body: queryArg.bodyImportInvitations,
+      }),
+    }),
+    deactivateTraveller: build.mutation<
+      DeactivateTravellerApiResponse,
+      DeactivateTravellerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/travellers/${encodeURIComponent(String(queryArg.id))}/deactivate`,
+        method: "POST",
+      }),
+    }),
     listStaffAlerts: build.query<
       ListStaffAlertsApiResponse,
       ListStaffAlertsApiArg
@@ -50,6 +79,20 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as staffApi };
+export type CreateInvitationsApiResponse =
+  /** status 200 Successful Response */ InvitationResultList;
+export type CreateInvitationsApiArg = {
+  invitationsCreate: InvitationsCreate;
+};
+export type ImportInvitationsApiResponse =
+  /** status 200 Successful Response */ InvitationImportReport;
+export type ImportInvitationsApiArg = {
+  bodyImportInvitations: BodyImportInvitations;
+};
+export type DeactivateTravellerApiResponse = unknown;
+export type DeactivateTravellerApiArg = {
+  id: string;
+};
 export type ListStaffAlertsApiResponse =
   /** status 200 Successful Response */ StaffAlertList;
 export type ListStaffAlertsApiArg = {
@@ -78,6 +121,39 @@ export type SendStaffMessageApiResponse =
 export type SendStaffMessageApiArg = {
   id: string;
   staffMessageCreate: StaffMessageCreate;
+};
+export type InvitationResult = {
+  email: string;
+  status: "invited" | "rejected";
+  cause: string | null;
+};
+export type InvitationResultList = {
+  items: InvitationResult[];
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+};
+export type InvitationsCreate = {
+  emails: string[];
+  /** Required of an operator. */
+  clientId?: string | null;
+};
+export type Invitee = {
+  email: string;
+};
+export type Rejection = {
+  row: number;
+  name: string | null;
+  cause: string;
+};
+export type InvitationImportReport = {
+  invited: Invitee[];
+  rejections: Rejection[];
+};
+export type BodyImportInvitations = {
+  file: string;
+  clientId?: string | null;
 };
 export type AlertKind = "emergency" | "missed_check_in";
 export type AlertState = "sent" | "acknowledged" | "cancelled" | "resolved";
@@ -123,10 +199,6 @@ export type StaffAlertRead = {
 export type StaffAlertList = {
   items: StaffAlertRead[];
   nextCursor: string | null;
-};
-export type ErrorResponse = {
-  code: string;
-  message: string;
 };
 export type AlertEventType =
   | "raised"

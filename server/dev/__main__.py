@@ -12,6 +12,7 @@ from dev.database import create_database_if_missing, create_temporary_database, 
 from dev.embedded_server import serve_app
 from dev.login_api import create_login_api
 from dev.seed import seed_database
+from dev.seed.invitations import seed_invitations
 from dev.settings import create_dev_settings
 from havenline.app import create_app
 from havenline.core.commands import exit_with_error
@@ -45,6 +46,7 @@ async def run_servers(
         async with session_factory.begin() as db:
             await apply_migrations(db)
             await seed_database(db)
+            await seed_invitations(db, settings)
         async with (
             start_worker(settings),
             serve_app(create_login_api(settings, session_factory), login_api_port),

@@ -2,6 +2,7 @@
 
 import typer
 
+import havenline.accounts.commands
 import havenline.clients.commands
 import havenline.process_commands
 import havenline.staff.commands
@@ -15,3 +16,4 @@ cli = typer.Typer(
 cli.add_typer(havenline.process_commands.commands)
 cli.add_typer(havenline.clients.commands.commands)
 cli.add_typer(havenline.staff.commands.commands)
+cli.add_typer(havenline.accounts.commands.commands)

@@ -3,6 +3,9 @@
 from datetime import timedelta
 from typing import Any
 
+from havenline.accounts.mail import ACCOUNT_TASKS
+from havenline.accounts.retention import delete_expired_auth_records
+from havenline.accounts.sessions import delete_ended_sessions
 from havenline.alerts.acknowledgement import acknowledge_answered_alerts
 from havenline.alerts.escalation import escalate_overdue_alerts
 from havenline.alerts.notices import ALERT_TASKS
@@ -10,10 +13,13 @@ from havenline.core.scheduling import PeriodicJob, create_transactional_job
 from havenline.outbox.service import OutboxTask
 
 OUTBOX_TASKS: list[OutboxTask[Any]] = [
+    *ACCOUNT_TASKS,
     *ALERT_TASKS,
 ]
 
 PERIODIC_JOBS: list[PeriodicJob] = [
     create_transactional_job(acknowledge_answered_alerts, timedelta(seconds=2)),
+    create_transactional_job(delete_ended_sessions, timedelta(seconds=2)),
+    create_transactional_job(delete_expired_auth_records, timedelta(minutes=10)),
     create_transactional_job(escalate_overdue_alerts, timedelta(seconds=1)),
 ]

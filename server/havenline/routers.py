@@ -1,6 +1,7 @@
 """Every router of the API. Routes are matched in this order, so alerts come first."""
 
 import havenline.accounts.router
+import havenline.accounts.staff_router
 import havenline.alerts.router
 import havenline.alerts.staff_router
 import havenline.core.health
@@ -15,6 +16,7 @@ import havenline.stays.router
 ROUTERS = (
     havenline.alerts.router.router,
     havenline.accounts.router.router,
+    havenline.accounts.staff_router.router,
     havenline.alerts.staff_router.router,
     havenline.core.health.router,
     havenline.destinations.router.router,

@@ -30,6 +30,36 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    resolveInvitation: build.mutation<
+      ResolveInvitationApiResponse,
+      ResolveInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invitations/resolve`,
+        method: "POST",
+        body: queryArg.invitationLookup,
+      }),
+    }),
+    requestEmailCode: build.mutation<
+      RequestEmailCodeApiResponse,
+      RequestEmailCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/email-code`,
+        method: "POST",
+        body: queryArg.emailCodeCreate,
+      }),
+    }),
+    verifyEmailCode: build.mutation<
+      VerifyEmailCodeApiResponse,
+      VerifyEmailCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: "POST",
+        body: queryArg.emailCodeVerification,
+      }),
+    }),
     refreshSession: build.mutation<
       RefreshSessionApiResponse,
       RefreshSessionApiArg
@@ -140,6 +170,21 @@ export type ReportSafeApiResponse =
 export type ReportSafeApiArg = {
   id: string;
 };
+export type ResolveInvitationApiResponse =
+  /** status 200 Successful Response */ InvitationRead;
+export type ResolveInvitationApiArg = {
+  invitationLookup: InvitationLookup;
+};
+export type RequestEmailCodeApiResponse =
+  /** status 202 Successful Response */ EmailCodeRead;
+export type RequestEmailCodeApiArg = {
+  emailCodeCreate: EmailCodeCreate;
+};
+export type VerifyEmailCodeApiResponse =
+  /** status 200 Successful Response */ SessionRead;
+export type VerifyEmailCodeApiArg = {
+  emailCodeVerification: EmailCodeVerification;
+};
 export type RefreshSessionApiResponse =
   /** status 200 Successful Response */ SessionRead;
 export type RefreshSessionApiArg = void;
@@ -245,6 +290,24 @@ export type AlertList = {
 export type AlertCancel = {
   cancelledAt: string;
 };
+export type InvitationStatus = "valid" | "expired" | "used";
+export type InvitationRead = {
+  status: InvitationStatus;
+  clientName: string;
+};
+export type InvitationLookup = {
+  code: string;
+};
+export type EmailCodeRead = {
+  expiresInSeconds: number;
+  resendAfterSeconds: number;
+};
+export type EmailCodeCreate = {
+  invitationCode?: string | null;
+  email: string;
+  /** A random id that ties a sign-in code to the caller. Without it, the code is tied to the caller's IP address. */
+  requesterId?: string | null;
+};
 export type UserRead = {
   id: string;
   clientId: string;
@@ -270,6 +333,13 @@ export type SessionRead = {
   token: string;
   user: UserRead;
   client: ClientRead;
+};
+export type EmailCodeVerification = {
+  invitationCode?: string | null;
+  email: string;
+  /** A random id that ties a sign-in code to the caller. Without it, the code is tied to the caller's IP address. */
+  requesterId?: string | null;
+  oneTimeCode: string;
 };
 export type AccountRead = {
   id: string;

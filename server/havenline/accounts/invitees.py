@@ -51,7 +51,9 @@ class InviteeParser:
         try:
             invitee = Invitee(email=address)
         except ValidationError as error:
-            raise ValueError("email is not a valid address" if address else "email is empty") from error
+            raise ValueError(
+                "email is not a valid address" if address else "email is empty"
+            ) from error
         if not has_client_domain(self.client, invitee.email):
             domains = ", ".join(self.client.email_domains)
             raise ValueError(f"email is not in the client's domains ({domains})")

@@ -6,10 +6,14 @@ from fastapi import APIRouter, Form, UploadFile
 
 from havenline.accounts import invitations, service
 from havenline.accounts.invitees import create_invitee_parser
-from havenline.imports.files import read_upload
-from havenline.accounts.schemas import InvitationImportReport, InvitationResultList, InvitationsCreate
+from havenline.accounts.schemas import (
+    InvitationImportReport,
+    InvitationResultList,
+    InvitationsCreate,
+)
 from havenline.core.dependencies import Database
 from havenline.core.errors import ApiError, NotFoundError
+from havenline.imports.files import read_upload
 from havenline.staff.dependencies import CurrentStaff
 from havenline.staff.models import StaffMember
 

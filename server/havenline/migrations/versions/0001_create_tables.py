@@ -10,6 +10,26 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "auth_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column(
+            "type", sa.Enum("code_sent", "guess_failed", name="autheventtype"), nullable=False
+        ),
+        sa.Column(
+            "occurred_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_events")),
+    )
+    op.create_index(
+        op.f("ix_auth_events_occurred_at"), "auth_events", ["occurred_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_events_subject"), "auth_events", ["subject"], unique=False)
+    op.create_table(
         "client_companies",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -46,6 +66,22 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint("level BETWEEN 1 AND 5", name=op.f("ck_country_risks_level_range")),
         sa.PrimaryKeyConstraint("country_code", name=op.f("pk_country_risks")),
+    )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("requester_key", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+        sa.UniqueConstraint(
+            "email", "requester_key", name=op.f("uq_one_time_codes_email_requester_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_one_time_codes_expires_at"), "one_time_codes", ["expires_at"], unique=False
     )
     op.create_table(
         "outbox_entries",
@@ -96,6 +132,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_security_areas_country_code"), "security_areas", ["country_code"], unique=False
     )
+    op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_invitations_client_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invitations_code_hash")),
+    )
+    op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
+    op.create_index(op.f("ix_invitations_expires_at"), "invitations", ["expires_at"], unique=False)
     op.create_table(
         "places",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -326,10 +378,14 @@ def upgrade() -> None:
             server_default=sa.text("now()"),
             nullable=False,
         ),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(
+        op.f("ix_user_sessions_superseded_at"), "user_sessions", ["superseded_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
