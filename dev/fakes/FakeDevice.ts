@@ -19,6 +19,7 @@ export interface FakeDeviceState {
   /** What the user answers to a permission prompt. */
   promptAnswer: 'granted' | 'blocked';
   canOpenLinks: boolean;
+  hasMapsKey: boolean;
   lastOpenedUrl: string | null;
   incomingLink: { url: string } | null;
   clipboardText: string;
@@ -48,6 +49,7 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   },
   promptAnswer: 'granted',
   canOpenLinks: true,
+  hasMapsKey: true,
   lastOpenedUrl: null,
   incomingLink: null,
   clipboardText: '',

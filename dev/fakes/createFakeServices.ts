@@ -14,11 +14,12 @@ export interface FakeHost {
   transport: Transport;
   storage: KeyValueStorage;
   keychain: KeyValueStorage;
+  MapView: Services['map']['MapView'];
 }
 
 export function createFakeServices(
   device: FakeDevice,
-  { transport, keychain, ...hostServices }: FakeHost,
+  { transport, keychain, MapView, ...hostServices }: FakeHost,
 ): Services {
   return {
     ...hostServices,
@@ -43,6 +44,7 @@ export function createFakeServices(
       }),
     },
     location: createFakeLocation(device),
+    map: { isAvailable: () => device.state.hasMapsKey, MapView },
     network: createFakeNetwork(device, transport),
     notifications: createFakeNotifications(device),
     permissions: createFakePermissions(device),

@@ -7,6 +7,7 @@ import { createRuntime } from '../../src/runtime';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createBrowserDevice } from './browserDevice';
 import { createBrowserStorage } from './browserStorage';
+import { LeafletMapView } from './map/LeafletMapView';
 import { Preview } from './Preview';
 import './preview.css';
 import { createPreviewControls } from './previewControls';
@@ -16,6 +17,7 @@ const services = createFakeServices(device, {
   transport: { httpAdapter: axios.getAdapter('xhr'), WebSocket },
   storage: createBrowserStorage('app'),
   keychain: createBrowserStorage('keychain'),
+  MapView: LeafletMapView,
 });
 const runtime = createRuntime(services, {
   apiUrl: `${window.location.origin}/api`,

@@ -6,6 +6,7 @@ import type { LifecycleService } from './LifecycleService';
 import type { LinkService } from './LinkService';
 import type { LocaleService } from './LocaleService';
 import type { LocationService } from './LocationService';
+import type { MapService } from './MapService';
 import type { NetworkService } from './NetworkService';
 import type { NotificationService } from './NotificationService';
 import type { PermissionService } from './PermissionService';
@@ -20,6 +21,7 @@ export interface Services {
   links: LinkService;
   locale: LocaleService;
   location: LocationService;
+  map: MapService;
   network: NetworkService;
   notifications: NotificationService;
   permissions: PermissionService;

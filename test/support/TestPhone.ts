@@ -4,6 +4,7 @@ import { createRuntime } from '../../src/runtime';
 import { startSession } from '../../src/store/thunks/sessionThunks';
 import { FakeApi } from './FakeApi';
 import { MemoryStorage } from './MemoryStorage';
+import { PlainMapView } from './PlainMapView';
 
 export function buildSession({ user = {}, client = {} } = {}) {
   const id = user.id ?? 'maya';
@@ -62,6 +63,7 @@ export class TestPhone {
       transport,
       storage,
       keychain,
+      MapView: PlainMapView,
     });
     this.runtime = createRuntime(services, {
       apiUrl: 'https://api.invalid',

@@ -8,6 +8,7 @@ import { nativeLifecycle } from './nativeLifecycle';
 import { nativeLinks } from './nativeLinks';
 import { nativeLocale } from './nativeLocale';
 import { nativeLocation } from './nativeLocation';
+import { nativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePermissions } from './nativePermissions';
@@ -22,6 +23,7 @@ export function createNativeServices(config: AppConfig): Services {
     links: nativeLinks,
     locale: nativeLocale,
     location: nativeLocation,
+    map: nativeMap,
     network: createNativeNetwork(config.apiUrl),
     notifications: createNativeNotifications(),
     permissions: nativePermissions,
