@@ -8,6 +8,8 @@ from contextlib import asynccontextmanager, contextmanager
 import uvicorn
 from fastapi import FastAPI
 
+from havenline.core.request_limits import MAX_FRAME_BYTES
+
 
 class EmbeddedServer(uvicorn.Server):
     @contextmanager
@@ -20,7 +22,12 @@ class EmbeddedServer(uvicorn.Server):
 async def serve_app(app: FastAPI, port: int = 0, host: str = "127.0.0.1") -> AsyncIterator[int]:
     """Serve `app` and yield its port. `port` 0 selects a free one."""
     config = uvicorn.Config(
-        app, lifespan="off", log_config=None, access_log=False, timeout_graceful_shutdown=1
+        app,
+        lifespan="off",
+        log_config=None,
+        access_log=False,
+        timeout_graceful_shutdown=1,
+        ws_max_size=MAX_FRAME_BYTES,
     )
     server = EmbeddedServer(config)
     async with app.router.lifespan_context(app):

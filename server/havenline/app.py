@@ -4,31 +4,43 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from havenline.core.database import open_database, open_engine
 from havenline.core.error_handlers import register_error_handlers
 from havenline.core.logging import configure_logging
+from havenline.core.request_context import RequestContextMiddleware
+from havenline.core.request_limits import RequestLimitMiddleware
 from havenline.core.schemas import ErrorResponse
 from havenline.core.settings import Settings
 from havenline.realtime.listener import run_change_listener
 from havenline.routers import ROUTERS
+from havenline.staff.dependencies import require_staff_token
 
 ALERT_POOL_SIZE = 5
+# The app retries an alert at this interval, and the retry needs a working connection.
+ALERT_STATEMENT_TIMEOUT_SECONDS = 10
+
+logger = structlog.get_logger()
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_database(app.state.settings) as session_factory,
-        open_engine(app.state.settings, ALERT_POOL_SIZE, "AUTOCOMMIT") as alert_engine,
+        open_engine(
+            app.state.settings, ALERT_POOL_SIZE, "AUTOCOMMIT", ALERT_STATEMENT_TIMEOUT_SECONDS
+        ) as alert_engine,
         run_change_listener(app.state.settings, session_factory) as change_listener,
     ):
         app.state.session_factory = session_factory
         app.state.alert_engine = alert_engine
         app.state.change_listener = change_listener
+        logger.info("server_started")
         yield
+    logger.info("server_stopped")
 
 
 def build_api() -> FastAPI:
@@ -44,6 +56,9 @@ def build_api() -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    app.add_middleware(RequestLimitMiddleware, authorize_large_body=require_staff_token)
+    # The last middleware is the outermost, so it also answers for errors of the others.
+    app.add_middleware(RequestContextMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -9,17 +9,44 @@ import structlog
 import typer
 import uvicorn
 
-from havenline.core.commands import load_settings, run_in_transaction
+from havenline.core.commands import (
+    OUTDATED_SCHEMA_MESSAGE,
+    exit_with_error,
+    load_settings,
+    run_in_transaction,
+)
+from havenline.core.database import open_database
+from havenline.core.database_errors import is_database_unavailable
 from havenline.core.logging import configure_logging
+from havenline.core.request_limits import MAX_FRAME_BYTES
 from havenline.core.settings import Settings
-from havenline.migrations.runner import apply_migrations
+from havenline.migrations.runner import apply_migrations, has_pending_migrations
 from havenline.openapi import build_openapi_document
 from havenline.worker import start_worker
 
-MAX_FRAME_BYTES = 64 * 1024
-
 commands = typer.Typer()
 logger = structlog.get_logger()
+
+
+async def check_schema(settings: Settings) -> None:
+    """Exit if migrations are pending. An outage is no reason to exit: the process reconnects."""
+    try:
+        async with open_database(settings) as session_factory, session_factory() as db:
+            is_outdated = await has_pending_migrations(db)
+    except Exception as error:
+        if not is_database_unavailable(error):
+            raise
+        logger.exception("database_unavailable")
+        return
+    if is_outdated:
+        exit_with_error(OUTDATED_SCHEMA_MESSAGE)
+
+
+def prepare_process() -> Settings:
+    settings = load_settings(Settings)
+    configure_logging()
+    asyncio.run(check_schema(settings))
+    return settings
 
 
 @commands.command("migrate")
@@ -35,8 +62,10 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="Number of server processes.")] = 1,
 ) -> None:
     """Serve the HTTP API and the WebSockets."""
-    load_settings(Settings)
-    configure_logging()
+    settings = prepare_process()
+    logger.info("server_starting", host=host, port=port, worker_count=workers)
+    # uvicorn raises the signal again after a graceful shutdown, and exits with 0 on an interrupt.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     uvicorn.run(
         "havenline.app:create_app_from_environment",
         factory=True,
@@ -46,6 +75,7 @@ def serve_api(
         log_config=None,
         access_log=False,
         server_header=False,
+        forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
         timeout_graceful_shutdown=20,
         ws_max_size=MAX_FRAME_BYTES,
         # Compression doubles the memory per socket, and the frames are small.
@@ -63,13 +93,13 @@ async def wait_for_termination_signal() -> None:
 @commands.command()
 def run_worker() -> None:
     """Send mail and webhooks, and run the periodic jobs."""
-    settings = load_settings(Settings)
-    configure_logging()
+    settings = prepare_process()
 
     async def run_until_terminated() -> None:
         async with start_worker(settings):
             logger.info("worker_started")
             await wait_for_termination_signal()
+        logger.info("worker_stopped")
 
     asyncio.run(run_until_terminated())
 

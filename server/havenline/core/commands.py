@@ -4,14 +4,21 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from typing import NoReturn, TypeVar
 
-import asyncpg
 import typer
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.database import open_database
+from havenline.core.database_errors import (
+    get_driver_error,
+    get_sqlstate,
+    is_database_unavailable,
+    is_schema_missing,
+)
 from havenline.core.errors import ApiError, describe_validation_errors
 from havenline.core.settings import DatabaseSettings
+
+OUTDATED_SCHEMA_MESSAGE = "the database schema is missing or outdated. Run `havenline migrate`."
 
 Result = TypeVar("Result")
 Model = TypeVar("Model", bound=BaseModel)
@@ -42,12 +49,21 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -
     settings = load_settings(DatabaseSettings)
 
     async def run_operation() -> Result:
-        async with open_database(settings) as session_factory, session_factory.begin() as db:
+        async with (
+            open_database(settings, timeout_seconds=None) as session_factory,
+            session_factory.begin() as db,
+        ):
             return await operation(db)
 
     try:
         return asyncio.run(run_operation())
     except ApiError as error:
         exit_with_error(error.message)
-    except (OSError, asyncpg.PostgresError) as error:
-        exit_with_error(f"cannot use the database at DATABASE_URL: {error}")
+    except Exception as error:
+        if is_schema_missing(error):
+            exit_with_error(f"{get_driver_error(error)}: {OUTDATED_SCHEMA_MESSAGE}")
+        if is_database_unavailable(error):
+            exit_with_error(f"cannot use the database at DATABASE_URL: {get_driver_error(error)!r}")
+        if get_sqlstate(error):
+            exit_with_error(f"the database refused the command: {get_driver_error(error)}")
+        raise

@@ -24,6 +24,8 @@ from havenline.core.clock import get_current_time
 from havenline.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Bounds the wait on a connection that the network dropped without closing it.
+STATEMENT_TIMEOUT_SECONDS = 120
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -64,9 +66,13 @@ class Base(DeclarativeBase):
     )
 
 
-async def open_connection(settings: DatabaseSettings) -> asyncpg.Connection:
+async def open_connection(
+    settings: DatabaseSettings, timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS
+) -> asyncpg.Connection:
     """Connect through asyncpg's own URL parser, which accepts libpq options such as `sslmode`."""
-    return await asyncpg.connect(str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS)
+    return await asyncpg.connect(
+        str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=timeout_seconds
+    )
 
 
 def reject_closed_connection(
@@ -82,11 +88,14 @@ def reject_closed_connection(
 
 @asynccontextmanager
 async def open_engine(
-    settings: DatabaseSettings, pool_size: int, isolation_level: str = "READ COMMITTED"
+    settings: DatabaseSettings,
+    pool_size: int,
+    isolation_level: str = "READ COMMITTED",
+    timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS,
 ) -> AsyncIterator[AsyncEngine]:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: open_connection(settings),
+        async_creator=lambda: open_connection(settings, timeout_seconds),
         isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
@@ -102,7 +111,9 @@ async def open_engine(
 
 @asynccontextmanager
 async def open_database(
-    settings: DatabaseSettings, pool_size: int = 10
+    settings: DatabaseSettings,
+    pool_size: int = 10,
+    timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS,
 ) -> AsyncIterator[SessionFactory]:
-    async with open_engine(settings, pool_size) as engine:
+    async with open_engine(settings, pool_size, timeout_seconds=timeout_seconds) as engine:
         yield async_sessionmaker(engine, expire_on_commit=False)

@@ -1,10 +1,27 @@
 """Configuration, read from the environment."""
 
+from ipaddress import ip_network
 from typing import Annotated
 
-from pydantic import AnyHttpUrl, AnyUrl, Field, NameEmail, PostgresDsn, SecretStr, UrlConstraints
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AnyHttpUrl,
+    AnyUrl,
+    BeforeValidator,
+    Field,
+    IPvAnyNetwork,
+    NameEmail,
+    PostgresDsn,
+    SecretStr,
+    UrlConstraints,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+
+def split_comma_separated(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+NetworkList = Annotated[tuple[IPvAnyNetwork, ...], NoDecode, BeforeValidator(split_comma_separated)]
 SmtpUrl = Annotated[
     AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtp+starttls", "smtps"], host_required=True)
 ]
@@ -24,4 +41,6 @@ class Settings(DatabaseSettings):
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     smtp_url: SmtpUrl
     mail_from: NameEmail
+    # X-Forwarded-For gives the client address only on a connection from one of these networks.
+    trusted_proxies: NetworkList = (ip_network("127.0.0.1"), ip_network("::1"))
     official_advice_base_url: AnyHttpUrl | None = None

@@ -2,16 +2,8 @@ import asyncio
 
 from typer.testing import CliRunner
 
+from benchmarks.support.processes import build_environment
 from havenline.cli import cli
-
-
-def build_environment(settings):
-    return {
-        "DATABASE_URL": str(settings.database_url),
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "SMTP_URL": str(settings.smtp_url),
-        "MAIL_FROM": str(settings.mail_from),
-    }
 
 
 class Cli:
