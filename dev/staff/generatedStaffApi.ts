@@ -75,6 +75,51 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.staffMessageCreate,
       }),
     }),
+    listStaffServices: build.query<
+      ListStaffServicesApiResponse,
+      ListStaffServicesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/services`,
+        params: {
+          clientId: queryArg.clientId,
+        },
+      }),
+    }),
+    createService: build.mutation<
+      CreateServiceApiResponse,
+      CreateServiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/services`,
+        method: "POST",
+        body: queryArg.serviceItemCreate,
+      }),
+    }),
+    getService: build.query<GetServiceApiResponse, GetServiceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/services/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateService: build.mutation<
+      UpdateServiceApiResponse,
+      UpdateServiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/services/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.serviceItemUpdate,
+      }),
+    }),
+    deleteService: build.mutation<
+      DeleteServiceApiResponse,
+      DeleteServiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/services/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -121,6 +166,31 @@ export type SendStaffMessageApiResponse =
 export type SendStaffMessageApiArg = {
   id: string;
   staffMessageCreate: StaffMessageCreate;
+};
+export type ListStaffServicesApiResponse =
+  /** status 200 Successful Response */ ServiceItemList;
+export type ListStaffServicesApiArg = {
+  clientId?: string | null;
+};
+export type CreateServiceApiResponse =
+  /** status 201 Successful Response */ ServiceItemRead;
+export type CreateServiceApiArg = {
+  serviceItemCreate: ServiceItemCreate;
+};
+export type GetServiceApiResponse =
+  /** status 200 Successful Response */ ServiceItemRead;
+export type GetServiceApiArg = {
+  id: string;
+};
+export type UpdateServiceApiResponse =
+  /** status 200 Successful Response */ ServiceItemRead;
+export type UpdateServiceApiArg = {
+  id: string;
+  serviceItemUpdate: ServiceItemUpdate;
+};
+export type DeleteServiceApiResponse = unknown;
+export type DeleteServiceApiArg = {
+  id: string;
 };
 export type InvitationResult = {
   email: string;
@@ -269,4 +339,49 @@ export type StaffMessageCreate = {
   id: string;
   body: string;
   severity?: Severity;
+};
+export type ServiceActionType = "call" | "link" | "info";
+export type ServiceCategory =
+  | "medical"
+  | "counselling"
+  | "transport"
+  | "travel"
+  | "insurance"
+  | "legal"
+  | "security"
+  | "other";
+export type ServiceItemRead = {
+  id: string;
+  clientId: string;
+  title: string;
+  description: string;
+  actionType: ServiceActionType;
+  actionValue: string;
+  category: ServiceCategory;
+  sortOrder: number;
+};
+export type ServiceItemList = {
+  items: ServiceItemRead[];
+};
+export type ServiceItemCreate = {
+  title: string;
+  description?: string;
+  actionType: ServiceActionType;
+  /** A phone number for call, a web address for link, the text to read for info. */
+  actionValue: string;
+  category?: ServiceCategory;
+  /** Lower values come first. */
+  sortOrder?: number;
+  /** Required from an operator. */
+  clientId?: string | null;
+};
+export type ServiceItemUpdate = {
+  title: string;
+  description?: string;
+  actionType: ServiceActionType;
+  /** A phone number for call, a web address for link, the text to read for info. */
+  actionValue: string;
+  category?: ServiceCategory;
+  /** Lower values come first. */
+  sortOrder?: number;
 };

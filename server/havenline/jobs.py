@@ -9,12 +9,15 @@ from havenline.accounts.sessions import delete_ended_sessions
 from havenline.alerts.acknowledgement import acknowledge_answered_alerts
 from havenline.alerts.escalation import escalate_overdue_alerts
 from havenline.alerts.notices import ALERT_TASKS
+from havenline.check_in_timers.expiry import delete_old_timers, expire_overdue_timers
+from havenline.check_in_timers.unregistration import TIMER_UNREGISTRATION_TASK
 from havenline.core.scheduling import PeriodicJob, create_transactional_job
 from havenline.outbox.service import OutboxTask
 
 OUTBOX_TASKS: list[OutboxTask[Any]] = [
     *ACCOUNT_TASKS,
     *ALERT_TASKS,
+    TIMER_UNREGISTRATION_TASK,
 ]
 
 PERIODIC_JOBS: list[PeriodicJob] = [
@@ -22,4 +25,6 @@ PERIODIC_JOBS: list[PeriodicJob] = [
     create_transactional_job(delete_ended_sessions, timedelta(seconds=2)),
     create_transactional_job(delete_expired_auth_records, timedelta(minutes=10)),
     create_transactional_job(escalate_overdue_alerts, timedelta(seconds=1)),
+    PeriodicJob("expire_overdue_timers", expire_overdue_timers, timedelta(seconds=1)),
+    create_transactional_job(delete_old_timers, timedelta(hours=1)),
 ]

@@ -4,6 +4,7 @@ import havenline.accounts.router
 import havenline.accounts.staff_router
 import havenline.alerts.router
 import havenline.alerts.staff_router
+import havenline.check_in_timers.router
 import havenline.core.health
 import havenline.destinations.router
 import havenline.locations.router
@@ -11,6 +12,9 @@ import havenline.messages.router
 import havenline.messages.staff_router
 import havenline.places.router
 import havenline.realtime.router
+import havenline.self_test.router
+import havenline.service_items.router
+import havenline.service_items.staff_router
 import havenline.stays.router
 
 ROUTERS = (
@@ -18,6 +22,7 @@ ROUTERS = (
     havenline.accounts.router.router,
     havenline.accounts.staff_router.router,
     havenline.alerts.staff_router.router,
+    havenline.check_in_timers.router.router,
     havenline.core.health.router,
     havenline.destinations.router.router,
     havenline.locations.router.router,
@@ -25,5 +30,8 @@ ROUTERS = (
     havenline.messages.staff_router.router,
     havenline.places.router.router,
     havenline.realtime.router.router,
+    havenline.self_test.router.router,
+    havenline.service_items.router.router,
+    havenline.service_items.staff_router.router,
     havenline.stays.router.router,
 )

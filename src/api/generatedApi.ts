@@ -79,6 +79,41 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.userUpdate,
       }),
     }),
+    listCheckInTimers: build.query<
+      ListCheckInTimersApiResponse,
+      ListCheckInTimersApiArg
+    >({
+      query: () => ({ url: `/check-in-timers` }),
+    }),
+    startCheckInTimer: build.mutation<
+      StartCheckInTimerApiResponse,
+      StartCheckInTimerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/check-in-timers`,
+        method: "POST",
+        body: queryArg.checkInTimerCreate,
+      }),
+    }),
+    extendCheckInTimer: build.mutation<
+      ExtendCheckInTimerApiResponse,
+      ExtendCheckInTimerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/check-in-timers/${encodeURIComponent(String(queryArg.id))}/extend`,
+        method: "POST",
+        body: queryArg.checkInTimerExtension,
+      }),
+    }),
+    recordCheckIn: build.mutation<
+      RecordCheckInApiResponse,
+      RecordCheckInApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/check-in-timers/${encodeURIComponent(String(queryArg.id))}/check-in`,
+        method: "POST",
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -126,6 +161,24 @@ const injectedRtkApi = api.injectEndpoints({
     listAreas: build.query<ListAreasApiResponse, ListAreasApiArg>({
       query: (queryArg) => ({
         url: `/countries/${encodeURIComponent(String(queryArg.code))}/areas`,
+        headers: {
+          "If-None-Match": queryArg["If-None-Match"],
+        },
+      }),
+    }),
+    sendTestAlert: build.mutation<
+      SendTestAlertApiResponse,
+      SendTestAlertApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/test-alerts`,
+        method: "POST",
+        body: queryArg.alertCreate,
+      }),
+    }),
+    listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
+      query: (queryArg) => ({
+        url: `/services`,
         headers: {
           "If-None-Match": queryArg["If-None-Match"],
         },
@@ -196,6 +249,25 @@ export type UpdateAccountApiResponse =
 export type UpdateAccountApiArg = {
   userUpdate: UserUpdate;
 };
+export type ListCheckInTimersApiResponse =
+  /** status 200 Successful Response */ CheckInTimerList;
+export type ListCheckInTimersApiArg = void;
+export type StartCheckInTimerApiResponse =
+  /** status 201 Successful Response */ CheckInTimerRead;
+export type StartCheckInTimerApiArg = {
+  checkInTimerCreate: CheckInTimerCreate;
+};
+export type ExtendCheckInTimerApiResponse =
+  /** status 200 Successful Response */ CheckInTimerRead;
+export type ExtendCheckInTimerApiArg = {
+  id: string;
+  checkInTimerExtension: CheckInTimerExtension;
+};
+export type RecordCheckInApiResponse =
+  /** status 200 Successful Response */ CheckInTimerRead;
+export type RecordCheckInApiArg = {
+  id: string;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type ListCountriesApiResponse =
@@ -228,6 +300,16 @@ export type ListAreasApiResponse =
   /** status 200 Successful Response */ AreaList;
 export type ListAreasApiArg = {
   code: string;
+  "If-None-Match"?: string;
+};
+export type SendTestAlertApiResponse =
+  /** status 200 Successful Response */ SelfTestReceipt;
+export type SendTestAlertApiArg = {
+  alertCreate: AlertCreate;
+};
+export type ListServicesApiResponse =
+  /** status 200 Successful Response */ ServiceItemList;
+export type ListServicesApiArg = {
   "If-None-Match"?: string;
 };
 export type ListStaysApiResponse =
@@ -365,6 +447,32 @@ export type UserUpdate = {
   pushToken?: string | null;
   trackingEnabled?: boolean | null;
 };
+export type CheckInTimerState = "running" | "checked_in" | "missed";
+export type CheckInTimerRead = {
+  id: string;
+  state: CheckInTimerState;
+  dueAt: string;
+  note: string | null;
+  createdAt: string;
+  checkedInAt: string | null;
+  alertId: string | null;
+  /** Lets a device with a wrong clock calculate the remaining time. */
+  serverTime: string;
+};
+export type CheckInTimerList = {
+  items: CheckInTimerRead[];
+};
+export type CheckInTimerCreate = {
+  id: string;
+  dueAt: string;
+  note?: string | null;
+  /** The device time of the request. With it, dueAt is a device time too. */
+  sentAt?: string | null;
+};
+export type CheckInTimerExtension = {
+  /** The new deadline, by the server's clock. */
+  dueAt: string;
+};
 export type Health = {
   status: "ok";
 };
@@ -450,6 +558,33 @@ export type AreaRead = {
 };
 export type AreaList = {
   items: AreaRead[];
+};
+export type SelfTestReceipt = {
+  id: string;
+  receivedAt: string;
+};
+export type ServiceActionType = "call" | "link" | "info";
+export type ServiceCategory =
+  | "medical"
+  | "counselling"
+  | "transport"
+  | "travel"
+  | "insurance"
+  | "legal"
+  | "security"
+  | "other";
+export type ServiceItemRead = {
+  id: string;
+  clientId: string;
+  title: string;
+  description: string;
+  actionType: ServiceActionType;
+  actionValue: string;
+  category: ServiceCategory;
+  sortOrder: number;
+};
+export type ServiceItemList = {
+  items: ServiceItemRead[];
 };
 export type StayRead = {
   id: string;

@@ -4,6 +4,7 @@ from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.places import seed_company_places
+from dev.seed.service_items import seed_service_items
 from dev.seed.stays import seed_stays
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany, FeatureFlag
@@ -115,6 +116,7 @@ async def seed_client(db: AsyncSession, sample: SampleClient) -> list[User]:
     )
     await create_staff(db, officer, get_officer_token(sample.domain))
     if sample.has_extras:
+        await seed_service_items(db, client)
         await seed_company_places(db, client)
     return [await seed_traveller(db, client, traveller) for traveller in sample.travellers]
 

@@ -176,6 +176,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_places_country_code"), "places", ["country_code"], unique=False)
     op.create_table(
+        "service_items",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "action_type", sa.Enum("call", "link", "info", name="serviceactiontype"), nullable=False
+        ),
+        sa.Column("action_value", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "medical",
+                "counselling",
+                "transport",
+                "travel",
+                "insurance",
+                "legal",
+                "security",
+                "other",
+                name="servicecategory",
+            ),
+            server_default="other",
+            nullable=False,
+        ),
+        sa.Column("sort_order", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_service_items_client_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_items")),
+    )
+    op.create_index(
+        op.f("ix_service_items_client_id"), "service_items", ["client_id"], unique=False
+    )
+    op.create_table(
         "staff_members",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("role", sa.Enum("officer", "operator", name="staffrole"), nullable=False),
@@ -568,3 +609,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_events")),
     )
     op.create_index(op.f("ix_alert_events_alert_id"), "alert_events", ["alert_id"], unique=False)
+    op.create_table(
+        "check_in_timers",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("running", "checked_in", "missed", name="checkintimerstate"),
+            server_default="running",
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("checked_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["emergency_alerts.id"],
+            name=op.f("fk_check_in_timers_alert_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_check_in_timers_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_check_in_timers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in_timers")),
+        sa.UniqueConstraint("alert_id", name=op.f("uq_check_in_timers_alert_id")),
+    )
+    op.create_index(
+        "ix_check_in_timers_running_due_at",
+        "check_in_timers",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'running'"),
+    )
+    op.create_index(
+        op.f("ix_check_in_timers_user_id"), "check_in_timers", ["user_id"], unique=False
+    )
+    op.create_index(
+        "uq_check_in_timers_running_user_id",
+        "check_in_timers",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'running'"),
+    )

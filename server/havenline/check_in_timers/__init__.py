@@ -1,0 +1,1 @@
+"""Deadlines that raise an alert unless the traveller checks in."""

@@ -1,0 +1,1 @@
+"""The test alert, with which a traveller checks the delivery path."""

@@ -1,0 +1,1 @@
+"""The other services that an employer has contracted."""
