@@ -125,6 +125,22 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getRisk: build.query<GetRiskApiResponse, GetRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/countries/${encodeURIComponent(String(queryArg.code))}/risk`,
+        headers: {
+          "If-None-Match": queryArg["If-None-Match"],
+        },
+      }),
+    }),
+    getAdvice: build.query<GetAdviceApiResponse, GetAdviceApiArg>({
+      query: (queryArg) => ({
+        url: `/countries/${encodeURIComponent(String(queryArg.code))}/advice`,
+        headers: {
+          "If-None-Match": queryArg["If-None-Match"],
+        },
+      }),
+    }),
     uploadLocations: build.mutation<
       UploadLocationsApiResponse,
       UploadLocationsApiArg
@@ -273,6 +289,17 @@ export type GetHealthApiArg = void;
 export type ListCountriesApiResponse =
   /** status 200 Successful Response */ CountryList;
 export type ListCountriesApiArg = {
+  "If-None-Match"?: string;
+};
+export type GetRiskApiResponse = /** status 200 Successful Response */ RiskRead;
+export type GetRiskApiArg = {
+  code: string;
+  "If-None-Match"?: string;
+};
+export type GetAdviceApiResponse =
+  /** status 200 Successful Response */ AdviceRead;
+export type GetAdviceApiArg = {
+  code: string;
   "If-None-Match"?: string;
 };
 export type UploadLocationsApiResponse =
@@ -487,6 +514,29 @@ export type CountrySummary = {
 };
 export type CountryList = {
   items: CountrySummary[];
+};
+export type SectionRead = {
+  title: string;
+  body: string;
+};
+export type RiskRead = {
+  countryCode: string;
+  level: number;
+  summary: string;
+  sections: SectionRead[];
+  emergencyNumbers: EmergencyNumber[];
+  updatedAt: string;
+};
+export type AdviceRead = {
+  countryCode: string;
+  parts: SectionRead[];
+  publisher: string | null;
+  sourceUrl: string | null;
+  attribution: string | null;
+  warnings: string[];
+  latestChange: string | null;
+  publicUpdatedAt: string;
+  fetchedAt: string;
 };
 export type LocationBatchResult = {
   acceptedCount: number;

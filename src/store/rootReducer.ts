@@ -7,6 +7,8 @@ import { persistReducer } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { alertsReducer } from './slices/alertsSlice';
+import { contentIndexReducer } from './slices/contentIndexSlice';
+import { contentReducer } from './slices/contentSlice';
 import { countriesReducer } from './slices/countriesSlice';
 import { deviceReducer } from './slices/deviceSlice';
 import { feedbackReducer } from './slices/feedbackSlice';
@@ -25,6 +27,7 @@ export const STORAGE_VERSION = 1;
 /** Each has its own storage entry. All of them load before the first screen, so keep them small. */
 const PERSISTED_REDUCERS = {
   alerts: alertsReducer,
+  contentIndex: contentIndexReducer,
   countries: countriesReducer,
   position: positionReducer,
   session: sessionReducer,
@@ -36,6 +39,7 @@ const PERSISTED_REDUCERS = {
 
 const TRANSIENT_REDUCERS = {
   api: baseApi.reducer,
+  content: contentReducer,
   device: deviceReducer,
   feedback: feedbackReducer,
   messages: messagesReducer,

@@ -1,4 +1,5 @@
 import { startAlertListeners } from './alertListeners';
+import { startContentListeners } from './contentListeners';
 import { startDeviceListeners } from './deviceListeners';
 import type { ListenerContext } from './listenerSupport';
 import { startNotificationListeners } from './notificationListeners';
@@ -14,6 +15,7 @@ export function startListeners(context: ListenerContext): void {
   startNotificationListeners(context);
   startAlertListeners(context);
   startSyncListeners(context);
+  startContentListeners(context);
   startRealtimeListeners(context);
   startTrackingListeners(context);
 }

@@ -1,14 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { EndpointResponse } from '../../api/callApi';
 import type { CountrySummary } from '../../api/generatedApi';
-import { accountErased } from './sessionSlice';
+import { accountErased, sessionStarted } from './sessionSlice';
 
 interface CountriesState {
   summaries: Record<string, CountrySummary>;
   etag?: string;
+  /** When the server last sent or confirmed `summaries`, in milliseconds since the epoch. */
+  fetchedAt?: number;
+  /** Exists only on this phone, so it outlives an ended session, for `ownerUserId` alone. */
+  savedCountryCodes: string[];
+  ownerUserId?: string;
 }
 
-const initialState: CountriesState = { summaries: {} };
+const initialState: CountriesState = { summaries: {}, savedCountryCodes: [] };
 
 const countriesSlice = createSlice({
   name: 'countries',
@@ -23,14 +28,41 @@ const countriesSlice = createSlice({
       );
       state.etag = payload.etag;
     },
+    countriesConfirmed(state, { payload: time }: PayloadAction<number>) {
+      state.fetchedAt = time;
+    },
+    savedCountryToggled(
+      state,
+      { payload: countryCode }: PayloadAction<string>,
+    ) {
+      const codes = state.savedCountryCodes;
+      state.savedCountryCodes = codes.includes(countryCode)
+        ? codes.filter(code => code !== countryCode)
+        : [...codes, countryCode];
+    },
   },
-  extraReducers: builder => builder.addCase(accountErased, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(accountErased, () => initialState)
+      .addCase(sessionStarted, (state, { payload: { user } }) => {
+        if (state.ownerUserId !== user.id) {
+          state.ownerUserId = user.id;
+          state.savedCountryCodes = [];
+        }
+      }),
   selectors: {
     selectCountrySummary: (state, countryCode: string | undefined) =>
       countryCode ? state.summaries[countryCode] : undefined,
+    selectCountriesFetchedAt: state => state.fetchedAt,
+    selectSavedCountryCodes: state => state.savedCountryCodes,
   },
 });
 
 export const countriesReducer = countriesSlice.reducer;
-export const { countriesReceived } = countriesSlice.actions;
-export const { selectCountrySummary } = countriesSlice.selectors;
+export const { countriesReceived, countriesConfirmed, savedCountryToggled } =
+  countriesSlice.actions;
+export const {
+  selectCountrySummary,
+  selectCountriesFetchedAt,
+  selectSavedCountryCodes,
+} = countriesSlice.selectors;

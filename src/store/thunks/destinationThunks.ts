@@ -1,15 +1,92 @@
+import { NOT_MODIFIED_ERROR, type ApiError } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
-import { countriesReceived } from '../slices/countriesSlice';
-import type { AppThunk } from '../types';
+import { CONTENT_RESOURCES, type ContentId } from '../../utils/countryContent';
+import { DAY_MS, MINUTE_MS } from '../../utils/time';
+import {
+  selectCurrentCountry,
+  selectPinnedCountryCodes,
+} from '../selectors/countrySelectors';
+import { selectIndexEntry } from '../slices/contentIndexSlice';
+import {
+  countriesConfirmed,
+  countriesReceived,
+  selectCountrySummary,
+} from '../slices/countriesSlice';
+import type { AppThunk, RootState } from '../types';
+import { refreshCountryContent } from './contentThunks';
+import { serializeThunk } from './serializeThunk';
 
-export function refreshDestinations(): AppThunk<Promise<void>> {
+const MAX_CONTENT_AGE_MS = DAY_MS;
+/** Shorter than the sync interval: a new area around the traveller must not wait for a day. */
+const MAX_CURRENT_AREAS_AGE_MS = 10 * MINUTE_MS;
+
+function selectNeedsDownload(
+  state: RootState,
+  id: ContentId,
+  now: number,
+): boolean {
+  const entry = selectIndexEntry(state, id);
+  const isCurrentAreas =
+    id.resource === 'areas' &&
+    id.countryCode === selectCurrentCountry(state, now)?.countryCode;
+  const maxAgeMs = isCurrentAreas
+    ? MAX_CURRENT_AREAS_AGE_MS
+    : MAX_CONTENT_AGE_MS;
+  // The age is negative after the phone's clock was set back.
+  return !entry || Math.abs(now - entry.fetchedAt) > maxAgeMs;
+}
+
+/** Downloads what is missing or stale, one country at a time so that an alert finds a free connection. */
+export const downloadPinnedCountries = serializeThunk(
+  async (dispatch, getState) => {
+    for (const countryCode of selectPinnedCountryCodes(
+      getState(),
+      Date.now(),
+    )) {
+      const resources = CONTENT_RESOURCES.filter(resource =>
+        selectNeedsDownload(getState(), { countryCode, resource }, Date.now()),
+      );
+      await Promise.all(
+        resources.map(resource =>
+          dispatch(refreshCountryContent(countryCode, resource)),
+        ),
+      );
+    }
+  },
+);
+
+/**
+ * Refreshes every country's level and emergency numbers, and each cached assessment whose level has
+ * changed. Resolves to the error if the list could not be refreshed.
+ */
+export function refreshCountries(): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState) => {
-    const { etag } = getState().countries;
-    const { data } = await dispatch(
-      callApi('listCountries', { 'If-None-Match': etag }),
+    const { data, error } = await dispatch(
+      callApi('listCountries', { 'If-None-Match': getState().countries.etag }),
+    );
+    if (error && error.code !== NOT_MODIFIED_ERROR.code) {
+      return error;
+    }
+    const changedCountries = (data?.items ?? []).filter(
+      ({ countryCode, level }) =>
+        selectIndexEntry(getState(), { countryCode, resource: 'risk' }) &&
+        selectCountrySummary(getState(), countryCode)?.level !== level,
     );
     if (data?.items) {
       dispatch(countriesReceived(data));
     }
+    dispatch(countriesConfirmed(Date.now()));
+    await Promise.all(
+      changedCountries.map(({ countryCode }) =>
+        dispatch(refreshCountryContent(countryCode, 'risk')),
+      ),
+    );
+  };
+}
+
+export function refreshDestinations(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(refreshCountries());
+    await dispatch(downloadPinnedCountries());
   };
 }

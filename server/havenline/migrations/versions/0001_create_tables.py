@@ -10,6 +10,14 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "advice_sources",
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("country_code", name=op.f("pk_advice_sources")),
+    )
+    op.create_table(
         "auth_events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
@@ -66,6 +74,27 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint("level BETWEEN 1 AND 5", name=op.f("ck_country_risks_level_range")),
         sa.PrimaryKeyConstraint("country_code", name=op.f("pk_country_risks")),
+    )
+    op.create_table(
+        "official_advices",
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column(
+            "parts", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
+        sa.Column("publisher", sa.Text(), nullable=True),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("attribution", sa.Text(), nullable=True),
+        sa.Column("warnings", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("latest_change", sa.Text(), nullable=True),
+        sa.Column("is_withdrawn", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("public_updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "fetched_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("country_code", name=op.f("pk_official_advices")),
     )
     op.create_table(
         "one_time_codes",
