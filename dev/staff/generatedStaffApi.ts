@@ -75,6 +75,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.staffMessageCreate,
       }),
     }),
+    getMetrics: build.query<GetMetricsApiResponse, GetMetricsApiArg>({
+      query: () => ({ url: `/staff/metrics` }),
+    }),
     listStaffServices: build.query<
       ListStaffServicesApiResponse,
       ListStaffServicesApiArg
@@ -167,6 +170,8 @@ export type SendStaffMessageApiArg = {
   id: string;
   staffMessageCreate: StaffMessageCreate;
 };
+export type GetMetricsApiResponse = unknown;
+export type GetMetricsApiArg = void;
 export type ListStaffServicesApiResponse =
   /** status 200 Successful Response */ ServiceItemList;
 export type ListStaffServicesApiArg = {

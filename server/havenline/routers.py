@@ -10,6 +10,7 @@ import havenline.destinations.router
 import havenline.locations.router
 import havenline.messages.router
 import havenline.messages.staff_router
+import havenline.metrics.router
 import havenline.places.router
 import havenline.realtime.router
 import havenline.self_test.router
@@ -28,6 +29,7 @@ ROUTERS = (
     havenline.locations.router.router,
     havenline.messages.router.router,
     havenline.messages.staff_router.router,
+    havenline.metrics.router.router,
     havenline.places.router.router,
     havenline.realtime.router.router,
     havenline.self_test.router.router,
