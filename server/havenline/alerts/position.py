@@ -1,4 +1,4 @@
-"""Keeps an open alert at the traveller's latest position."""
+"""The position that an alert holds."""
 
 from uuid import UUID
 
@@ -6,25 +6,26 @@ from sqlalchemy import or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
-from havenline.locations.schemas import LocationPointCreate
+from havenline.locations.models import LatestPosition
+
+EMPTY_POSITION = {"lat": None, "lng": None, "accuracy_m": None, "position_recorded_at": None}
 
 
-async def update_open_alert_positions(
-    db: AsyncSession, user_id: UUID, point: LocationPointCreate
-) -> None:
-    """Copy `point`, timed by the server's clock, to open alerts that have an older position."""
+async def update_open_alert_positions(db: AsyncSession, user_id: UUID) -> None:
+    """Copy the traveller's latest point to their open alerts that have an older position."""
     recorded_at = EmergencyAlert.position_recorded_at
     await db.execute(
         update(EmergencyAlert)
         .where(
             EmergencyAlert.user_id == user_id,
+            LatestPosition.user_id == EmergencyAlert.user_id,
             IS_OPEN_ALERT,
-            or_(recorded_at.is_(None), recorded_at < point.recorded_at),
+            or_(recorded_at.is_(None), recorded_at < LatestPosition.recorded_at),
         )
         .values(
-            lat=point.lat,
-            lng=point.lng,
-            accuracy_m=point.accuracy_m,
-            position_recorded_at=point.recorded_at,
+            lat=LatestPosition.lat,
+            lng=LatestPosition.lng,
+            accuracy_m=LatestPosition.accuracy_m,
+            position_recorded_at=LatestPosition.recorded_at,
         )
     )

@@ -1,9 +1,10 @@
 """The log of who read travellers' positions."""
 
 from collections.abc import Collection
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -60,3 +61,9 @@ async def record_position_reads(
 async def list_accesses(db: AsyncSession, user_id: UUID, page: PageRequest) -> Page[LocationAccess]:
     query = select(LocationAccess).where(LocationAccess.user_id == user_id)
     return await fetch_page(db, query, LocationAccess.hour_start, LocationAccess.id, page)
+
+
+async def get_last_read_time(db: AsyncSession, user_id: UUID) -> datetime | None:
+    return await db.scalar(
+        select(func.max(LocationAccess.last_read_at)).where(LocationAccess.user_id == user_id)
+    )

@@ -60,10 +60,11 @@ class TrackingChange(Base):
 
     __tablename__ = "tracking_changes"
 
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    id: Mapped[PrimaryKey]
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     user_id: Mapped[UserReference] = mapped_column(index=True)
     is_enabled: Mapped[bool]
-    changed_at: Mapped[datetime]
+    changed_at: Mapped[datetime] = mapped_column(index=True)
     has_device_time: Mapped[bool]
 
 

@@ -1,0 +1,1 @@
+"""Unregistering a traveller and erasing their data."""
