@@ -54,6 +54,33 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    listStaffTravellers: build.query<
+      ListStaffTravellersApiResponse,
+      ListStaffTravellersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/travellers`,
+        params: {
+          email: queryArg.email,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listStaffTravellerLocations: build.query<
+      ListStaffTravellerLocationsApiResponse,
+      ListStaffTravellerLocationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/travellers/${encodeURIComponent(String(queryArg.id))}/locations`,
+        params: {
+          since: queryArg.since,
+          before: queryArg.before,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listThreadMessages: build.query<
       ListThreadMessagesApiResponse,
       ListThreadMessagesApiArg
@@ -157,6 +184,24 @@ export type ResolveAlertApiResponse =
   /** status 200 Successful Response */ StaffAlertDetail;
 export type ResolveAlertApiArg = {
   id: string;
+};
+export type ListStaffTravellersApiResponse =
+  /** status 200 Successful Response */ StaffTravellerList;
+export type ListStaffTravellersApiArg = {
+  email?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListStaffTravellerLocationsApiResponse =
+  /** status 200 Successful Response */ LocationPointList;
+export type ListStaffTravellerLocationsApiArg = {
+  id: string;
+  /** Inclusive. */
+  since?: string | null;
+  /** Exclusive. */
+  before?: string | null;
+  cursor?: string | null;
+  limit?: number;
 };
 export type ListThreadMessagesApiResponse =
   /** status 200 Successful Response */ MessageList;
@@ -268,7 +313,7 @@ export type StaffAlertRead = {
   safeReportedAt: string | null;
   closedAt: string | null;
   traveller: TravellerRead | null;
-  /** The coordinates, else the Stay city, else "position unknown". */
+  /** The coordinates, else the Stay city, "position unknown" or "no longer shared". */
   positionText: string;
 };
 export type StaffAlertList = {
@@ -319,8 +364,44 @@ export type StaffAlertDetail = {
   closedAt: string | null;
   traveller: TravellerRead | null;
   timeline: AlertEventRead[];
-  /** The coordinates, else the Stay city, else "position unknown". */
+  /** The coordinates, else the Stay city, "position unknown" or "no longer shared". */
   positionText: string;
+};
+export type LocationReason = "tracking" | "emergency";
+export type LocationPointRead = {
+  id: string;
+  userId: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  countryCode: string | null;
+  recordedAt: string;
+  reason: LocationReason;
+  ageSeconds: number;
+};
+export type StaffTravellerRead = {
+  id: string;
+  clientId: string;
+  email: string;
+  name: string | null;
+  mobile: string | null;
+  homeCountry: string | null;
+  emergencyContactName: string | null;
+  emergencyContactPhone: string | null;
+  trackingEnabled: boolean;
+  createdAt: string;
+  active: boolean;
+  unregisteredAt: string | null;
+  /** The latest point, while the traveller shares their position. */
+  position: LocationPointRead | null;
+};
+export type StaffTravellerList = {
+  items: StaffTravellerRead[];
+  nextCursor: string | null;
+};
+export type LocationPointList = {
+  items: LocationPointRead[];
+  nextCursor: string | null;
 };
 export type SenderRole = "traveller" | "officer" | "system";
 export type Severity = "info" | "warning" | "critical";

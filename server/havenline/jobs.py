@@ -12,7 +12,9 @@ from havenline.alerts.notices import ALERT_TASKS
 from havenline.check_in_timers.expiry import delete_old_timers, expire_overdue_timers
 from havenline.check_in_timers.unregistration import TIMER_UNREGISTRATION_TASK
 from havenline.core.scheduling import PeriodicJob, create_transactional_job
+from havenline.locations.retention import LOCATION_RETENTION_JOB
 from havenline.outbox.service import OutboxTask
+from havenline.unregistration.service import DEFERRED_ERASURE_JOB
 
 OUTBOX_TASKS: list[OutboxTask[Any]] = [
     *ACCOUNT_TASKS,
@@ -21,6 +23,8 @@ OUTBOX_TASKS: list[OutboxTask[Any]] = [
 ]
 
 PERIODIC_JOBS: list[PeriodicJob] = [
+    DEFERRED_ERASURE_JOB,
+    LOCATION_RETENTION_JOB,
     create_transactional_job(acknowledge_answered_alerts, timedelta(seconds=2)),
     create_transactional_job(delete_ended_sessions, timedelta(seconds=2)),
     create_transactional_job(delete_expired_auth_records, timedelta(minutes=10)),

@@ -8,6 +8,7 @@ import havenline.check_in_timers.router
 import havenline.core.health
 import havenline.destinations.router
 import havenline.locations.router
+import havenline.locations.staff_router
 import havenline.messages.router
 import havenline.messages.staff_router
 import havenline.metrics.router
@@ -17,6 +18,7 @@ import havenline.self_test.router
 import havenline.service_items.router
 import havenline.service_items.staff_router
 import havenline.stays.router
+import havenline.unregistration.router
 
 ROUTERS = (
     havenline.alerts.router.router,
@@ -27,6 +29,7 @@ ROUTERS = (
     havenline.core.health.router,
     havenline.destinations.router.router,
     havenline.locations.router.router,
+    havenline.locations.staff_router.router,
     havenline.messages.router.router,
     havenline.messages.staff_router.router,
     havenline.metrics.router.router,
@@ -36,4 +39,5 @@ ROUTERS = (
     havenline.service_items.router.router,
     havenline.service_items.staff_router.router,
     havenline.stays.router.router,
+    havenline.unregistration.router.router,
 )

@@ -69,6 +69,12 @@ const injectedRtkApi = api.injectEndpoints({
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/me` }),
     }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({ url: `/me`, method: "DELETE" }),
+    }),
     updateAccount: build.mutation<
       UpdateAccountApiResponse,
       UpdateAccountApiArg
@@ -149,6 +155,56 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/locations`,
         method: "POST",
         body: queryArg.locationBatch,
+      }),
+    }),
+    listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
+      query: (queryArg) => ({
+        url: `/locations`,
+        params: {
+          since: queryArg.since,
+          before: queryArg.before,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    deleteLocations: build.mutation<
+      DeleteLocationsApiResponse,
+      DeleteLocationsApiArg
+    >({
+      query: () => ({ url: `/locations`, method: "DELETE" }),
+    }),
+    uploadTrackingChanges: build.mutation<
+      UploadTrackingChangesApiResponse,
+      UploadTrackingChangesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/locations/tracking-changes`,
+        method: "POST",
+        body: queryArg.trackingChangeBatch,
+      }),
+    }),
+    getLocationSummary: build.query<
+      GetLocationSummaryApiResponse,
+      GetLocationSummaryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/locations/summary`,
+        params: {
+          utcOffsetMinutes: queryArg.utcOffsetMinutes,
+        },
+      }),
+    }),
+    listLocationAccesses: build.query<
+      ListLocationAccessesApiResponse,
+      ListLocationAccessesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/locations/accesses`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
       }),
     }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
@@ -260,6 +316,8 @@ export type RefreshSessionApiArg = void;
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ AccountRead;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type UpdateAccountApiResponse =
   /** status 200 Successful Response */ AccountRead;
 export type UpdateAccountApiArg = {
@@ -306,6 +364,33 @@ export type UploadLocationsApiResponse =
   /** status 200 Successful Response */ LocationBatchResult;
 export type UploadLocationsApiArg = {
   locationBatch: LocationBatch;
+};
+export type ListLocationsApiResponse =
+  /** status 200 Successful Response */ LocationPointList;
+export type ListLocationsApiArg = {
+  /** Inclusive. */
+  since?: string | null;
+  /** Exclusive. */
+  before?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteLocationsApiResponse = unknown;
+export type DeleteLocationsApiArg = void;
+export type UploadTrackingChangesApiResponse = unknown;
+export type UploadTrackingChangesApiArg = {
+  trackingChangeBatch: TrackingChangeBatch;
+};
+export type GetLocationSummaryApiResponse =
+  /** status 200 Successful Response */ LocationSummary;
+export type GetLocationSummaryApiArg = {
+  utcOffsetMinutes?: number;
+};
+export type ListLocationAccessesApiResponse =
+  /** status 200 Successful Response */ LocationAccessList;
+export type ListLocationAccessesApiArg = {
+  cursor?: string | null;
+  limit?: number;
 };
 export type ListMessagesApiResponse =
   /** status 200 Successful Response */ MessageList;
@@ -371,7 +456,7 @@ export type AlertRead = {
   cancelRequestedAt: string | null;
   safeReportedAt: string | null;
   closedAt: string | null;
-  /** The coordinates, else the Stay city, else "position unknown". */
+  /** The coordinates, else the Stay city, "position unknown" or "no longer shared". */
   positionText: string;
 };
 export type ErrorResponse = {
@@ -538,23 +623,90 @@ export type AdviceRead = {
   publicUpdatedAt: string;
   fetchedAt: string;
 };
+export type PointRejectionCode =
+  "invalid" | "in_future" | "expired" | "not_shared";
+export type PointRejection = {
+  index: number;
+  code: PointRejectionCode;
+  message: string;
+};
 export type LocationBatchResult = {
+  /** Includes points that were already stored. */
   acceptedCount: number;
+  rejections: PointRejection[];
 };
 export type LocationReason = "tracking" | "emergency";
-export type LocationPointCreate = {
+export type LocationBatch = {
+  /** Device time of the request; corrects a wrong device clock. */
+  sentAt?: string | null;
+  points: {
+    id: string;
+    lat: number;
+    lng: number;
+    accuracyM: number;
+    recordedAt: string;
+    reason: LocationReason;
+    countryCode?: string | null;
+  }[];
+};
+export type LocationPointRead = {
   id: string;
+  userId: string;
   lat: number;
   lng: number;
   accuracyM: number;
+  countryCode: string | null;
   recordedAt: string;
   reason: LocationReason;
-  countryCode?: string | null;
+  ageSeconds: number;
 };
-export type LocationBatch = {
-  points: LocationPointCreate[];
+export type LocationPointList = {
+  items: LocationPointRead[];
+  nextCursor: string | null;
+};
+export type TrackingChangeCreate = {
+  id: string;
+  isEnabled: boolean;
+  changedAt: string;
+};
+export type TrackingChangeBatch = {
   /** Device time of the request; corrects a wrong device clock. */
   sentAt?: string | null;
+  /** Oldest first. */
+  changes: TrackingChangeCreate[];
+};
+export type HistoryDay = {
+  date: string;
+  startsAt: string;
+  endsAt: string;
+  pointCount: number;
+};
+export type LocationSummary = {
+  pointCount: number;
+  /** The days that have points, newest first. */
+  days: HistoryDay[];
+  lastReadAt: string | null;
+};
+export type StaffRole = "officer" | "operator";
+export type LocationReader = {
+  id: string;
+  name: string;
+  role: StaffRole;
+};
+export type AccessContext =
+  "alert" | "webhook" | "traveller_list" | "history" | "warning";
+export type LocationAccessRead = {
+  id: string;
+  /** Null for the client's webhook. */
+  staff: LocationReader | null;
+  context: AccessContext;
+  firstReadAt: string;
+  lastReadAt: string;
+  readCount: number;
+};
+export type LocationAccessList = {
+  items: LocationAccessRead[];
+  nextCursor: string | null;
 };
 export type SenderRole = "traveller" | "officer" | "system";
 export type Severity = "info" | "warning" | "critical";

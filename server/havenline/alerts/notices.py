@@ -94,6 +94,7 @@ async def post_notice_webhook(db: AsyncSession, channels: Channels, notice: Noti
     await channels.post_webhook(
         WebhookRequest(client.webhook_url, client.webhook_secret, body.model_dump_json().encode())
     )
+    await record_alert_reads(db, None, [alert])
 
 
 FAN_OUT_TASK = OutboxTask("alert_notice", OutboxQueue.ALERT, Notice, fan_out_notice)

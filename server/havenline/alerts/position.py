@@ -1,14 +1,23 @@
 """The position that an alert holds."""
 
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import or_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
+from havenline.alerts.models import IS_OPEN_ALERT, OPEN_STATES, EmergencyAlert
+from havenline.alerts.schemas import AlertRead
 from havenline.locations.models import LatestPosition
 
+Alert = TypeVar("Alert", bound=AlertRead)
+
 EMPTY_POSITION = {"lat": None, "lng": None, "accuracy_m": None, "position_recorded_at": None}
+
+
+def redact_closed_position(alert: Alert) -> Alert:
+    """Return `alert` as staff may see it: its position is shared only while it is open."""
+    return alert if alert.state in OPEN_STATES else alert.model_copy(update=EMPTY_POSITION)
 
 
 async def update_open_alert_positions(db: AsyncSession, user_id: UUID) -> None:

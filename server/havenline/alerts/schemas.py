@@ -73,10 +73,12 @@ class AlertRead(ApiModel):
     @computed_field  # type: ignore[prop-decorator]
     @property
     def position_text(self) -> str:
-        """The coordinates, else the Stay city, else "position unknown"."""
+        """The coordinates, else the Stay city, "position unknown" or "no longer shared"."""
         if self.lat is not None and self.lng is not None:
             accuracy = "" if self.accuracy_m is None else f" (within {self.accuracy_m:.0f} m)"
             return f"{self.lat:.5f}, {self.lng:.5f}{accuracy}"
+        if self.state not in OPEN_STATES:
+            return "no longer shared"
         if self.stay_city:
             stay_location = ", ".join(filter(None, [self.stay_city, self.stay_country_code]))
             return f"{stay_location} (from the stay, no position)"

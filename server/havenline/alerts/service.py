@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.accounts.schemas import TravellerRead
 from havenline.alerts.models import EmergencyAlert
+from havenline.alerts.position import redact_closed_position
 from havenline.alerts.schemas import StaffAlertDetail, StaffAlertRead
 from havenline.alerts.timeline import list_events
 from havenline.core.errors import NotFoundError
@@ -52,17 +53,21 @@ async def attach_travellers(
 ) -> list[StaffAlertRead]:
     users = await db.scalars(select(User).where(User.id.in_({alert.user_id for alert in alerts})))
     travellers = {user.id: TravellerRead.model_validate(user) for user in users}
-    results = [StaffAlertRead.model_validate(alert) for alert in alerts]
+    results = [redact_closed_position(StaffAlertRead.model_validate(alert)) for alert in alerts]
     for result in results:
         result.traveller = travellers.get(result.user_id) if result.user_id else None
     return results
 
 
 async def record_alert_reads(
-    db: AsyncSession, staff: StaffMember, alerts: Sequence[EmergencyAlert]
+    db: AsyncSession, staff: StaffMember | None, alerts: Sequence[EmergencyAlert]
 ) -> None:
-    """Log that `staff` saw the position of each of `alerts` that has one."""
-    user_ids = {alert.user_id for alert in alerts if alert.user_id and alert.lat is not None}
+    """Log that `staff`, or the webhook if None, saw the positions of the open `alerts`."""
+    user_ids = {
+        alert.user_id
+        for alert in alerts
+        if alert.user_id and alert.is_open and alert.lat is not None
+    }
     await record_position_reads(db, staff, user_ids, AccessContext.ALERT)
 
 

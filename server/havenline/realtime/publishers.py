@@ -8,6 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.alerts.models import EmergencyAlert
+from havenline.alerts.position import redact_closed_position
+from havenline.alerts.schemas import AlertRead
 from havenline.alerts.service import record_alert_reads
 from havenline.messages.models import Message, Thread
 from havenline.realtime.hub import Hub
@@ -20,11 +22,12 @@ Publisher = Callable[[AsyncSession, Hub, list[str]], Awaitable[None]]
 async def publish_alerts(db: AsyncSession, hub: Hub, alert_ids: list[str]) -> None:
     alerts_by_recipient: defaultdict[StaffMember, list[EmergencyAlert]] = defaultdict(list)
     for alert in await db.scalars(select(EmergencyAlert).where(EmergencyAlert.id.in_(alert_ids))):
-        frame = AlertStateFrame(data=alert).model_dump_json()
-        for staff in hub.publish_to_staff(alert.client_id, frame):
+        content = AlertRead.model_validate(alert)
+        staff_frame = AlertStateFrame(data=redact_closed_position(content)).model_dump_json()
+        for staff in hub.publish_to_staff(alert.client_id, staff_frame):
             alerts_by_recipient[staff].append(alert)
         if alert.user_id is not None:
-            hub.publish_to_traveller(alert.user_id, frame)
+            hub.publish_to_traveller(alert.user_id, AlertStateFrame(data=content).model_dump_json())
     for staff, alerts in alerts_by_recipient.items():
         await record_alert_reads(db, staff, alerts)
 

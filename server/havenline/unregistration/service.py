@@ -5,6 +5,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User, UserSession
+from havenline.accounts.retention import erase_address_records
 from havenline.alerts.models import IS_OPEN_ALERT, AlertEvent, AlertEventType, EmergencyAlert
 from havenline.alerts.notices import announce_event
 from havenline.alerts.position import EMPTY_POSITION
@@ -67,6 +68,7 @@ async def unregister_user(db: AsyncSession, user_id: UUID) -> None:
     )
     if user is None:
         return
+    await erase_address_records(db, user.email)
     open_alerts = list(await db.scalars(select_user_alerts(user_id).where(IS_OPEN_ALERT)))
     if open_alerts:
         await defer_erasure(db, user, open_alerts)

@@ -425,7 +425,8 @@ def upgrade() -> None:
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_table(
         "tracking_changes",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("is_enabled", sa.Boolean(), nullable=False),
         sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
@@ -434,6 +435,9 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_tracking_changes_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tracking_changes")),
+    )
+    op.create_index(
+        op.f("ix_tracking_changes_changed_at"), "tracking_changes", ["changed_at"], unique=False
     )
     op.create_index(
         op.f("ix_tracking_changes_user_id"), "tracking_changes", ["user_id"], unique=False
