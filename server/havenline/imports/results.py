@@ -45,5 +45,5 @@ def ignore_progress(_message: str) -> None:
 
 def describe_value_error(error: ValueError) -> str:
     if isinstance(error, ValidationError):
-        return describe_validation_errors(error.errors())
+        return describe_validation_errors(error.errors()).replace("Value error, ", "")
     return str(error)

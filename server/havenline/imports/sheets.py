@@ -10,13 +10,16 @@ from datetime import datetime, time
 from typing import Any
 from xml.etree.ElementTree import ParseError
 
-from havenline.imports.files import FileTooLargeError, ImportFile, InvalidFileError
+from havenline.imports.files import MAX_FILE_BYTES, FileTooLargeError, ImportFile, InvalidFileError
 
 Cells = list[str]
 
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_UNCOMPRESSED_MEGABYTES = 300
+
+# A geometry cell can exceed the default limit of 128 KiB.
+csv.field_size_limit(MAX_FILE_BYTES)
 
 
 def is_workbook(file: ImportFile) -> bool:

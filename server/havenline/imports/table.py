@@ -46,6 +46,7 @@ class Table:
     # The fields for which the file has a column.
     fields: frozenset[str]
     rows: Sequence[TableRow]
+    row_label: str = "Row"
 
 
 @dataclass(frozen=True)
@@ -192,7 +193,7 @@ def parse_rows(
     report_progress: ProgressCallback = ignore_progress,
 ) -> ParsedImport[Record]:
     """Reject each row for which `parse_row` raises ValueError, quoting its `name_field` value."""
-    parsed: ParsedImport[Record] = ParsedImport()
+    parsed: ParsedImport[Record] = ParsedImport(row_label=table.row_label)
     for row_count, row in enumerate(table.rows, start=1):
         try:
             if row.error:

@@ -1,11 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from havenline.core.database import Base, ClientReference, PrimaryKey
+from havenline.core.database import Base, ClientReference, InsertTime, PrimaryKey
 
 # A ring of [lat, lng] vertices.
 Ring = list[list[float]]
@@ -30,6 +30,8 @@ class Place(Base):
     __tablename__ = "places"
     __table_args__ = (
         CheckConstraint("source = 'provider' OR client_id IS NOT NULL", name="company_has_client"),
+        Index(None, "created_at", "id"),
+        Index(None, "client_id", "created_at", "id"),
     )
 
     id: Mapped[PrimaryKey]
@@ -43,11 +45,15 @@ class Place(Base):
     address_text: Mapped[str] = mapped_column(server_default="")
     phone: Mapped[str | None]
     notes: Mapped[str | None]
+    created_at: Mapped[InsertTime]
 
 
 class SecurityArea(Base):
     __tablename__ = "security_areas"
-    __table_args__ = (CheckConstraint("level BETWEEN 1 AND 5", name="level_range"),)
+    __table_args__ = (
+        CheckConstraint("level BETWEEN 1 AND 5", name="level_range"),
+        Index(None, "created_at", "id"),
+    )
 
     id: Mapped[PrimaryKey]
     country_code: Mapped[str] = mapped_column(index=True)
@@ -56,3 +62,4 @@ class SecurityArea(Base):
     polygon: Mapped[Ring] = mapped_column(JSONB)
     holes: Mapped[list[Ring]] = mapped_column(JSONB, server_default="[]")
     valid_until: Mapped[datetime | None]
+    created_at: Mapped[InsertTime]

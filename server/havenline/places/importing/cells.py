@@ -1,0 +1,113 @@
+"""Parsers for cell text. Each raises ValueError with the cause of the row's rejection."""
+
+import re
+from contextlib import suppress
+from datetime import UTC, date, datetime, time
+from typing import Literal
+
+from havenline.places.models import PlaceType
+
+NUMBER = r"\d+(?:\.\d+)?"
+DECIMAL_DEGREES_PATTERN = re.compile(r"[+-]?(?:\d+\.?\d*|\.\d+)(?:E[+-]?\d+)?")
+SEXAGESIMAL_PATTERN = re.compile(
+    rf"(?P<prefix>[NSEW+-]?) ?(?P<degrees>{NUMBER})"
+    rf"(?: ?[°º] ?(?:(?P<minutes>{NUMBER})['\u2019\u2032] ?"
+    rf"(?:(?P<seconds>{NUMBER})(?:[\"\u201d\u2033]|''))?)?)?"
+    r" ?(?P<suffix>[NSEW]?)"
+)
+MAX_COORDINATE_LENGTH = 60
+COORDINATE_SIGNS = {
+    "latitude": {"": 1, "+": 1, "-": -1, "N": 1, "S": -1},
+    "longitude": {"": 1, "+": 1, "-": -1, "E": 1, "W": -1},
+}
+
+# The first match wins, so "government office" is an embassy.
+PLACE_TYPE_PATTERNS = {
+    PlaceType.EMBASSY: re.compile(
+        r"embass(y|ies)|consulate|high commission|nunciature|government office|botschaft|konsulat"
+    ),
+    PlaceType.HOSPITAL: re.compile(r"(hospitals?|krankenhaus)$"),
+    PlaceType.HOTEL: re.compile(r"hotels?$"),
+    PlaceType.OFFICE: re.compile(r"(offices?|headquarters|büro)$"),
+}
+PLACE_TYPES = {place_type.value: place_type for place_type in PlaceType}
+
+RISK_LEVEL_NAMES = ("low", "moderate", "medium", "high", "extreme")
+EMPTY_VALUE_MARKERS = frozenset(["", "-", "--", "n/a", "#n/a", "na", "none", "null", "unknown"])
+DATE_FORMATS = (
+    *("%Y-%m-%d", "%Y/%m/%d", "%Y%m%d", "%d.%m.%Y", "%d/%m/%Y", "%m/%d/%Y", "%d-%m-%Y", "%m-%d-%Y"),
+    *("%d %b %Y", "%d %B %Y", "%d-%b-%Y", "%b %d, %Y", "%B %d, %Y"),
+)
+
+
+def parse_coordinate(text: str, axis: Literal["latitude", "longitude"]) -> float:
+    """Accept a decimal point or comma, a hemisphere letter, and degrees, minutes and seconds."""
+    if not text:
+        raise ValueError(f"{axis} is missing")
+    normalized_text = text.upper().lstrip("'").replace(",", ".").replace("\N{MINUS SIGN}", "-")
+    if len(text) <= MAX_COORDINATE_LENGTH:
+        if DECIMAL_DEGREES_PATTERN.fullmatch(normalized_text):
+            return float(normalized_text)
+        if match := SEXAGESIMAL_PATTERN.fullmatch(normalized_text):
+            sign = COORDINATE_SIGNS[axis].get(match["prefix"] + match["suffix"])
+            minutes, seconds = float(match["minutes"] or 0), float(match["seconds"] or 0)
+            if sign and minutes < 60 and seconds < 60:
+                return sign * (float(match["degrees"]) + minutes / 60 + seconds / 3600)
+    raise ValueError(f"{axis} {text[:MAX_COORDINATE_LENGTH]!r} is not a {axis} in degrees")
+
+
+def parse_place_type(text: str, default_type: PlaceType | None) -> PlaceType:
+    """An exact type wins, then `default_type`, then a description such as "Private Hospital"."""
+    description = collapse_whitespace(text).casefold()
+    if place_type := PLACE_TYPES.get(description, default_type):
+        return place_type
+    for place_type, pattern in PLACE_TYPE_PATTERNS.items():
+        if pattern.search(description):
+            return place_type
+    raise ValueError(
+        f"type {text[:60]!r} is not one of {', '.join(PlaceType)}; see the type option"
+    )
+
+
+def parse_phone(text: str) -> str | None:
+    if text.casefold() in EMPTY_VALUE_MARKERS:
+        return None
+    # Spreadsheet users type an apostrophe to keep a leading plus sign or zero.
+    return re.sub(r"[\u2010-\u2015]", "-", collapse_whitespace(text).lstrip("'"))
+
+
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+def parse_risk_level(text: str) -> int:
+    for level, name in enumerate(RISK_LEVEL_NAMES, start=1):
+        if re.fullmatch(rf"{level}([.,]0+)?|({level}\W+)?{name}", text, re.IGNORECASE):
+            return level
+    raise ValueError(f"level {text[:60]!r} is not 1 to 5 or one of {', '.join(RISK_LEVEL_NAMES)}")
+
+
+def list_date_interpretations(text: str) -> set[date]:
+    dates = set()
+    for date_format in DATE_FORMATS:
+        with suppress(ValueError):
+            dates.add(datetime.strptime(text, date_format).replace(tzinfo=UTC).date())
+    return dates
+
+
+def parse_valid_until(text: str) -> datetime | None:
+    """A date means the end of that day. A value without an offset is in UTC."""
+    if text.casefold() in EMPTY_VALUE_MARKERS:
+        return None
+    dates = list_date_interpretations(text)
+    if len(dates) > 1:
+        raise ValueError(f"validUntil {text!r} is ambiguous; write it as YYYY-MM-DD")
+    if dates:
+        return datetime.combine(dates.pop(), time(23, 59, 59), UTC)
+    try:
+        timestamp = datetime.fromisoformat(text.upper())
+    except ValueError:
+        raise ValueError(
+            f"validUntil {text[:60]!r} is not a date; write it as YYYY-MM-DD"
+        ) from None
+    return timestamp if timestamp.tzinfo else timestamp.replace(tzinfo=UTC)
