@@ -105,6 +105,112 @@ const injectedRtkApi = api.injectEndpoints({
     getMetrics: build.query<GetMetricsApiResponse, GetMetricsApiArg>({
       query: () => ({ url: `/staff/metrics` }),
     }),
+    listStaffAreas: build.query<
+      ListStaffAreasApiResponse,
+      ListStaffAreasApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/areas`,
+        params: {
+          countryCode: queryArg.countryCode,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createArea: build.mutation<CreateAreaApiResponse, CreateAreaApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/areas`,
+        method: "POST",
+        body: queryArg.areaWrite,
+      }),
+    }),
+    importAreas: build.mutation<ImportAreasApiResponse, ImportAreasApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/areas/import`,
+        method: "POST",
+        body: queryArg.areaUpload,
+      }),
+    }),
+    getArea: build.query<GetAreaApiResponse, GetAreaApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/areas/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    replaceArea: build.mutation<ReplaceAreaApiResponse, ReplaceAreaApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/areas/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.areaWrite,
+      }),
+    }),
+    updateArea: build.mutation<UpdateAreaApiResponse, UpdateAreaApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/areas/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.areaUpdate,
+      }),
+    }),
+    deleteArea: build.mutation<DeleteAreaApiResponse, DeleteAreaApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/areas/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    listStaffPlaces: build.query<
+      ListStaffPlacesApiResponse,
+      ListStaffPlacesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/places`,
+        params: {
+          countryCode: queryArg.countryCode,
+          clientId: queryArg.clientId,
+          type: queryArg["type"],
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createPlace: build.mutation<CreatePlaceApiResponse, CreatePlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/places`,
+        method: "POST",
+        body: queryArg.placeCreate,
+      }),
+    }),
+    importPlaces: build.mutation<ImportPlacesApiResponse, ImportPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/places/import`,
+        method: "POST",
+        body: queryArg.placeUpload,
+      }),
+    }),
+    getPlace: build.query<GetPlaceApiResponse, GetPlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/places/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    replacePlace: build.mutation<ReplacePlaceApiResponse, ReplacePlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/places/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.placeWrite,
+      }),
+    }),
+    updatePlace: build.mutation<UpdatePlaceApiResponse, UpdatePlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/places/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.placeUpdate,
+      }),
+    }),
+    deletePlace: build.mutation<DeletePlaceApiResponse, DeletePlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/places/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     listStaffServices: build.query<
       ListStaffServicesApiResponse,
       ListStaffServicesApiArg
@@ -217,6 +323,83 @@ export type SendStaffMessageApiArg = {
 };
 export type GetMetricsApiResponse = unknown;
 export type GetMetricsApiArg = void;
+export type ListStaffAreasApiResponse =
+  /** status 200 Successful Response */ StaffAreaList;
+export type ListStaffAreasApiArg = {
+  countryCode?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateAreaApiResponse =
+  /** status 201 Successful Response */ AreaRead;
+export type CreateAreaApiArg = {
+  areaWrite: AreaWrite;
+};
+export type ImportAreasApiResponse =
+  /** status 200 Successful Response */ ImportReport;
+export type ImportAreasApiArg = {
+  areaUpload: AreaUpload;
+};
+export type GetAreaApiResponse = /** status 200 Successful Response */ AreaRead;
+export type GetAreaApiArg = {
+  id: string;
+};
+export type ReplaceAreaApiResponse =
+  /** status 200 Successful Response */ AreaRead;
+export type ReplaceAreaApiArg = {
+  id: string;
+  areaWrite: AreaWrite;
+};
+export type UpdateAreaApiResponse =
+  /** status 200 Successful Response */ AreaRead;
+export type UpdateAreaApiArg = {
+  id: string;
+  areaUpdate: AreaUpdate;
+};
+export type DeleteAreaApiResponse = unknown;
+export type DeleteAreaApiArg = {
+  id: string;
+};
+export type ListStaffPlacesApiResponse =
+  /** status 200 Successful Response */ StaffPlaceList;
+export type ListStaffPlacesApiArg = {
+  countryCode?: string | null;
+  clientId?: string | null;
+  type?: PlaceType | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreatePlaceApiResponse =
+  /** status 201 Successful Response */ PlaceRead;
+export type CreatePlaceApiArg = {
+  placeCreate: PlaceCreate;
+};
+export type ImportPlacesApiResponse =
+  /** status 200 Successful Response */ ImportReport;
+export type ImportPlacesApiArg = {
+  placeUpload: PlaceUpload;
+};
+export type GetPlaceApiResponse =
+  /** status 200 Successful Response */ PlaceRead;
+export type GetPlaceApiArg = {
+  id: string;
+};
+export type ReplacePlaceApiResponse =
+  /** status 200 Successful Response */ PlaceRead;
+export type ReplacePlaceApiArg = {
+  id: string;
+  placeWrite: PlaceWrite;
+};
+export type UpdatePlaceApiResponse =
+  /** status 200 Successful Response */ PlaceRead;
+export type UpdatePlaceApiArg = {
+  id: string;
+  placeUpdate: PlaceUpdate;
+};
+export type DeletePlaceApiResponse = unknown;
+export type DeletePlaceApiArg = {
+  id: string;
+};
 export type ListStaffServicesApiResponse =
   /** status 200 Successful Response */ ServiceItemList;
 export type ListStaffServicesApiArg = {
@@ -425,6 +608,106 @@ export type StaffMessageCreate = {
   id: string;
   body: string;
   severity?: Severity;
+};
+export type AreaRead = {
+  id: string;
+  countryCode: string;
+  level: number;
+  label: string;
+  polygon: number[][];
+  holes: number[][][];
+  validUntil: string | null;
+};
+export type StaffAreaList = {
+  items: AreaRead[];
+  nextCursor: string | null;
+};
+export type AreaWrite = {
+  countryCode: string;
+  level: number;
+  label: string;
+  polygon: number[][];
+  holes?: number[][][];
+  validUntil?: string | null;
+};
+export type ImportReport = {
+  createdCount: number;
+  updatedCount: number;
+  rejections: Rejection[];
+};
+export type AreaUpload = {
+  level?: number | null;
+  country?: string | null;
+  nameColumn?: string | null;
+  label?: string | null;
+  file: string;
+};
+export type AreaUpdate = {
+  countryCode?: string | null;
+  level?: number | null;
+  label?: string | null;
+  polygon?: number[][] | null;
+  holes?: number[][][] | null;
+  validUntil?: string | null;
+};
+export type PlaceType = "hospital" | "office" | "hotel" | "embassy" | "other";
+export type PlaceSource = "provider" | "company";
+export type PlaceRead = {
+  id: string;
+  clientId: string | null;
+  countryCode: string;
+  type: PlaceType;
+  source: PlaceSource;
+  name: string;
+  lat: number;
+  lng: number;
+  addressText: string;
+  phone: string | null;
+  notes: string | null;
+};
+export type StaffPlaceList = {
+  items: PlaceRead[];
+  nextCursor: string | null;
+};
+export type PlaceCreate = {
+  countryCode: string;
+  type: PlaceType;
+  name: string;
+  lat: number;
+  lng: number;
+  addressText?: string;
+  phone?: string | null;
+  notes?: string | null;
+  clientId?: string | null;
+};
+export type PlaceUpload = {
+  type?: PlaceType | null;
+  country?: string | null;
+  clientId?: string | null;
+  nameColumn?: string | null;
+  latColumn?: string | null;
+  lngColumn?: string | null;
+  file: string;
+};
+export type PlaceWrite = {
+  countryCode: string;
+  type: PlaceType;
+  name: string;
+  lat: number;
+  lng: number;
+  addressText?: string;
+  phone?: string | null;
+  notes?: string | null;
+};
+export type PlaceUpdate = {
+  countryCode?: string | null;
+  type?: PlaceType | null;
+  name?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  addressText?: string | null;
+  phone?: string | null;
+  notes?: string | null;
 };
 export type ServiceActionType = "call" | "link" | "info";
 export type ServiceCategory =

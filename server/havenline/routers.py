@@ -12,7 +12,9 @@ import havenline.locations.staff_router
 import havenline.messages.router
 import havenline.messages.staff_router
 import havenline.metrics.router
+import havenline.places.area_staff_router
 import havenline.places.router
+import havenline.places.staff_router
 import havenline.realtime.router
 import havenline.self_test.router
 import havenline.service_items.router
@@ -33,7 +35,9 @@ ROUTERS = (
     havenline.messages.router.router,
     havenline.messages.staff_router.router,
     havenline.metrics.router.router,
+    havenline.places.area_staff_router.router,
     havenline.places.router.router,
+    havenline.places.staff_router.router,
     havenline.realtime.router.router,
     havenline.self_test.router.router,
     havenline.service_items.router.router,

@@ -259,6 +259,38 @@ const injectedRtkApi = api.injectEndpoints({
     listStays: build.query<ListStaysApiResponse, ListStaysApiArg>({
       query: () => ({ url: `/stays` }),
     }),
+    createStay: build.mutation<CreateStayApiResponse, CreateStayApiArg>({
+      query: (queryArg) => ({
+        url: `/stays`,
+        method: "POST",
+        body: queryArg.stayCreate,
+      }),
+    }),
+    getStay: build.query<GetStayApiResponse, GetStayApiArg>({
+      query: (queryArg) => ({
+        url: `/stays/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    saveStay: build.mutation<SaveStayApiResponse, SaveStayApiArg>({
+      query: (queryArg) => ({
+        url: `/stays/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.stayWrite,
+      }),
+    }),
+    updateStay: build.mutation<UpdateStayApiResponse, UpdateStayApiArg>({
+      query: (queryArg) => ({
+        url: `/stays/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.stayUpdate,
+      }),
+    }),
+    deleteStay: build.mutation<DeleteStayApiResponse, DeleteStayApiArg>({
+      query: (queryArg) => ({
+        url: `/stays/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     exchangeFrames: build.mutation<
       ExchangeFramesApiResponse,
       ExchangeFramesApiArg
@@ -427,6 +459,31 @@ export type ListServicesApiArg = {
 export type ListStaysApiResponse =
   /** status 200 Successful Response */ StayList;
 export type ListStaysApiArg = void;
+export type CreateStayApiResponse =
+  /** status 201 Successful Response */ StayRead;
+export type CreateStayApiArg = {
+  stayCreate: StayCreate;
+};
+export type GetStayApiResponse = /** status 200 Successful Response */ StayRead;
+export type GetStayApiArg = {
+  id: string;
+};
+export type SaveStayApiResponse =
+  /** status 200 Successful Response */ StayRead;
+export type SaveStayApiArg = {
+  id: string;
+  stayWrite: StayWrite;
+};
+export type UpdateStayApiResponse =
+  /** status 200 Successful Response */ StayRead;
+export type UpdateStayApiArg = {
+  id: string;
+  stayUpdate: StayUpdate;
+};
+export type DeleteStayApiResponse = unknown;
+export type DeleteStayApiArg = {
+  id: string;
+};
 export type ExchangeFramesApiResponse = /** status 200  */ ServerFrame;
 export type ExchangeFramesApiArg = {
   clientFrame: ClientFrame;
@@ -801,6 +858,34 @@ export type StayRead = {
 };
 export type StayList = {
   items: StayRead[];
+};
+export type StayCreate = {
+  countryCode: string;
+  city: string;
+  accommodation?: string;
+  startDate: string;
+  endDate: string;
+  lat?: number | null;
+  lng?: number | null;
+  id?: string | null;
+};
+export type StayWrite = {
+  countryCode: string;
+  city: string;
+  accommodation?: string;
+  startDate: string;
+  endDate: string;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type StayUpdate = {
+  countryCode?: string | null;
+  city?: string | null;
+  accommodation?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  lat?: number | null;
+  lng?: number | null;
 };
 export type EmptyData = {};
 export type ReadyFrame = {

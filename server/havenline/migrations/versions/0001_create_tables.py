@@ -155,11 +155,23 @@ def upgrade() -> None:
             "holes", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
         ),
         sa.Column("valid_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.CheckConstraint("level BETWEEN 1 AND 5", name=op.f("ck_security_areas_level_range")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_security_areas")),
     )
     op.create_index(
         op.f("ix_security_areas_country_code"), "security_areas", ["country_code"], unique=False
+    )
+    op.create_index(
+        op.f("ix_security_areas_created_at_id"),
+        "security_areas",
+        ["created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "invitations",
@@ -194,6 +206,12 @@ def upgrade() -> None:
         sa.Column("address_text", sa.Text(), server_default="", nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "source = 'provider' OR client_id IS NOT NULL",
             name=op.f("ck_places_company_has_client"),
@@ -203,7 +221,14 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
     )
+    op.create_index(
+        op.f("ix_places_client_id_created_at_id"),
+        "places",
+        ["client_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_places_country_code"), "places", ["country_code"], unique=False)
+    op.create_index(op.f("ix_places_created_at_id"), "places", ["created_at", "id"], unique=False)
     op.create_table(
         "service_items",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
