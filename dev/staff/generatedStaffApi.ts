@@ -81,6 +81,20 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listStaffThreads: build.query<
+      ListStaffThreadsApiResponse,
+      ListStaffThreadsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/threads`,
+        params: {
+          kind: queryArg.kind,
+          userId: queryArg.userId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listThreadMessages: build.query<
       ListThreadMessagesApiResponse,
       ListThreadMessagesApiArg
@@ -256,6 +270,39 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    sendWarning: build.mutation<SendWarningApiResponse, SendWarningApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/warnings`,
+        method: "POST",
+        body: queryArg.warningCreate,
+      }),
+    }),
+    listWarnings: build.query<ListWarningsApiResponse, ListWarningsApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/warnings`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getWarning: build.query<GetWarningApiResponse, GetWarningApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/warnings/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          status: queryArg.status,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    closeWarning: build.mutation<CloseWarningApiResponse, CloseWarningApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/warnings/${encodeURIComponent(String(queryArg.id))}/close`,
+        method: "POST",
+        body: queryArg.values,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -306,6 +353,14 @@ export type ListStaffTravellerLocationsApiArg = {
   since?: string | null;
   /** Exclusive. */
   before?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListStaffThreadsApiResponse =
+  /** status 200 Successful Response */ StaffThreadList;
+export type ListStaffThreadsApiArg = {
+  kind?: ThreadKind | null;
+  userId?: string | null;
   cursor?: string | null;
   limit?: number;
 };
@@ -424,6 +479,31 @@ export type UpdateServiceApiArg = {
 export type DeleteServiceApiResponse = unknown;
 export type DeleteServiceApiArg = {
   id: string;
+};
+export type SendWarningApiResponse =
+  /** status 201 Successful Response */ SentWarning;
+export type SendWarningApiArg = {
+  warningCreate: WarningCreate;
+};
+export type ListWarningsApiResponse =
+  /** status 200 Successful Response */ WarningList;
+export type ListWarningsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetWarningApiResponse =
+  /** status 200 Successful Response */ WarningDetail;
+export type GetWarningApiArg = {
+  id: string;
+  status?: ResponseStatus | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CloseWarningApiResponse =
+  /** status 200 Successful Response */ WarningRead;
+export type CloseWarningApiArg = {
+  id: string;
+  values: WarningClose | null;
 };
 export type InvitationResult = {
   email: string;
@@ -586,17 +666,45 @@ export type LocationPointList = {
   items: LocationPointRead[];
   nextCursor: string | null;
 };
+export type ThreadKind = "alert" | "warning" | "conversation";
+export type ResponseStatus =
+  "safe" | "needs_help" | "replied" | "unanswered" | "not_reached";
+export type StaffThreadRead = {
+  id: string;
+  kind: ThreadKind;
+  clientId: string;
+  userId: string;
+  travellerName: string;
+  travellerMobile: string | null;
+  warningId: string | null;
+  title: string | null;
+  status: ResponseStatus;
+  lastMessageAt: string;
+  lastMessageBody: string | null;
+};
+export type StaffThreadList = {
+  items: StaffThreadRead[];
+  nextCursor: string | null;
+};
+export type MessageKind =
+  "text" | "warning" | "reminder" | "all_clear" | "safe" | "needs_help";
 export type SenderRole = "traveller" | "officer" | "system";
 export type Severity = "info" | "warning" | "critical";
 export type MessageRead = {
   id: string;
   threadId: string;
+  threadKind: ThreadKind;
+  title: string | null;
+  expiresAt: string | null;
   sequence: number;
+  kind: MessageKind;
   senderRole: SenderRole;
   senderName: string | null;
   body: string;
   severity: Severity;
+  answeredSequence: number | null;
   sentAt: string;
+  receivedAt: string | null;
   readAt: string | null;
 };
 export type MessageList = {
@@ -753,4 +861,73 @@ export type ServiceItemUpdate = {
   category?: ServiceCategory;
   /** Lower values come first. */
   sortOrder?: number;
+};
+export type SentWarning = {
+  id: string;
+  clientId: string | null;
+  senderName: string;
+  title: string;
+  body: string;
+  severity: Severity;
+  countryCode: string | null;
+  areaId: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+  closedAt: string | null;
+  recipientCount: number;
+};
+export type Audience = {
+  countryCode?: string | null;
+  areaId?: string | null;
+  userIds?: string[] | null;
+};
+export type WarningCreate = {
+  id: string;
+  title: string;
+  body: string;
+  severity: Severity;
+  audience: Audience;
+  expiresAt?: string | null;
+};
+export type WarningRead = {
+  id: string;
+  clientId: string | null;
+  senderName: string;
+  title: string;
+  body: string;
+  severity: Severity;
+  countryCode: string | null;
+  areaId: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+  closedAt: string | null;
+};
+export type WarningList = {
+  items: WarningRead[];
+  nextCursor: string | null;
+};
+export type ResponseCounts = {
+  safe: number;
+  needsHelp: number;
+  replied: number;
+  unanswered: number;
+  notReached: number;
+};
+export type WarningDetail = {
+  id: string;
+  clientId: string | null;
+  senderName: string;
+  title: string;
+  body: string;
+  severity: Severity;
+  countryCode: string | null;
+  areaId: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+  closedAt: string | null;
+  counts: ResponseCounts;
+  recipients: StaffThreadList;
+};
+export type WarningClose = {
+  body?: string | null;
 };

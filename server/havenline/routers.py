@@ -21,6 +21,7 @@ import havenline.service_items.router
 import havenline.service_items.staff_router
 import havenline.stays.router
 import havenline.unregistration.router
+import havenline.warnings.staff_router
 
 ROUTERS = (
     havenline.alerts.router.router,
@@ -43,5 +44,6 @@ ROUTERS = (
     havenline.service_items.router.router,
     havenline.service_items.staff_router.router,
     havenline.stays.router.router,
+    havenline.warnings.staff_router.router,
     havenline.unregistration.router.router,
 )

@@ -24,6 +24,7 @@ OUTBOX_POLL_INTERVAL = timedelta(milliseconds=500)
 SHUTDOWN_TIMEOUT_SECONDS = 20
 MAX_CONSUMER_COUNTS = {
     OutboxQueue.ALERT: 4,
+    OutboxQueue.WARNING: 4,
     OutboxQueue.WEBHOOK: 3,
     OutboxQueue.INTERACTIVE: 2,
     OutboxQueue.BULK: 2,

@@ -222,6 +222,26 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.messageCreate,
       }),
     }),
+    markMessagesReceived: build.mutation<
+      MarkMessagesReceivedApiResponse,
+      MarkMessagesReceivedApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/messages/received`,
+        method: "POST",
+        body: queryArg.messageReceipt,
+      }),
+    }),
+    markThreadRead: build.mutation<
+      MarkThreadReadApiResponse,
+      MarkThreadReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/threads/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: "POST",
+        body: queryArg.messageReceipt,
+      }),
+    }),
     listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
       query: (queryArg) => ({
         url: `/countries/${encodeURIComponent(String(queryArg.code))}/places`,
@@ -433,6 +453,15 @@ export type SendMessageApiResponse =
   /** status 201 Successful Response */ MessageRead;
 export type SendMessageApiArg = {
   messageCreate: MessageCreate;
+};
+export type MarkMessagesReceivedApiResponse = unknown;
+export type MarkMessagesReceivedApiArg = {
+  messageReceipt: MessageReceipt;
+};
+export type MarkThreadReadApiResponse = unknown;
+export type MarkThreadReadApiArg = {
+  id: string;
+  messageReceipt: MessageReceipt;
 };
 export type ListPlacesApiResponse =
   /** status 200 Successful Response */ PlaceList;
@@ -765,17 +794,26 @@ export type LocationAccessList = {
   items: LocationAccessRead[];
   nextCursor: string | null;
 };
+export type ThreadKind = "alert" | "warning" | "conversation";
+export type MessageKind =
+  "text" | "warning" | "reminder" | "all_clear" | "safe" | "needs_help";
 export type SenderRole = "traveller" | "officer" | "system";
 export type Severity = "info" | "warning" | "critical";
 export type MessageRead = {
   id: string;
   threadId: string;
+  threadKind: ThreadKind;
+  title: string | null;
+  expiresAt: string | null;
   sequence: number;
+  kind: MessageKind;
   senderRole: SenderRole;
   senderName: string | null;
   body: string;
   severity: Severity;
+  answeredSequence: number | null;
   sentAt: string;
+  receivedAt: string | null;
   readAt: string | null;
 };
 export type MessageList = {
@@ -785,8 +823,13 @@ export type MessageList = {
 };
 export type MessageCreate = {
   id: string;
-  threadId: string;
+  threadId?: string | null;
   body: string;
+  kind?: "text" | "safe" | "needs_help";
+  answeredSequence?: number | null;
+};
+export type MessageReceipt = {
+  sequence: number;
 };
 export type PlaceType = "hospital" | "office" | "hotel" | "embassy" | "other";
 export type PlaceSource = "provider" | "company";
@@ -904,12 +947,34 @@ export type AlertStateFrame = {
   event: "alert:state";
   data: AlertRead;
 };
+export type WarningRead = {
+  id: string;
+  clientId: string | null;
+  senderName: string;
+  title: string;
+  body: string;
+  severity: Severity;
+  countryCode: string | null;
+  areaId: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+  closedAt: string | null;
+};
+export type WarningStateFrame = {
+  event: "warning:state";
+  data: WarningRead;
+};
 export type ErrorFrame = {
   event: "error";
   data: ErrorResponse;
 };
 export type ServerFrame =
-  ReadyFrame | PongFrame | MessageNewFrame | AlertStateFrame | ErrorFrame;
+  | ReadyFrame
+  | PongFrame
+  | MessageNewFrame
+  | AlertStateFrame
+  | WarningStateFrame
+  | ErrorFrame;
 export type Credentials = {
   token: string;
 };

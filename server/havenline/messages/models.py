@@ -9,6 +9,9 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     UniqueConstraint,
+    and_,
+    func,
+    literal_column,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column
@@ -16,7 +19,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from havenline.core.database import Base, ClientReference, InsertTime, PrimaryKey, UserReference
 
 # Bounds the size of a NOTIFY payload and excludes its separator, the comma.
-MESSAGE_ID_PATTERN = r"^[A-Za-z0-9_.:-]{1,100}$"
+MESSAGE_ID_PATTERN = r"^[A-Za-z0-9_.:-]+$"
+MAX_MESSAGE_ID_LENGTH = 100
 
 
 class ThreadKind(StrEnum):
@@ -37,16 +41,42 @@ class Severity(StrEnum):
     CRITICAL = "critical"
 
 
+class MessageKind(StrEnum):
+    TEXT = "text"
+    WARNING = "warning"
+    REMINDER = "reminder"
+    ALL_CLEAR = "all_clear"
+    SAFE = "safe"
+    NEEDS_HELP = "needs_help"
+
+
+# One warning inserts a message of each of these kinds for every recipient.
+BROADCAST_KINDS = (MessageKind.WARNING, MessageKind.REMINDER, MessageKind.ALL_CLEAR)
+
+
 class Thread(Base):
-    """A conversation between one traveller and the staff responsible for them."""
+    """The messages between one traveller and the staff responsible for them.
+
+    A traveller has at most one thread of kind `conversation`, and its `id` is the traveller's id.
+    """
 
     __tablename__ = "threads"
+    __table_args__ = (
+        UniqueConstraint("warning_id", "user_id"),
+        Index(None, "client_id", "last_message_at", "id"),
+        Index(None, "last_message_at", "id"),
+    )
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UserReference] = mapped_column(index=True)
     client_id: Mapped[ClientReference]
     kind: Mapped[ThreadKind]
+    warning_id: Mapped[UUID | None] = mapped_column(ForeignKey("warnings.id", ondelete="CASCADE"))
     created_at: Mapped[InsertTime]
+    # Kept current by a trigger on `messages`.
+    last_message_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # The traveller's latest quick reply, or `text` if they only wrote.
+    reply_kind: Mapped[MessageKind | None]
 
 
 class Message(Base):
@@ -54,7 +84,10 @@ class Message(Base):
 
     __tablename__ = "messages"
     __table_args__ = (
-        CheckConstraint(f"id ~ '{MESSAGE_ID_PATTERN}'", name="id_format"),
+        CheckConstraint(
+            f"id ~ '{MESSAGE_ID_PATTERN}' AND length(id) <= {MAX_MESSAGE_ID_LENGTH}",
+            name="id_format",
+        ),
         UniqueConstraint("user_id", "sequence"),
         Index(None, "thread_id", "sequence"),
     )
@@ -63,12 +96,27 @@ class Message(Base):
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
     user_id: Mapped[UUID] = mapped_column(server_default=FetchedValue())
     sequence: Mapped[int] = mapped_column(BigInteger, server_default=FetchedValue())
+    kind: Mapped[MessageKind] = mapped_column(server_default=MessageKind.TEXT.value)
     sender_role: Mapped[SenderRole]
     sender_name: Mapped[str | None]
     body: Mapped[str]
     severity: Mapped[Severity] = mapped_column(server_default=Severity.INFO.value)
     sent_at: Mapped[InsertTime]
+    # A traveller's message answers the messages of its thread up to this sequence number.
+    answered_sequence: Mapped[int | None] = mapped_column(BigInteger)
+    # When the traveller's phone confirmed receipt.
+    received_at: Mapped[datetime | None]
     read_at: Mapped[datetime | None]
+    mail_queued_at: Mapped[datetime | None]
+
+
+# The severity is an SQL literal, because PostgreSQL cannot match a parameter to a partial index.
+NEEDS_FALLBACK_MAIL = and_(
+    Message.severity == literal_column("'critical'"),
+    Message.received_at.is_(None),
+    Message.mail_queued_at.is_(None),
+)
+Index("ix_messages_fallback_mail", Message.sent_at, postgresql_where=NEEDS_FALLBACK_MAIL)
 
 
 class MessageCounter(Base):

@@ -1,28 +1,55 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from havenline.core.dependencies import Database
-from havenline.messages import service
-from havenline.messages.models import Message
-from havenline.messages.router import SinceCursor
-from havenline.messages.schemas import MessageList, MessageRead, StaffMessageCreate
+from havenline.core.pagination import RequestedPage
+from havenline.messages import queries, service, threads
+from havenline.messages.models import Message, Thread, ThreadKind
+from havenline.messages.schemas import (
+    MessageList,
+    MessageRead,
+    SequenceNumber,
+    StaffMessageCreate,
+    StaffThreadList,
+)
 from havenline.staff.dependencies import CurrentStaff
 
 router = APIRouter(prefix="/staff/threads", tags=["staff"])
 
 
+@router.get("")
+async def list_staff_threads(
+    staff: CurrentStaff,
+    page: RequestedPage,
+    db: Database,
+    kind: ThreadKind | None = None,
+    user_id: Annotated[UUID | None, Query(alias="userId")] = None,
+) -> StaffThreadList:
+    """The thread with the latest message comes first."""
+    scope = threads.select_staff_threads(staff)
+    if kind:
+        scope = scope.where(Thread.kind == kind)
+    if user_id:
+        scope = scope.where(Thread.user_id == user_id)
+    return await threads.list_threads(db, scope, page)
+
+
 @router.get("/{id}/messages")
 async def list_thread_messages(
-    id: UUID, staff: CurrentStaff, db: Database, since: SinceCursor = 0
+    id: UUID, staff: CurrentStaff, db: Database, since: SequenceNumber = 0
 ) -> MessageList:
-    await service.get_thread(db, service.select_staff_threads(staff), id)
-    return await service.list_messages(db, Message.thread_id == id, since)
+    await threads.get_thread(db, threads.select_staff_threads(staff), id)
+    return await queries.list_messages(db, Message.thread_id == id, since)
 
 
 @router.post("/{id}/messages", status_code=201)
 async def send_staff_message(
     id: UUID, values: StaffMessageCreate, staff: CurrentStaff, db: Database
 ) -> MessageRead:
-    """A reply in an alert's thread acknowledges the alert."""
-    return MessageRead.model_validate(await service.send_staff_message(db, staff, id, values))
+    """A reply in an alert's thread acknowledges the alert.
+
+    A traveller's id as `id` starts or continues the conversation with that traveller.
+    """
+    return await service.send_staff_message(db, staff, id, values)

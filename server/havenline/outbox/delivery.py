@@ -17,6 +17,7 @@ from havenline.outbox.service import OutboxTask
 
 MAX_RETRY_DELAY_SECONDS = {
     OutboxQueue.ALERT: 30,
+    OutboxQueue.WARNING: 60,
     OutboxQueue.WEBHOOK: 300,
     OutboxQueue.INTERACTIVE: 30,
     OutboxQueue.BULK: 900,

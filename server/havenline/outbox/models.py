@@ -12,6 +12,7 @@ class OutboxQueue(StrEnum):
     """Each queue has its own consumers, so bulk mail or a slow webhook never delays an alert."""
 
     ALERT = "alert"
+    WARNING = "warning"
     WEBHOOK = "webhook"
     INTERACTIVE = "interactive"
     BULK = "bulk"

@@ -57,6 +57,8 @@ async def store_sent_message(db: AsyncSession, sender: Principal, values: Messag
     """The sender's confirmation is the `message:new` frame that the insert trigger causes."""
     if isinstance(sender, Traveller):
         await send_traveller_message(db, sender.user_id, values)
+    elif values.thread_id is None:
+        raise ApiError(422, "validation_error", "threadId is required on a staff socket.")
     else:
         reply = StaffMessageCreate(id=values.id, body=values.body)
         await send_staff_message(db, sender, values.thread_id, reply)

@@ -74,11 +74,11 @@ class Hub:
         for subscriber in self.travellers.get(user_id, ()):
             subscriber.enqueue_frame(frame)
 
-    def publish_to_staff(self, client_id: UUID, frame: str) -> list[StaffMember]:
-        """Send `frame` to the client's officers and all operators, and return the recipients."""
+    def publish_to_staff(self, client_ids: Collection[UUID], frame: str) -> list[StaffMember]:
+        """Send `frame` to the clients' officers and all operators, and return the recipients."""
         recipients = []
         for subscriber, staff in self.staff.items():
-            if staff.client_id in (client_id, None):
+            if staff.client_id is None or staff.client_id in client_ids:
                 subscriber.enqueue_frame(frame)
                 recipients.append(staff)
         return recipients

@@ -7,6 +7,7 @@ from pydantic import Field, RootModel
 from havenline.alerts.schemas import AlertRead
 from havenline.core.schemas import ApiModel, ErrorResponse, LongText
 from havenline.messages.schemas import MessageCreate, MessageRead
+from havenline.warnings.schemas import WarningRead
 
 
 class EmptyData(ApiModel):
@@ -55,12 +56,21 @@ class AlertStateFrame(ApiModel):
     data: AlertRead
 
 
+class WarningStateFrame(ApiModel):
+    """Sent to staff only, in place of one `message:new` per recipient."""
+
+    event: Literal["warning:state"] = "warning:state"
+    data: WarningRead
+
+
 class ErrorFrame(ApiModel):
     event: Literal["error"] = "error"
     data: ErrorResponse
 
 
 class ServerFrame(
-    RootModel[ReadyFrame | PongFrame | MessageNewFrame | AlertStateFrame | ErrorFrame]
+    RootModel[
+        ReadyFrame | PongFrame | MessageNewFrame | AlertStateFrame | WarningStateFrame | ErrorFrame
+    ]
 ):
     pass

@@ -117,7 +117,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "queue",
-            sa.Enum("alert", "webhook", "interactive", "bulk", name="outboxqueue"),
+            sa.Enum("alert", "warning", "webhook", "interactive", "bulk", name="outboxqueue"),
             nullable=False,
         ),
         sa.Column("task_name", sa.Text(), nullable=False),
@@ -426,29 +426,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stays_user_id"), "stays", ["user_id"], unique=False)
     op.create_table(
-        "threads",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind", sa.Enum("alert", "warning", "conversation", name="threadkind"), nullable=False
-        ),
-        sa.Column(
-            "created_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
-            nullable=False,
-        ),
-        sa.ForeignKeyConstraint(
-            ["client_id"], ["client_companies.id"], name=op.f("fk_threads_client_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_threads_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
-    )
-    op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
-    op.create_table(
         "tracking_changes",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -487,6 +464,138 @@ def upgrade() -> None:
         op.f("ix_user_sessions_superseded_at"), "user_sessions", ["superseded_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "warnings",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_name", sa.Text(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "severity", sa.Enum("info", "warning", "critical", name="severity"), nullable=False
+        ),
+        sa.Column("country_code", sa.Text(), nullable=True),
+        sa.Column("area_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["area_id"],
+            ["security_areas.id"],
+            name=op.f("fk_warnings_area_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_warnings_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["staff_members.id"], name=op.f("fk_warnings_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_warnings")),
+    )
+    op.create_index(op.f("ix_warnings_area_id"), "warnings", ["area_id"], unique=False)
+    op.create_index(
+        op.f("ix_warnings_created_at_id"), "warnings", ["created_at", "id"], unique=False
+    )
+    op.create_table(
+        "latest_positions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "reason", sa.Enum("tracking", "emergency", name="locationreason"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"], ["location_points.id"], name=op.f("fk_latest_positions_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_latest_positions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_latest_positions")),
+    )
+    op.create_index(
+        op.f("ix_latest_positions_country_code"), "latest_positions", ["country_code"], unique=False
+    )
+    op.create_index(op.f("ix_latest_positions_id"), "latest_positions", ["id"], unique=False)
+    op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("alert", "warning", "conversation", name="threadkind"), nullable=False
+        ),
+        sa.Column("warning_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "last_message_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.Column(
+            "reply_kind",
+            sa.Enum(
+                "text", "warning", "reminder", "all_clear", "safe", "needs_help", name="messagekind"
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_threads_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_threads_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["warning_id"], ["warnings.id"], name=op.f("fk_threads_warning_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("warning_id", "user_id", name=op.f("uq_threads_warning_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_threads_client_id_last_message_at_id"),
+        "threads",
+        ["client_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_threads_last_message_at_id"), "threads", ["last_message_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_table(
+        "warning_clients",
+        sa.Column("warning_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["client_companies.id"], name=op.f("fk_warning_clients_client_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["warning_id"],
+            ["warnings.id"],
+            name=op.f("fk_warning_clients_warning_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("warning_id", "client_id", name=op.f("pk_warning_clients")),
+    )
+    op.create_index(
+        op.f("ix_warning_clients_client_id"), "warning_clients", ["client_id"], unique=False
+    )
     op.create_table(
         "emergency_alerts",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -571,35 +680,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "latest_positions",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("lat", sa.Double(), nullable=False),
-        sa.Column("lng", sa.Double(), nullable=False),
-        sa.Column("accuracy_m", sa.Double(), nullable=False),
-        sa.Column("country_code", sa.Text(), nullable=True),
-        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column(
-            "reason", sa.Enum("tracking", "emergency", name="locationreason"), nullable=False
-        ),
-        sa.ForeignKeyConstraint(
-            ["id"], ["location_points.id"], name=op.f("fk_latest_positions_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_latest_positions_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_latest_positions")),
-    )
-    op.create_index(
-        op.f("ix_latest_positions_country_code"), "latest_positions", ["country_code"], unique=False
-    )
-    op.create_index(op.f("ix_latest_positions_id"), "latest_positions", ["id"], unique=False)
-    op.create_table(
         "messages",
         sa.Column("id", sa.Text(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "warning", "reminder", "all_clear", "safe", "needs_help", name="messagekind"
+            ),
+            server_default="text",
+            nullable=False,
+        ),
         sa.Column(
             "sender_role",
             sa.Enum("traveller", "officer", "system", name="senderrole"),
@@ -616,13 +709,27 @@ def upgrade() -> None:
         sa.Column(
             "sent_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False
         ),
+        sa.Column("answered_sequence", sa.BigInteger(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.CheckConstraint("id ~ '^[A-Za-z0-9_.:-]{1,100}$'", name=op.f("ck_messages_id_format")),
+        sa.Column("mail_queued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "id ~ '^[A-Za-z0-9_.:-]+$' AND length(id) <= 100", name=op.f("ck_messages_id_format")
+        ),
         sa.ForeignKeyConstraint(
             ["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint("user_id", "sequence", name=op.f("uq_messages_user_id_sequence")),
+    )
+    op.create_index(
+        "ix_messages_fallback_mail",
+        "messages",
+        ["sent_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "severity = 'critical' AND received_at IS NULL AND mail_queued_at IS NULL"
+        ),
     )
     op.create_index(
         op.f("ix_messages_thread_id_sequence"), "messages", ["thread_id", "sequence"], unique=False

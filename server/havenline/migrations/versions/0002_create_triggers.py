@@ -19,6 +19,15 @@ BEGIN
 END $$
 """
 
+UPDATE_LAST_MESSAGE_TIME = """
+CREATE FUNCTION update_last_message_time() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE threads SET last_message_at = NEW.sent_at
+    WHERE id = NEW.thread_id AND last_message_at < NEW.sent_at;
+    RETURN NULL;
+END $$
+"""
+
 # A NOTIFY payload over 7,999 bytes fails the transaction, so one holds 75 ids of up to 100 bytes.
 NOTIFY_CHANGED_ROWS = """
 CREATE FUNCTION notify_changed_rows() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -62,6 +71,13 @@ TRIGGERS = [
        FOR EACH ROW EXECUTE FUNCTION assign_message_sequence()""",
     """notify_insert AFTER INSERT ON messages REFERENCING NEW TABLE AS changed_rows
        FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('message_created')""",
+    # A message of kind `warning` is inserted together with its thread, whose time is then current.
+    """update_thread AFTER INSERT ON messages
+       FOR EACH ROW WHEN (NEW.kind <> 'warning') EXECUTE FUNCTION update_last_message_time()""",
+    """notify_insert AFTER INSERT ON warnings REFERENCING NEW TABLE AS changed_rows
+       FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('warning_changed')""",
+    """notify_update AFTER UPDATE ON warnings REFERENCING NEW TABLE AS changed_rows
+       FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('warning_changed')""",
     """notify_insert AFTER INSERT ON emergency_alerts REFERENCING NEW TABLE AS changed_rows
        FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('alert_changed')""",
     """notify_update AFTER UPDATE ON emergency_alerts REFERENCING NEW TABLE AS changed_rows
@@ -81,6 +97,7 @@ def upgrade() -> None:
     for function in (
         COPY_LATEST_POSITIONS,
         ASSIGN_MESSAGE_SEQUENCE,
+        UPDATE_LAST_MESSAGE_TIME,
         NOTIFY_CHANGED_ROWS,
         NOTIFY_ACCESS_REVOKED,
     ):

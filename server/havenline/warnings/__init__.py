@@ -1,0 +1,1 @@
+"""Warnings that staff send to travellers, a country or an area."""

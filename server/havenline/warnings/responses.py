@@ -1,0 +1,42 @@
+"""Who has answered a warning, and how."""
+
+from sqlalchemy import Select, func
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from havenline.core.pagination import PageRequest
+from havenline.messages.models import Thread
+from havenline.messages.schemas import ResponseStatus
+from havenline.messages.threads import build_status_column, list_threads, select_staff_threads
+from havenline.staff.models import StaffMember
+from havenline.warnings.models import ThreatWarning
+from havenline.warnings.schemas import WarningDetail, WarningRead
+
+
+def select_recipient_threads(staff: StaffMember, warning: ThreatWarning) -> Select[Thread]:
+    return select_staff_threads(staff).where(Thread.warning_id == warning.id)
+
+
+async def count_recipients(db: AsyncSession, staff: StaffMember, warning: ThreatWarning) -> int:
+    query = select_recipient_threads(staff, warning).with_only_columns(func.count(Thread.user_id))
+    return (await db.scalars(query)).one()
+
+
+async def build_warning_detail(
+    db: AsyncSession,
+    staff: StaffMember,
+    warning: ThreatWarning,
+    status: ResponseStatus | None,
+    page: PageRequest,
+) -> WarningDetail:
+    threads = select_recipient_threads(staff, warning)
+    status_column = build_status_column().label("status")
+    counts = await db.execute(
+        threads.with_only_columns(status_column, func.count()).group_by(status_column)
+    )
+    if status:
+        threads = threads.where(status_column == status.value)
+    return WarningDetail(
+        **dict(WarningRead.model_validate(warning)),
+        counts=dict(counts.all()),
+        recipients=await list_threads(db, threads, page),
+    )

@@ -1,0 +1,132 @@
+"""Sends and closes warnings. Whatever adds to a warning's threads holds the lock of its row."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from havenline.core.clock import get_current_time
+from havenline.core.errors import ApiError, NotFoundError
+from havenline.locations.access_log import record_position_reads
+from havenline.locations.models import AccessContext
+from havenline.messages.models import MessageKind, SenderRole, Severity
+from havenline.places.models import SecurityArea
+from havenline.staff.models import StaffMember, StaffRole
+from havenline.warnings.audience import (
+    Recipients,
+    find_listed_recipients,
+    find_regional_recipients,
+)
+from havenline.warnings.broadcast import insert_messages, open_threads
+from havenline.warnings.models import ThreatWarning, WarningClient
+from havenline.warnings.notices import add_affected_clients
+from havenline.warnings.schemas import WarningCreate
+
+ALL_CLEAR_BODY = "This warning has ended."
+
+
+def select_staff_warnings(staff: StaffMember) -> Select[ThreatWarning]:
+    if staff.role is StaffRole.OPERATOR:
+        return select(ThreatWarning)
+    return select(ThreatWarning).where(
+        exists().where(
+            WarningClient.warning_id == ThreatWarning.id, WarningClient.client_id == staff.client_id
+        )
+    )
+
+
+async def get_warning(
+    db: AsyncSession, scope: Select[ThreatWarning], warning_id: UUID
+) -> ThreatWarning:
+    warning = await db.scalar(scope.where(ThreatWarning.id == warning_id))
+    if warning is None:
+        raise NotFoundError("Warning", warning_id)
+    return warning
+
+
+async def deliver_warning(db: AsyncSession, warning: ThreatWarning, recipients: Recipients) -> None:
+    if not recipients.user_ids:
+        return
+    await open_threads(db, warning, recipients.user_ids)
+    # The list of recipients tells the sender where these travellers are.
+    sender = await db.get_one(StaffMember, warning.sender_id)
+    await record_position_reads(db, sender, recipients.located_user_ids, AccessContext.WARNING)
+    if warning.client_id is None:
+        await add_affected_clients(db, warning)
+
+
+async def insert_warning(
+    db: AsyncSession, staff: StaffMember, values: WarningCreate
+) -> ThreatWarning | None:
+    """Return None if a warning with `values.id` exists."""
+    area_id = values.audience.area_id
+    if area_id and await db.get(SecurityArea, area_id) is None:
+        raise NotFoundError("Security area", area_id)
+    return await db.scalar(
+        insert(ThreatWarning)
+        .values(
+            **values.model_dump(by_alias=False, exclude={"audience"}),
+            sender_id=staff.id,
+            sender_name=staff.name,
+            client_id=staff.client_id,
+            country_code=values.audience.country_code,
+            area_id=area_id,
+        )
+        .on_conflict_do_nothing()
+        .returning(ThreatWarning)
+    )
+
+
+async def get_retried_warning(
+    db: AsyncSession, staff: StaffMember, values: WarningCreate
+) -> ThreatWarning:
+    content = values.model_dump(include={"id", "title", "body", "severity"})
+    warning = await db.scalar(select(ThreatWarning).filter_by(**content, sender_id=staff.id))
+    if warning is None:
+        raise ApiError(409, "id_conflict", f"id {values.id} is another warning's; send a new id.")
+    return warning
+
+
+async def send_warning(
+    db: AsyncSession, staff: StaffMember, values: WarningCreate
+) -> ThreatWarning:
+    warning = await insert_warning(db, staff, values)
+    if warning is None:
+        return await get_retried_warning(db, staff, values)
+    if is_expired(warning):
+        raise ApiError(422, "validation_error", "expiresAt must be in the future.")
+    if staff.client_id is not None:
+        db.add(WarningClient(warning_id=warning.id, client_id=staff.client_id))
+    if user_ids := values.audience.user_ids:
+        recipients = await find_listed_recipients(db, warning, user_ids)
+    else:
+        recipients = await find_regional_recipients(db, warning)
+    await deliver_warning(db, warning, recipients)
+    return warning
+
+
+def is_expired(warning: ThreatWarning) -> bool:
+    return warning.expires_at is not None and warning.expires_at <= get_current_time()
+
+
+async def close_warning(
+    db: AsyncSession, staff: StaffMember, warning_id: UUID, body: str | None
+) -> ThreatWarning:
+    """Send the all-clear. A warning that is already closed or expired stays as it is."""
+    scope = select_staff_warnings(staff).with_for_update(key_share=True)
+    warning = await get_warning(db, scope, warning_id)
+    if warning.client_id is None and staff.role is not StaffRole.OPERATOR:
+        raise ApiError(403, "forbidden", "Only an operator can close an operator's warning.")
+    if warning.closed_at is None and not is_expired(warning):
+        warning.closed_at = get_current_time()
+        await insert_messages(
+            db,
+            warning,
+            MessageKind.ALL_CLEAR,
+            sender_role=SenderRole.OFFICER if body else SenderRole.SYSTEM,
+            sender_name=staff.name,
+            body=body or ALL_CLEAR_BODY,
+            severity=Severity.INFO,
+        )
+    return warning

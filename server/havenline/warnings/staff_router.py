@@ -1,0 +1,60 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from havenline.core.dependencies import Database
+from havenline.core.pagination import RequestedPage, fetch_page
+from havenline.messages.schemas import ResponseStatus
+from havenline.staff.dependencies import CurrentStaff
+from havenline.warnings import responses, service
+from havenline.warnings.models import ThreatWarning
+from havenline.warnings.schemas import (
+    SentWarning,
+    WarningClose,
+    WarningCreate,
+    WarningDetail,
+    WarningList,
+    WarningRead,
+)
+
+router = APIRouter(prefix="/staff/warnings", tags=["staff"])
+
+
+@router.post("", status_code=201)
+async def send_warning(values: WarningCreate, staff: CurrentStaff, db: Database) -> SentWarning:
+    """A retry with the same `id` returns the stored warning and sends nothing."""
+    warning = await service.send_warning(db, staff, values)
+    return SentWarning(
+        **dict(WarningRead.model_validate(warning)),
+        recipient_count=await responses.count_recipients(db, staff, warning),
+    )
+
+
+@router.get("")
+async def list_warnings(staff: CurrentStaff, page: RequestedPage, db: Database) -> WarningList:
+    scope = service.select_staff_warnings(staff)
+    return WarningList.model_validate(
+        await fetch_page(db, scope, ThreatWarning.created_at, ThreatWarning.id, page)
+    )
+
+
+@router.get("/{id}")
+async def get_warning(
+    id: UUID,
+    staff: CurrentStaff,
+    page: RequestedPage,
+    db: Database,
+    status: ResponseStatus | None = None,
+) -> WarningDetail:
+    """`status`, `cursor` and `limit` apply to `recipients`; `counts` covers all of them."""
+    warning = await service.get_warning(db, service.select_staff_warnings(staff), id)
+    return await responses.build_warning_detail(db, staff, warning, status, page)
+
+
+@router.post("/{id}/close")
+async def close_warning(
+    id: UUID, staff: CurrentStaff, db: Database, values: WarningClose | None = None
+) -> WarningRead:
+    """Send the all-clear to every recipient, once."""
+    warning = await service.close_warning(db, staff, id, values.body if values else None)
+    return WarningRead.model_validate(warning)
