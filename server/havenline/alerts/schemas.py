@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, computed_field, model_validator
 
 from havenline.accounts.schemas import TravellerRead
-from havenline.alerts.models import AlertEventType, AlertKind, AlertState
+from havenline.alerts.models import OPEN_STATES, AlertEventType, AlertKind, AlertState
 from havenline.core.schemas import (
     AccuracyMeters,
     ApiModel,

@@ -68,7 +68,8 @@ async def record_alert_reads(
         for alert in alerts
         if alert.user_id and alert.is_open and alert.lat is not None
     }
-    await record_position_reads(db, staff, user_ids, AccessContext.ALERT)
+    context = AccessContext.ALERT if staff else AccessContext.WEBHOOK
+    await record_position_reads(db, staff, user_ids, context)
 
 
 async def build_alert_detail(
