@@ -54,6 +54,99 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    listStaffCountries: build.query<
+      ListStaffCountriesApiResponse,
+      ListStaffCountriesApiArg
+    >({
+      query: () => ({ url: `/staff/countries` }),
+    }),
+    getStaffRisk: build.query<GetStaffRiskApiResponse, GetStaffRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/risk`,
+      }),
+    }),
+    replaceRisk: build.mutation<ReplaceRiskApiResponse, ReplaceRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/risk`,
+        method: "PUT",
+        body: queryArg.riskWrite,
+      }),
+    }),
+    deleteRisk: build.mutation<DeleteRiskApiResponse, DeleteRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/risk`,
+        method: "DELETE",
+      }),
+    }),
+    importRisk: build.mutation<ImportRiskApiResponse, ImportRiskApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/risk/import`,
+        method: "POST",
+        body: queryArg.bodyImportRisk,
+      }),
+    }),
+    getStaffAdvice: build.query<
+      GetStaffAdviceApiResponse,
+      GetStaffAdviceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/advice`,
+      }),
+    }),
+    replaceAdvice: build.mutation<
+      ReplaceAdviceApiResponse,
+      ReplaceAdviceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/advice`,
+        method: "PUT",
+        body: queryArg.document,
+        params: {
+          allowOtherCountry: queryArg.allowOtherCountry,
+        },
+      }),
+    }),
+    deleteAdvice: build.mutation<DeleteAdviceApiResponse, DeleteAdviceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/advice`,
+        method: "DELETE",
+      }),
+    }),
+    importAdvice: build.mutation<ImportAdviceApiResponse, ImportAdviceApiArg>({
+      query: (queryArg) => ({
+        url: `/staff/countries/${encodeURIComponent(String(queryArg.code))}/advice/import`,
+        method: "POST",
+        body: queryArg.bodyImportAdvice,
+        params: {
+          allowOtherCountry: queryArg.allowOtherCountry,
+        },
+      }),
+    }),
+    listAdviceSources: build.query<
+      ListAdviceSourcesApiResponse,
+      ListAdviceSourcesApiArg
+    >({
+      query: () => ({ url: `/staff/advice-sources` }),
+    }),
+    replaceAdviceSource: build.mutation<
+      ReplaceAdviceSourceApiResponse,
+      ReplaceAdviceSourceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/advice-sources/${encodeURIComponent(String(queryArg.code))}`,
+        method: "PUT",
+        body: queryArg.adviceSourceWrite,
+      }),
+    }),
+    deleteAdviceSource: build.mutation<
+      DeleteAdviceSourceApiResponse,
+      DeleteAdviceSourceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/advice-sources/${encodeURIComponent(String(queryArg.code))}`,
+        method: "DELETE",
+      }),
+    }),
     listStaffTravellers: build.query<
       ListStaffTravellersApiResponse,
       ListStaffTravellersApiArg
@@ -337,6 +430,66 @@ export type ResolveAlertApiResponse =
   /** status 200 Successful Response */ StaffAlertDetail;
 export type ResolveAlertApiArg = {
   id: string;
+};
+export type ListStaffCountriesApiResponse =
+  /** status 200 Successful Response */ CountryList;
+export type ListStaffCountriesApiArg = void;
+export type GetStaffRiskApiResponse =
+  /** status 200 Successful Response */ RiskRead;
+export type GetStaffRiskApiArg = {
+  code: string;
+};
+export type ReplaceRiskApiResponse =
+  /** status 200 Successful Response */ RiskRead;
+export type ReplaceRiskApiArg = {
+  code: string;
+  riskWrite: RiskWrite;
+};
+export type DeleteRiskApiResponse = unknown;
+export type DeleteRiskApiArg = {
+  code: string;
+};
+export type ImportRiskApiResponse =
+  /** status 200 Successful Response */ RiskRead;
+export type ImportRiskApiArg = {
+  code: string;
+  bodyImportRisk: BodyImportRisk;
+};
+export type GetStaffAdviceApiResponse =
+  /** status 200 Successful Response */ AdviceRead;
+export type GetStaffAdviceApiArg = {
+  code: string;
+};
+export type ReplaceAdviceApiResponse =
+  /** status 200 Successful Response */ StaffAdviceRead;
+export type ReplaceAdviceApiArg = {
+  code: string;
+  allowOtherCountry?: boolean;
+  document: AdviceWrite | GovUkAdvice;
+};
+export type DeleteAdviceApiResponse = unknown;
+export type DeleteAdviceApiArg = {
+  code: string;
+};
+export type ImportAdviceApiResponse =
+  /** status 200 Successful Response */ StaffAdviceRead;
+export type ImportAdviceApiArg = {
+  code: string;
+  allowOtherCountry?: boolean;
+  bodyImportAdvice: BodyImportAdvice;
+};
+export type ListAdviceSourcesApiResponse =
+  /** status 200 Successful Response */ AdviceSourceList;
+export type ListAdviceSourcesApiArg = void;
+export type ReplaceAdviceSourceApiResponse =
+  /** status 200 Successful Response */ AdviceSourceRead;
+export type ReplaceAdviceSourceApiArg = {
+  code: string;
+  adviceSourceWrite: AdviceSourceWrite;
+};
+export type DeleteAdviceSourceApiResponse = unknown;
+export type DeleteAdviceSourceApiArg = {
+  code: string;
 };
 export type ListStaffTravellersApiResponse =
   /** status 200 Successful Response */ StaffTravellerList;
@@ -629,6 +782,124 @@ export type StaffAlertDetail = {
   timeline: AlertEventRead[];
   /** The coordinates, else the Stay city, "position unknown" or "no longer shared". */
   positionText: string;
+};
+export type EmergencyNumber = {
+  label: string;
+  number: string;
+};
+export type CountrySummary = {
+  countryCode: string;
+  level: number | null;
+  emergencyNumbers: EmergencyNumber[];
+};
+export type CountryList = {
+  items: CountrySummary[];
+};
+export type SectionRead = {
+  title: string;
+  body: string;
+};
+export type RiskRead = {
+  countryCode: string;
+  level: number;
+  summary: string;
+  sections: SectionRead[];
+  emergencyNumbers: EmergencyNumber[];
+  updatedAt: string;
+};
+export type SectionWrite = {
+  title: string;
+  body: string;
+};
+export type RiskWrite = {
+  countryCode?: string | null;
+  level: number;
+  summary: string;
+  sections: SectionWrite[];
+  emergencyNumbers: EmergencyNumber[];
+  updatedAt?: string | null;
+};
+export type BodyImportRisk = {
+  file: string;
+};
+export type AdviceRead = {
+  countryCode: string;
+  parts: SectionRead[];
+  publisher: string | null;
+  sourceUrl: string | null;
+  mapUrl: string | null;
+  attribution: string | null;
+  warnings: string[];
+  latestChange: string | null;
+  publicUpdatedAt: string;
+  fetchedAt: string;
+};
+export type StaffAdviceRead = {
+  countryCode: string;
+  parts: SectionRead[];
+  publisher: string | null;
+  sourceUrl: string | null;
+  mapUrl: string | null;
+  attribution: string | null;
+  warnings: string[];
+  latestChange: string | null;
+  publicUpdatedAt: string;
+  fetchedAt: string;
+  isWithdrawn: boolean;
+};
+export type AdviceWrite = {
+  countryCode?: string | null;
+  parts: SectionWrite[];
+  publicUpdatedAt: string;
+  publisher?: string | null;
+  sourceUrl?: string | null;
+  mapUrl?: string | null;
+  attribution?: string | null;
+  warnings?: string[];
+  latestChange?: string | null;
+  isWithdrawn?: boolean;
+};
+export type GovUkCountry = {
+  name?: string;
+};
+export type GovUkPart = {
+  title: string;
+  body: string;
+  slug?: string;
+};
+export type GovUkAttachment = {
+  url?: string | null;
+};
+export type GovUkDetails = {
+  country?: GovUkCountry;
+  summary?: string;
+  parts: GovUkPart[];
+  alert_status?: string[];
+  change_description?: string | null;
+  document?: GovUkAttachment | null;
+};
+export type GovUkAdvice = {
+  base_path?: string;
+  public_updated_at: string;
+  withdrawn_notice?: {
+    [key: string]: unknown;
+  } | null;
+  details: GovUkDetails;
+};
+export type BodyImportAdvice = {
+  file: string;
+};
+export type AdviceSourceRead = {
+  countryCode: string;
+  slug: string;
+  lastAttemptAt: string | null;
+  lastError: string | null;
+};
+export type AdviceSourceList = {
+  items: AdviceSourceRead[];
+};
+export type AdviceSourceWrite = {
+  slug: string;
 };
 export type LocationReason = "tracking" | "emergency";
 export type LocationPointRead = {

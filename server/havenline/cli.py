@@ -4,6 +4,7 @@ import typer
 
 import havenline.accounts.commands
 import havenline.clients.commands
+import havenline.destinations.commands
 import havenline.places.commands
 import havenline.process_commands
 import havenline.staff.commands
@@ -19,3 +20,4 @@ cli.add_typer(havenline.clients.commands.commands)
 cli.add_typer(havenline.staff.commands.commands)
 cli.add_typer(havenline.accounts.commands.commands)
 cli.add_typer(havenline.places.commands.commands)
+cli.add_typer(havenline.destinations.commands.commands)

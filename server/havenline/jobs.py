@@ -12,6 +12,7 @@ from havenline.alerts.notices import ALERT_TASKS
 from havenline.check_in_timers.expiry import delete_old_timers, expire_overdue_timers
 from havenline.check_in_timers.unregistration import TIMER_UNREGISTRATION_TASK
 from havenline.core.scheduling import PeriodicJob, create_transactional_job
+from havenline.destinations.advice_refresh import ADVICE_REFRESH_JOB
 from havenline.locations.retention import LOCATION_RETENTION_JOB
 from havenline.messages.fallback_mail import FALLBACK_MAIL_TASK, queue_fallback_mails
 from havenline.outbox.service import OutboxTask
@@ -28,6 +29,7 @@ OUTBOX_TASKS: list[OutboxTask[Any]] = [
 ]
 
 PERIODIC_JOBS: list[PeriodicJob] = [
+    ADVICE_REFRESH_JOB,
     DEFERRED_ERASURE_JOB,
     LOCATION_RETENTION_JOB,
     create_transactional_job(acknowledge_answered_alerts, timedelta(seconds=2)),

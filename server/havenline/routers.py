@@ -7,6 +7,7 @@ import havenline.alerts.staff_router
 import havenline.check_in_timers.router
 import havenline.core.health
 import havenline.destinations.router
+import havenline.destinations.staff_router
 import havenline.locations.router
 import havenline.locations.staff_router
 import havenline.messages.router
@@ -31,6 +32,7 @@ ROUTERS = (
     havenline.check_in_timers.router.router,
     havenline.core.health.router,
     havenline.destinations.router.router,
+    havenline.destinations.staff_router.router,
     havenline.locations.router.router,
     havenline.locations.staff_router.router,
     havenline.messages.router.router,

@@ -703,6 +703,7 @@ export type AdviceRead = {
   parts: SectionRead[];
   publisher: string | null;
   sourceUrl: string | null;
+  mapUrl: string | null;
   attribution: string | null;
   warnings: string[];
   latestChange: string | null;

@@ -28,6 +28,7 @@ class OfficialAdvice(Base):
     parts: Mapped[list[dict[str, Any]]] = mapped_column(server_default="[]")
     publisher: Mapped[str | None]
     source_url: Mapped[str | None]
+    map_url: Mapped[str | None]
     attribution: Mapped[str | None]
     warnings: Mapped[list[str]] = mapped_column(server_default="{}")
     latest_change: Mapped[str | None]

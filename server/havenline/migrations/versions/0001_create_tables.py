@@ -83,6 +83,7 @@ def upgrade() -> None:
         ),
         sa.Column("publisher", sa.Text(), nullable=True),
         sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("map_url", sa.Text(), nullable=True),
         sa.Column("attribution", sa.Text(), nullable=True),
         sa.Column("warnings", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.Column("latest_change", sa.Text(), nullable=True),
