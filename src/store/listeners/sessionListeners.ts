@@ -1,10 +1,21 @@
 import { baseApi } from '../../api/baseApi';
-import { selectUserId } from '../slices/sessionSlice';
-import { observeState, type ListenerContext } from './listenerSupport';
+import {
+  registrationChanged,
+  selectPendingCode,
+} from '../slices/registrationSlice';
+import { accountReceived, selectUserId } from '../slices/sessionSlice';
+import { matchDeliveredWrite } from '../slices/writeQueueSlice';
+import { receiveRegistrationLink } from '../thunks/registrationThunks';
+import {
+  observeAction,
+  observeState,
+  type ListenerContext,
+} from './listenerSupport';
 
 export function startSessionListeners({
   store,
   persistor,
+  services,
   sessionToken,
 }: ListenerContext): void {
   // At start this also discards a token from an earlier install, which the iOS keychain keeps.
@@ -15,4 +26,18 @@ export function startSessionListeners({
       store.dispatch(baseApi.util.resetApiState());
     }
   });
+
+  // sessionSlice cannot match this action itself, because writeQueueSlice imports sessionSlice.
+  observeAction(store, matchDeliveredWrite('updateAccount'), ({ payload }) => {
+    const { client, ...user } = payload.response;
+    store.dispatch(accountReceived({ user, client }));
+  });
+
+  const pendingCode = selectPendingCode(store.getState());
+  if (pendingCode && pendingCode.expiresAt <= Date.now()) {
+    store.dispatch(registrationChanged({ pendingCode: null }));
+  }
+  services.links.onIncomingUrl(url =>
+    store.dispatch(receiveRegistrationLink(url)),
+  );
 }

@@ -46,6 +46,7 @@ const sessionSlice = createSlice({
     selectUser: state => state.user,
     selectUserId: state => state.user?.id ?? null,
     selectClient: state => state.client,
+    selectSessionEndReason: state => state.lastEnd?.reason ?? null,
     selectHasFeature: (state, flag: FeatureFlag) =>
       state.user !== null && state.client?.featureFlags.includes(flag) === true,
   },
@@ -54,8 +55,13 @@ const sessionSlice = createSlice({
 export const sessionReducer = sessionSlice.reducer;
 export const { sessionStarted, accountReceived, sessionEnded, accountErased } =
   sessionSlice.actions;
-export const { selectUser, selectUserId, selectClient, selectHasFeature } =
-  sessionSlice.selectors;
+export const {
+  selectUser,
+  selectUserId,
+  selectClient,
+  selectSessionEndReason,
+  selectHasFeature,
+} = sessionSlice.selectors;
 
 /** Slices that hold a traveller's data reset on this. */
 export const isSignOutAction = isAnyOf(sessionEnded, accountErased);

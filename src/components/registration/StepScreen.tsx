@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { HeroScreen } from '../common/HeroScreen';
+import { IconButton } from '../common/IconButton';
+
+const STEP_COUNT = 3;
+const MIN_HEIGHT_FOR_LARGE_TITLE = 700;
+
+export interface StepHeader {
+  stepNumber?: number;
+  caption: string;
+  title: string;
+}
+
+interface StepScreenProps extends StepHeader {
+  /** Replaces the back button. */
+  leadingAction?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The layout of a registration or sign-in step. */
+export function StepScreen({
+  stepNumber,
+  caption,
+  title,
+  leadingAction,
+  footer,
+  children,
+}: StepScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTitleLarge = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LARGE_TITLE;
+  const hero = (
+    <>
+      <View style={[styles.bar, isTitleLarge && styles.spacedBar]}>
+        {leadingAction ?? (
+          <IconButton
+            icon="arrow-left"
+            label={t('common.back')}
+            color="onFill"
+            onPress={navigation.goBack}
+            style={styles.backButton}
+          />
+        )}
+        {stepNumber !== undefined && (
+          <AppText variant="caption" color="onFillSecondary">
+            {t('registration.step', { stepNumber, stepCount: STEP_COUNT })}
+          </AppText>
+        )}
+      </View>
+      <AppText color="onFillSecondary">{caption}</AppText>
+      <AppText
+        role="heading"
+        variant={isTitleLarge ? 'display' : 'title'}
+        color="onFill"
+      >
+        {title}
+      </AppText>
+    </>
+  );
+  return (
+    <HeroScreen hero={hero} sheetColor="surface" footer={footer}>
+      {children}
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    alignContent: 'center',
+  },
+  spacedBar: { marginBottom: spacing.md },
+  backButton: { marginLeft: -spacing.sm },
+});

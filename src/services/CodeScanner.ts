@@ -1,0 +1,9 @@
+export interface CodeScannerProps {
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called for each camera frame that shows a QR code, so many times for one code. */
+  onScan(text: string): void;
+  onReady(camera: { hasTorch: boolean }): void;
+  /** The phone has no back camera, or it cannot be started. */
+  onUnavailable(): void;
+}
