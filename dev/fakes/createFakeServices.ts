@@ -14,6 +14,7 @@ export interface FakeHost {
   transport: Transport;
   storage: KeyValueStorage;
   keychain: KeyValueStorage;
+  CodeScanner: Services['CodeScanner'];
   MapView: Services['map']['MapView'];
 }
 

@@ -1,4 +1,4 @@
-/** An SMTP server that keeps the mail it receives, and serves it as JSON at GET /mails?to=. */
+/** An SMTP server that keeps its mail and serves it as JSON at GET /mails?to=&domain=. */
 import { simpleParser } from 'mailparser';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -33,13 +33,14 @@ export async function startMailSink(ports: Ports): Promise<() => void> {
     },
   });
   const httpServer = createServer((request, response) => {
-    const to = new URL(request.url ?? '/', 'http://localhost').searchParams.get(
-      'to',
-    );
+    const { searchParams } = new URL(request.url ?? '/', 'http://localhost');
+    const to = searchParams.get('to');
+    const domain = searchParams.get('domain');
+    const matchingMails = mails
+      .filter(mail => to === null || mail.to === to)
+      .filter(mail => domain === null || mail.to.endsWith(`@${domain}`));
     response.setHeader('Content-Type', 'application/json');
-    response.end(
-      JSON.stringify(mails.filter(mail => to === null || mail.to === to)),
-    );
+    response.end(JSON.stringify(matchingMails));
   });
 
   await Promise.all([

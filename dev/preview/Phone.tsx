@@ -7,6 +7,7 @@ import {
 import { App } from '../../src/App';
 import { NotificationList } from './NotificationList';
 import type { PreviewControls } from './previewControls';
+import { StatusBarButton } from './StatusBarButton';
 import { useDeviceState } from './useDeviceState';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 20, left: 0, right: 0 };
@@ -14,11 +15,13 @@ const SAFE_AREA_INSETS = { top: 44, bottom: 20, left: 0, right: 0 };
 interface PhoneProps {
   controls: PreviewControls;
   onOpenPanels(): void;
+  onOpenMail(): void;
 }
 
 export function Phone({
   controls: { device, runtime },
   onOpenPanels,
+  onOpenMail,
 }: PhoneProps): ReactElement {
   const { isForeground, isAirplaneMode } = useDeviceState(device);
   const [frame, setFrame] = useState({ x: 0, y: 0, width: 390, height: 844 });
@@ -45,9 +48,11 @@ export function Phone({
           </button>
         </div>
       )}
-      <button className="phone-island" onClick={onOpenPanels}>
-        {isAirplaneMode ? 'Dev tools · airplane mode' : 'Dev tools'}
-      </button>
+      <StatusBarButton
+        isAirplaneMode={isAirplaneMode}
+        onOpenPanels={onOpenPanels}
+        onOpenMail={onOpenMail}
+      />
     </main>
   );
 }

@@ -30,7 +30,14 @@ export function Preview({ controls }: PreviewProps): ReactElement {
 
   return (
     <Provider store={controls.runtime.store}>
-      <Phone controls={controls} onOpenPanels={() => setArePanelsOpen(true)} />
+      <Phone
+        controls={controls}
+        onOpenPanels={() => setArePanelsOpen(true)}
+        onOpenMail={() => {
+          setPanelName('Mail');
+          setArePanelsOpen(true);
+        }}
+      />
       <aside
         className="panels"
         data-open={arePanelsOpen}
@@ -63,7 +70,17 @@ export function Preview({ controls }: PreviewProps): ReactElement {
           ))}
         </div>
         {panelName === 'Officer' && <OfficerPanel staff={logins.staff} />}
-        {panelName === 'Mail' && <MailPanel />}
+        {panelName === 'Mail' && (
+          <MailPanel
+            onOpenLink={url => {
+              controls.device.updateState({
+                isForeground: true,
+                incomingLink: { url },
+              });
+              setArePanelsOpen(false);
+            }}
+          />
+        )}
         {panelName === 'Device' && <DevicePanel device={controls.device} />}
       </aside>
     </Provider>

@@ -10,6 +10,7 @@ import { createBrowserStorage } from './browserStorage';
 import { LeafletMapView } from './map/LeafletMapView';
 import { Preview } from './Preview';
 import './preview.css';
+import { PreviewCodeScanner } from './PreviewCodeScanner';
 import { createPreviewControls } from './previewControls';
 
 const device = createBrowserDevice();
@@ -17,6 +18,7 @@ const services = createFakeServices(device, {
   transport: { httpAdapter: axios.getAdapter('xhr'), WebSocket },
   storage: createBrowserStorage('app'),
   keychain: createBrowserStorage('keychain'),
+  CodeScanner: PreviewCodeScanner,
   MapView: LeafletMapView,
 });
 const runtime = createRuntime(services, {

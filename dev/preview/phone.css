@@ -52,6 +52,33 @@ body > div:not(#preview):empty {
   transform: translateX(-50%);
   cursor: pointer;
 }
+.phone-island[data-highlighted='true'] {
+  background: #fbbf24;
+  color: #0f172a;
+  font-size: 12px;
+}
+.phone-island.mail-banner {
+  top: 5px;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+  width: calc(100% - 48px);
+  height: 36px;
+  border-radius: 18px;
+  background: #fff;
+  box-shadow: 0 1px 4px #0f172a59;
+  color: #0f172a;
+  font-size: 12px;
+}
+.mail-banner span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+.mail-banner strong {
+  font-size: 17px;
+  letter-spacing: 1px;
+}
 
 @media (min-width: 900px) {
   .phone,

@@ -10,8 +10,10 @@ export function useInbox(): ReceivedMail[] {
 
   useEffect(() => {
     async function loadMails(): Promise<void> {
+      // Parallel end-to-end tests share the sink, so each limits its inbox to one domain.
+      const params = { domain: localStorage.getItem('inbox-domain') };
       const response = await axios
-        .get<ReceivedMail[]>('/mail-api/mails')
+        .get<ReceivedMail[]>('/mail-api/mails', { params })
         .catch(() => null);
       if (response) {
         setMails(current =>

@@ -5,11 +5,14 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useRuntime } from '../hooks/useRuntime';
 import { AlertBannerLayout } from '../components/emergency/AlertBannerLayout';
 import { useAppSelector } from '../store/hooks';
 import { selectIsStorageLoaded } from '../store/slices/deviceSlice';
 import { selectUserId } from '../store/slices/sessionSlice';
 import { useTheme, type Theme } from '../theme/ThemeContext';
+import { buildInitialNavigationState } from './initialState';
+import { RegistrationNavigator } from './RegistrationNavigator';
 import type { RootRoutes } from './routes';
 import { TravellerNavigator } from './TravellerNavigator';
 
@@ -31,6 +34,7 @@ function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
 
 /** The session selects the navigator. */
 export function RootNavigator(): ReactElement | null {
+  const { store } = useRuntime();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef<RootRoutes>();
@@ -52,10 +56,13 @@ export function RootNavigator(): ReactElement | null {
       key={userId}
       ref={navigationRef}
       theme={navigationTheme}
+      initialState={buildInitialNavigationState(store.getState())}
       onReady={updateFocusedRoute}
       onStateChange={updateFocusedRoute}
     >
-      {userId !== null && (
+      {userId === null ? (
+        <RegistrationNavigator />
+      ) : (
         <AlertBannerLayout isBannerAllowed={!isEmergencyFocused}>
           <TravellerNavigator />
         </AlertBannerLayout>

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { EditProfileScreen } from '../screens/registration/EditProfileScreen';
+import { PermissionSetupScreen } from '../screens/registration/PermissionSetupScreen';
+import { ProfileSetupScreen } from '../screens/registration/ProfileSetupScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useRequestedRoute } from './useRequestedRoute';
@@ -18,6 +21,9 @@ export function TravellerNavigator(): ReactElement {
         component={EmergencyScreen}
         options={{ animation: 'fade', animationDuration: 150 }}
       />
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      <Stack.Screen name="PermissionSetup" component={PermissionSetupScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ResolvedInvitation } from '../store/slices/registrationSlice';
+
+type RegistrationRoutes = {
+  Welcome: undefined;
+  Scanner: undefined;
+  InvitationCode: { linkedCode: string } | undefined;
+  EmailConfirm: { invitation: ResolvedInvitation | null };
+};
 
 export type TabRoutes = {
   Home: undefined;
@@ -8,13 +16,15 @@ export type TabRoutes = {
   Messages: undefined;
 };
 
-export type RootRoutes = {
+export type RootRoutes = RegistrationRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   DestinationDetail: { countryCode: string };
   EditProfile: undefined;
   Emergency: { alertId: string };
   NearestHospital: undefined;
+  PermissionSetup: undefined;
   Places: { countryCode: string } | undefined;
+  ProfileSetup: undefined;
   SelfTest: undefined;
   Services: undefined;
   Settings: undefined;

@@ -1,3 +1,8 @@
+import type { ComponentType } from 'react';
+
+/** A camera view that fills its parent. */
+export type CodeScanner = ComponentType<CodeScannerProps>;
+
 export interface CodeScannerProps {
   isActive: boolean;
   isTorchOn: boolean;

@@ -1,5 +1,6 @@
 import type { BackgroundService } from './BackgroundService';
 import type { ClipboardService } from './ClipboardService';
+import type { CodeScanner } from './CodeScanner';
 import type { HapticsService } from './HapticsService';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LifecycleService } from './LifecycleService';
@@ -16,6 +17,7 @@ import type { TokenStorage } from './TokenStorage';
 export interface Services {
   background: BackgroundService;
   clipboard: ClipboardService;
+  CodeScanner: CodeScanner;
   haptics: HapticsService;
   lifecycle: LifecycleService;
   links: LinkService;

@@ -15,6 +15,7 @@ import { feedbackReducer } from './slices/feedbackSlice';
 import { messagesReducer } from './slices/messagesSlice';
 import { navigationReducer } from './slices/navigationSlice';
 import { positionReducer } from './slices/positionSlice';
+import { registrationReducer } from './slices/registrationSlice';
 import { sessionReducer } from './slices/sessionSlice';
 import { settingsReducer } from './slices/settingsSlice';
 import { staysReducer } from './slices/staysSlice';
@@ -30,6 +31,7 @@ const PERSISTED_REDUCERS = {
   contentIndex: contentIndexReducer,
   countries: countriesReducer,
   position: positionReducer,
+  registration: registrationReducer,
   session: sessionReducer,
   settings: settingsReducer,
   stays: staysReducer,

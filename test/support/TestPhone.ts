@@ -5,6 +5,7 @@ import { startSession } from '../../src/store/thunks/sessionThunks';
 import { FakeApi } from './FakeApi';
 import { MemoryStorage } from './MemoryStorage';
 import { PlainMapView } from './PlainMapView';
+import { TestCodeScanner } from './TestCodeScanner';
 
 export function buildSession({ user = {}, client = {} } = {}) {
   const id = user.id ?? 'maya';
@@ -63,6 +64,7 @@ export class TestPhone {
       transport,
       storage,
       keychain,
+      CodeScanner: TestCodeScanner,
       MapView: PlainMapView,
     });
     this.runtime = createRuntime(services, {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../../src/store/hooks';
 import { selectUser } from '../../../src/store/slices/sessionSlice';
+import { grantRequestablePermissions } from '../browserDevice';
 import type { PreviewControls } from '../previewControls';
 import { createTestSession, type TestLogins } from '../testLogins';
 
@@ -18,6 +19,7 @@ export function LoginPanel({
   const user = useAppSelector(selectUser);
 
   async function signInAs(email: string): Promise<void> {
+    grantRequestablePermissions(controls.device);
     await controls.signIn(await createTestSession(email));
     onSignedIn();
   }

@@ -1,9 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { findRegistrationLink } from '../../mail/mailContent';
 import { useInbox } from '../useInbox';
 
-export function MailPanel(): ReactElement {
+interface MailPanelProps {
+  onOpenLink(url: string): void;
+}
+
+export function MailPanel({ onOpenLink }: MailPanelProps): ReactElement {
   const mails = useInbox();
   const [openMailId, setOpenMailId] = useState<string | null>(null);
+  const openMail = mails.find(mail => mail.id === openMailId);
+  const link = openMail && findRegistrationLink(openMail);
   return (
     <section className="card">
       <h2>Inbox of every address</h2>
@@ -24,7 +31,14 @@ export function MailPanel(): ReactElement {
               {mail.to} · {new Date(mail.receivedAt).toLocaleTimeString()}
             </small>
           </button>
-          {mail.id === openMailId && (
+          {mail === openMail && link && (
+            <div className="options">
+              <button onClick={() => onOpenLink(link)}>
+                Open the link on the phone
+              </button>
+            </div>
+          )}
+          {mail === openMail && (
             <iframe title={mail.subject} sandbox="" srcDoc={mail.html} />
           )}
         </article>

@@ -5,6 +5,7 @@ import { CallHotlineButton } from '../../components/emergency/CallHotlineButton'
 import { EmergencyButton } from '../../components/emergency/EmergencyButton';
 import { NearestHospitalButton } from '../../components/emergency/NearestHospitalButton';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { ProfileReminder } from '../../components/registration/ProfileReminder';
 import { TrackingCard } from '../../components/tracking/TrackingCard';
 import { useAppDispatch } from '../../store/hooks';
 import { syncWithServer } from '../../store/thunks/syncThunks';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
         <CallHotlineButton />
         <NearestHospitalButton />
       </ButtonRow>
+      <ProfileReminder />
       <TrackingCard />
     </HeroScreen>
   );

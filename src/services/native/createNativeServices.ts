@@ -3,6 +3,7 @@ import type { AppConfig } from '../../AppConfig';
 import type { Services } from '../Services';
 import { nativeBackground } from './nativeBackground';
 import { nativeClipboard } from './nativeClipboard';
+import { NativeCodeScanner } from './NativeCodeScanner';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeLifecycle } from './nativeLifecycle';
 import { nativeLinks } from './nativeLinks';
@@ -18,6 +19,7 @@ export function createNativeServices(config: AppConfig): Services {
   return {
     background: nativeBackground,
     clipboard: nativeClipboard,
+    CodeScanner: NativeCodeScanner,
     haptics: nativeHaptics,
     lifecycle: nativeLifecycle,
     links: nativeLinks,

@@ -7,6 +7,8 @@ import { createI18n } from '../../../src/locales/createI18n';
 export class PhoneDriver {
   /** Translates to the language of the browser context. */
   readonly t;
+  /** The preview shows only the mail to this domain. Set it before `openApp`. */
+  inboxDomain = 'empty.invalid';
 
   constructor(
     readonly page: Page,
@@ -17,11 +19,15 @@ export class PhoneDriver {
 
   /** Opens a fresh install. */
   async openApp(deviceState: Partial<FakeDeviceState> = {}) {
-    await this.page.addInitScript(state => {
-      if (window === window.top && !localStorage.getItem('device')) {
-        localStorage.setItem('device', JSON.stringify(state));
-      }
-    }, deviceState);
+    await this.page.addInitScript(
+      ({ state, inboxDomain }) => {
+        if (window === window.top && !localStorage.getItem('device')) {
+          localStorage.setItem('device', JSON.stringify(state));
+          localStorage.setItem('inbox-domain', inboxDomain);
+        }
+      },
+      { state: deviceState, inboxDomain: this.inboxDomain },
+    );
     await this.page.goto('/');
   }
 
