@@ -29,10 +29,18 @@ export interface MapPolyline {
   isDotted: boolean;
 }
 
+/** The heights of the views that cover the map's edges. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
 /** All coordinates are valid. Rings and lines have unwrapped longitudes. */
 export interface MapViewProps {
   /** The map fits these bounds on mount, and again whenever it gets a different object. */
   frame: Bounds;
+  /** `frame` and the provider's attribution stay inside these. */
+  insets?: MapInsets;
   markers: MapMarker[];
   polygons: MapPolygon[];
   polylines: MapPolyline[];

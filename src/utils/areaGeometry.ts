@@ -126,6 +126,16 @@ export function calculateEdgeDistanceMeters(
   return minDistance * METERS_PER_DEGREE;
 }
 
+/** 0 inside `area`, else the distance to its nearest edge. */
+export function calculateAreaDistanceMeters(
+  point: Coordinates,
+  area: AreaRings,
+): number {
+  return isPointInArea(point, area)
+    ? 0
+    : calculateEdgeDistanceMeters(point, area);
+}
+
 export function isAreaExpired(
   { validUntil }: Pick<AreaRead, 'validUntil'>,
   now: number,
@@ -140,6 +150,6 @@ export function findAreasAtPoint(
   now: number,
 ): AreaRead[] {
   return areas
-    .filter(area => !isAreaExpired(area, now) && isPointInArea(point, area))
+    .filter(area => isPointInArea(point, area) && !isAreaExpired(area, now))
     .sort((first, second) => second.level - first.level);
 }

@@ -1,8 +1,7 @@
 import type { Coordinates } from './coordinates';
+import { clampMapLatitude } from './mercator';
 
 export const METERS_PER_DEGREE = 111_195;
-/** The latitude at which a Web Mercator map ends. */
-const MAX_MAP_LATITUDE = 85;
 
 /** `west` is at most `east`: across the antimeridian, one of them is outside ±180. */
 export interface Bounds {
@@ -69,13 +68,11 @@ export function createBounds(
   latSpan: number,
   lngSpan: number,
 ): Bounds {
-  const clampLatitude = (lat: number): number =>
-    Math.max(-MAX_MAP_LATITUDE, Math.min(MAX_MAP_LATITUDE, lat));
   const halfLngSpan = Math.min(lngSpan, 360) / 2;
   return {
-    south: clampLatitude(center.lat - latSpan / 2),
+    south: clampMapLatitude(center.lat - latSpan / 2),
     west: center.lng - halfLngSpan,
-    north: clampLatitude(center.lat + latSpan / 2),
+    north: clampMapLatitude(center.lat + latSpan / 2),
     east: center.lng + halfLngSpan,
   };
 }

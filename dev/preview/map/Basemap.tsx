@@ -1,11 +1,8 @@
 import type * as L from 'leaflet';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import {
-  DARK_PALETTE,
-  LIGHT_PALETTE,
-  projectToWorld,
-  type BasemapView,
-} from './basemapView';
+import { projectToWorld } from '../../../src/utils/mercator';
+import { DARK_PALETTE, LIGHT_PALETTE, type BasemapView } from './basemapView';
+import { drawCityLabels } from './cityLabels';
 import { buildLandPath, fetchLand, type Land } from './land';
 import { drawStreetTexture } from './streetTexture';
 
@@ -39,8 +36,7 @@ function prepareView(
   context.scale(devicePixelRatio, devicePixelRatio);
   context.lineJoin = 'round';
 
-  const { lat, lng } = map.getCenter().wrap();
-  const [centerX, centerY] = projectToWorld(lat, lng);
+  const [centerX, centerY] = projectToWorld(map.getCenter().wrap());
   const worldSize = TILE_SIZE * 2 ** map.getZoom();
   return {
     context,
@@ -54,7 +50,7 @@ function prepareView(
   };
 }
 
-function drawBasemap(view: BasemapView, land: Land | null): void {
+function drawTerrain(view: BasemapView, land: Land | null): void {
   const { context, palette } = view;
   context.fillStyle = land ? palette.water : palette.land;
   context.fillRect(0, 0, context.canvas.width, context.canvas.height);
@@ -85,12 +81,15 @@ export function Basemap({ map, isDark }: BasemapProps): ReactElement {
 
   useEffect(() => {
     const canvas = canvasRef.current!;
-    const redraw = (): void =>
-      drawBasemap(prepareView(canvas, map, isDark), land);
-    redraw();
-    map.on('move resize', redraw);
+    const redrawCanvas = (): void => {
+      const view = prepareView(canvas, map, isDark);
+      drawTerrain(view, land);
+      drawCityLabels(view);
+    };
+    redrawCanvas();
+    map.on('move resize', redrawCanvas);
     return () => {
-      map.off('move resize', redraw);
+      map.off('move resize', redrawCanvas);
     };
   }, [map, isDark, land]);
 

@@ -5,6 +5,7 @@ import {
   useEffectEvent,
   useRef,
   useState,
+  type CSSProperties,
   type ReactElement,
 } from 'react';
 import type { MapViewProps } from '../../../src/services/MapService';
@@ -13,6 +14,8 @@ import { Basemap } from './Basemap';
 import { LeafletMarker } from './LeafletMarker';
 import { LeafletShapes } from './LeafletShapes';
 import './map.css';
+
+const MIN_FRAME_HEIGHT = 40;
 
 function createMap(container: HTMLElement, isInteractive: boolean): L.Map {
   const map = L.map(container, {
@@ -38,6 +41,7 @@ function createMap(container: HTMLElement, isInteractive: boolean): L.Map {
 /** The preview's MapView. It draws its own basemap and requests no tiles. */
 export function LeafletMapView({
   frame,
+  insets = { top: 0, bottom: 0 },
   markers,
   polygons,
   polylines,
@@ -56,10 +60,18 @@ export function LeafletMapView({
       [frame.south, frame.west],
       [frame.north, frame.east],
     );
-    if (canAnimate && isAnimated) {
-      target.flyToBounds(bounds, { duration: 0.35 });
+    const bottomPadding = Math.min(
+      insets.bottom,
+      target.getSize().y - insets.top - MIN_FRAME_HEIGHT,
+    );
+    const padding: L.FitBoundsOptions = {
+      paddingTopLeft: [0, insets.top],
+      paddingBottomRight: [0, bottomPadding],
+    };
+    if (canAnimate && isAnimated && target.getBounds().intersects(bounds)) {
+      target.flyToBounds(bounds, { ...padding, duration: 0.35 });
     } else {
-      target.fitBounds(bounds, { animate: false });
+      target.fitBounds(bounds, { ...padding, animate: false });
     }
   });
 
@@ -112,6 +124,7 @@ export function LeafletMapView({
       className="map"
       data-theme={isDark ? 'dark' : 'light'}
       inert={!isInteractive}
+      style={{ '--bottom-inset': `${insets.bottom}px` } as CSSProperties}
     >
       {map && <Basemap map={map} isDark={isDark} />}
       <div ref={containerRef} className="map-layers" data-testid="map" />

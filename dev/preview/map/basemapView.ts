@@ -9,8 +9,7 @@ export const LIGHT_PALETTE = {
   street: '#FAFBF9',
   road: '#FFFFFF',
   roadCasing: '#DFE3DC',
-  label: '#334155',
-  countryLabel: '#64748B',
+  label: '#55657B',
 };
 
 export const DARK_PALETTE: typeof LIGHT_PALETTE = {
@@ -22,8 +21,7 @@ export const DARK_PALETTE: typeof LIGHT_PALETTE = {
   street: '#222F45',
   road: '#2E3D57',
   roadCasing: '#141D2E',
-  label: '#CBD5E1',
-  countryLabel: '#94A3B8',
+  label: '#A3B1C6',
 };
 
 /** One frame of the basemap. World coordinates are Web Mercator, from 0 to 1 on both axes. */
@@ -38,11 +36,6 @@ export interface BasemapView {
   top: number;
   right: number;
   bottom: number;
-}
-
-export function projectToWorld(lat: number, lng: number): Point {
-  const sine = Math.sin((Math.max(-85.1, Math.min(85.1, lat)) * Math.PI) / 180);
-  return [lng / 360 + 0.5, 0.5 - Math.atanh(sine) / (2 * Math.PI)];
 }
 
 export function projectToCanvas(view: BasemapView, [x, y]: Point): Point {

@@ -5,12 +5,8 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import detailedAtlasUrl from 'world-atlas/countries-10m.json?url';
 import overviewAtlasUrl from 'world-atlas/countries-110m.json?url';
 import { calculateBounds, unwrapLongitudes } from '../../../src/utils/bounds';
-import {
-  projectToCanvas,
-  projectToWorld,
-  type BasemapView,
-  type Point,
-} from './basemapView';
+import { projectToWorld } from '../../../src/utils/mercator';
+import { projectToCanvas, type BasemapView, type Point } from './basemapView';
 
 const MIN_DETAILED_ZOOM = 4.5;
 
@@ -31,9 +27,9 @@ function projectRing(positions: number[][]): LandRing {
   );
   const { south, west, north, east } = calculateBounds(ring);
   return {
-    points: ring.map(({ lat, lng }) => projectToWorld(lat, lng)),
-    topLeft: projectToWorld(north, west),
-    bottomRight: projectToWorld(south, east),
+    points: ring.map(projectToWorld),
+    topLeft: projectToWorld({ lat: north, lng: west }),
+    bottomRight: projectToWorld({ lat: south, lng: east }),
   };
 }
 

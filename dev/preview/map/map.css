@@ -35,7 +35,7 @@ button.map-marker:active {
   opacity: 0.7;
 }
 .map .leaflet-bottom .leaflet-control-scale {
-  margin: 0 0 10px 16px;
+  margin: 0 0 calc(var(--bottom-inset) + 12px) 16px;
   pointer-events: none;
 }
 .map .leaflet-control-scale-line {

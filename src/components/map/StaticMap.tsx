@@ -4,11 +4,21 @@ import type { AreaRead } from '../../api/generatedApi';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { MapMarker } from '../../services/MapService';
 import { useTheme } from '../../theme/ThemeContext';
-import { calculateFrame, unwrapLongitudes } from '../../utils/bounds';
+import {
+  calculateFrame,
+  createBounds,
+  getBoundsCenter,
+  getLongitudeScale,
+  unwrapLongitudes,
+} from '../../utils/bounds';
 import { areCoordinatesValid, type Coordinates } from '../../utils/coordinates';
+import { isAreaInBounds } from '../../utils/mapFraming';
+import { getOutlineTolerance, getZoomSpan } from '../../utils/mapScene';
 import { buildAreaPolygons } from './areaPolygons';
 import { MapPin, type MapPinProps } from './MapPin';
 import { PositionDot } from './PositionDot';
+
+const MAX_ASPECT_RATIO = 4;
 
 export interface StaticMapPin extends MapPinProps {
   id: string;
@@ -84,6 +94,17 @@ export function StaticMap({
     [south, west, north, east],
   );
 
+  const drawnSpan = MAX_ASPECT_RATIO * Math.max(north - south, east - west);
+  const drawnBounds = createBounds(
+    getBoundsCenter(frame),
+    drawnSpan,
+    drawnSpan / getLongitudeScale(north),
+  );
+  const polygons = buildAreaPolygons(
+    areas.filter(area => isAreaInBounds(area, drawnBounds)),
+    getOutlineTolerance(getZoomSpan(frame)),
+  );
+
   if (!map.isAvailable()) {
     return null;
   }
@@ -98,7 +119,7 @@ export function StaticMap({
         <map.MapView
           frame={frame}
           markers={markers}
-          polygons={buildAreaPolygons(areas)}
+          polygons={polygons}
           polylines={polylines}
           isInteractive={false}
           isAnimated={false}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, {
   Marker,
@@ -15,7 +15,7 @@ import {
   type Bounds,
 } from '../../utils/bounds';
 import type { Coordinates } from '../../utils/coordinates';
-import type { MapMarker, MapViewProps } from '../MapService';
+import type { MapMarker, MapPolygon, MapViewProps } from '../MapService';
 
 const ANIMATION_DURATION_MS = 350;
 const MARKER_RENDER_DURATION_MS = 500;
@@ -82,8 +82,26 @@ function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactElement {
   );
 }
 
-export function NativeMapView({
+function NativePolygonView({
+  outerRing,
+  holes,
+  ...style
+}: Omit<MapPolygon, 'key'>): ReactElement {
+  return (
+    <Polygon
+      coordinates={outerRing.map(convertToLatLng)}
+      holes={holes.map(hole => hole.map(convertToLatLng))}
+      tappable={false}
+      {...style}
+    />
+  );
+}
+
+const NativePolygon = memo(NativePolygonView);
+
+function ThemedMapView({
   frame,
+  insets,
   markers,
   polygons,
   polylines,
@@ -121,6 +139,7 @@ export function NativeMapView({
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
+      mapPadding={insets && { ...insets, left: 0, right: 0 }}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -136,14 +155,8 @@ export function NativeMapView({
       }
       onPress={handlePress}
     >
-      {polygons.map(({ key, outerRing, holes, ...style }) => (
-        <Polygon
-          key={key}
-          coordinates={outerRing.map(convertToLatLng)}
-          holes={holes.map(hole => hole.map(convertToLatLng))}
-          tappable={false}
-          {...style}
-        />
+      {polygons.map(({ key, ...polygon }) => (
+        <NativePolygon key={key} {...polygon} />
       ))}
       {polylines.map(({ key, points, color, isDotted }) => (
         <Polyline
@@ -165,4 +178,9 @@ export function NativeMapView({
         ))}
     </MapView>
   );
+}
+
+export function NativeMapView(props: MapViewProps): ReactElement {
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <ThemedMapView key={String(props.isDark)} {...props} />;
 }

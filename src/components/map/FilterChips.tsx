@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TONES, type Tone } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import type { PlaceFilter } from '../../utils/mapFeatures';
+import { Chip } from '../common/Chip';
+import type { IconName } from '../common/Icon';
+import { PLACE_APPEARANCES } from './placeAppearance';
+
+const FILTER_APPEARANCES: Record<PlaceFilter, { icon?: IconName; tone: Tone }> =
+  {
+    ...PLACE_APPEARANCES,
+    all: { tone: 'info' },
+    company: PLACE_APPEARANCES.office,
+    areas: { icon: 'vector-polygon', tone: 'warning' },
+  };
+
+interface FilterChipsProps {
+  filters: PlaceFilter[];
+  selectedFilter: PlaceFilter;
+  onSelect(filter: PlaceFilter): void;
+}
+
+export function FilterChips({
+  filters,
+  selectedFilter,
+  onSelect,
+}: FilterChipsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('places.filterLabel')}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {filters.map(filter => (
+        <Chip
+          key={filter}
+          label={t(`places.filter.${filter}`)}
+          icon={FILTER_APPEARANCES[filter].icon}
+          iconColor={TONES[FILTER_APPEARANCES[filter].tone].foreground}
+          isSelected={filter === selectedFilter}
+          onPress={() => onSelect(filter)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

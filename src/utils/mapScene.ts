@@ -1,0 +1,80 @@
+/** Reduces a country's features to what a map draws at one zoom level and viewport. */
+import type { AreaRead, PlaceRead } from '../api/generatedApi';
+import { getAreaShape } from './areaGeometry';
+import { findLabelPoint } from './areaOutline';
+import {
+  createBounds,
+  getBoundsCenter,
+  getLongitudeScale,
+  type Bounds,
+} from './bounds';
+import type { Coordinates } from './coordinates';
+import { clusterPlaces, type PlaceCluster } from './placeClusters';
+
+const ZOOM_STEPS_PER_DOUBLING = 2;
+const MAX_SPARSE_PLACE_COUNT = 100;
+const MAX_AREA_LABEL_COUNT = 12;
+
+// Fractions of the map's width.
+const SPARSE_CLUSTER_RADIUS = 0.08;
+const DENSE_CLUSTER_RADIUS = 0.18;
+const OUTLINE_TOLERANCE = 0.005;
+const MIN_LABELLED_AREA_WIDTH = 0.22;
+
+/** The longitude span of `viewport`, rounded to a zoom step so that panning does not change it. */
+export function getZoomSpan({ west, east }: Bounds): number {
+  const step = Math.round(
+    Math.log2(Math.max(east - west, 1e-4)) * ZOOM_STEPS_PER_DOUBLING,
+  );
+  return 2 ** (step / ZOOM_STEPS_PER_DOUBLING);
+}
+
+/** `viewport` with a margin for panning, and at least as tall as a phone without an open sheet. */
+export function getDrawnBounds(viewport: Bounds): Bounds {
+  const center = getBoundsCenter(viewport);
+  const lngSpan = viewport.east - viewport.west;
+  const latSpan = Math.max(
+    viewport.north - viewport.south,
+    2.2 * lngSpan * getLongitudeScale(center.lat),
+  );
+  return createBounds(center, latSpan * 1.4, lngSpan * 1.6);
+}
+
+export function clusterPlacesAtZoom(
+  places: PlaceRead[],
+  zoomSpan: number,
+): PlaceCluster[] {
+  const radius =
+    places.length > MAX_SPARSE_PLACE_COUNT
+      ? DENSE_CLUSTER_RADIUS
+      : SPARSE_CLUSTER_RADIUS;
+  return clusterPlaces(places, (radius * zoomSpan) / 360);
+}
+
+export function getOutlineTolerance(zoomSpan: number): number {
+  return zoomSpan * OUTLINE_TOLERANCE;
+}
+
+export interface AreaLabel {
+  area: AreaRead;
+  point: Coordinates;
+}
+
+/** Labels for the `areas` that are wide enough to hold one, highest level first. */
+export function listAreaLabels(
+  areas: AreaRead[],
+  zoomSpan: number,
+): AreaLabel[] {
+  return areas
+    .flatMap(area => {
+      const shape = getAreaShape(area);
+      const isLabelled =
+        shape &&
+        shape.bounds.east - shape.bounds.west >=
+          zoomSpan * MIN_LABELLED_AREA_WIDTH;
+      return isLabelled ? { area, shape } : [];
+    })
+    .sort((first, second) => second.area.level - first.area.level)
+    .slice(0, MAX_AREA_LABEL_COUNT)
+    .map(({ area, shape }) => ({ area, point: findLabelPoint(shape) }));
+}
