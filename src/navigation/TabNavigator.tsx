@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { useTheme } from '../theme/ThemeContext';
 import type { TabRoutes } from './routes';
 
@@ -52,6 +53,11 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={createTabOptions(t('common.tabs.home'), 'shield-home')}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={createTabOptions(t('common.tabs.map'), 'map-outline')}
       />
     </Tab.Navigator>
   );

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
+import { NearestHospitalScreen } from '../screens/map/NearestHospitalScreen';
+import { PlacesScreen } from '../screens/map/PlacesScreen';
 import { EditProfileScreen } from '../screens/registration/EditProfileScreen';
 import { PermissionSetupScreen } from '../screens/registration/PermissionSetupScreen';
 import { ProfileSetupScreen } from '../screens/registration/ProfileSetupScreen';
@@ -24,6 +26,8 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       <Stack.Screen name="PermissionSetup" component={PermissionSetupScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="NearestHospital" component={NearestHospitalScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
     </Stack.Navigator>
   );
 }

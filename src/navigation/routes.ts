@@ -12,7 +12,7 @@ type RegistrationRoutes = {
 export type TabRoutes = {
   Home: undefined;
   Destinations: undefined;
-  Map: { countryCode: string } | undefined;
+  Map: { countryCode?: string; featureId?: string } | undefined;
   Messages: undefined;
 };
 

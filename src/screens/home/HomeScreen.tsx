@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { HeroScreen } from '../../components/common/HeroScreen';
+import { RowGroup } from '../../components/common/RowGroup';
 import { CallHotlineButton } from '../../components/emergency/CallHotlineButton';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton';
 import { NearestHospitalButton } from '../../components/emergency/NearestHospitalButton';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { PlacesHomeRow } from '../../components/map/PlacesHomeRow';
 import { ProfileReminder } from '../../components/registration/ProfileReminder';
 import { TrackingCard } from '../../components/tracking/TrackingCard';
 import { useAppDispatch } from '../../store/hooks';
@@ -24,6 +26,9 @@ export function HomeScreen(): ReactElement {
       </ButtonRow>
       <ProfileReminder />
       <TrackingCard />
+      <RowGroup>
+        <PlacesHomeRow />
+      </RowGroup>
     </HeroScreen>
   );
 }
