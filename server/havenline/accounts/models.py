@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Identity, UniqueConstraint, exists, false, func, true
+from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, exists, false, func, true
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
@@ -12,11 +12,12 @@ from havenline.core.database import Base, ClientReference, InsertTime, PrimaryKe
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "client_id", "created_at"),)
 
     id: Mapped[UUID] = mapped_column(
         primary_key=True, default=uuid4, server_default=func.gen_random_uuid()
     )
-    client_id: Mapped[ClientReference] = mapped_column(index=True)
+    client_id: Mapped[ClientReference]
     email: Mapped[str] = mapped_column(unique=True)
     name: Mapped[str | None]
     mobile: Mapped[str | None]
@@ -25,8 +26,8 @@ class User(Base):
     emergency_contact_phone: Mapped[str | None]
     push_token: Mapped[str | None]
     active: Mapped[bool] = mapped_column(server_default=true())
-    created_at: Mapped[InsertTime]
-    unregistered_at: Mapped[datetime | None]
+    created_at: Mapped[InsertTime] = mapped_column(index=True)
+    unregistered_at: Mapped[datetime | None] = mapped_column(index=True)
 
     # The traveller's own switch. An open alert enables tracking without changing it, so tracking
     # returns to this value when the last alert closes.

@@ -325,7 +325,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
-    op.create_index(op.f("ix_users_client_id"), "users", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_client_id_created_at"), "users", ["client_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_users_created_at"), "users", ["created_at"], unique=False)
+    op.create_index(op.f("ix_users_unregistered_at"), "users", ["unregistered_at"], unique=False)
     op.create_table(
         "history_deletions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
