@@ -1,1 +1,249 @@
-export const extras = {};
+export const extras = {
+  duration: {
+    minutes: '{{minutes}} Min.',
+    hours: '{{hours}} Std.',
+    hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+  },
+  checkIn: {
+    title: 'Check-in-Timer',
+    purpose: 'Mein Team alarmieren, wenn ich mich nicht melde',
+    submit: 'Einchecken',
+    form: {
+      prompt: 'Mein Team alarmieren, wenn ich nicht einchecke bis',
+      earlier: 'Früher',
+      later: 'Später',
+      duration: 'Zeit bis zum Check-in',
+      today: 'Heute · in {{duration}}',
+      tomorrow: 'Morgen · in {{duration}}',
+      tooEarly: 'Wählen Sie eine spätere Uhrzeit',
+      offline:
+        'Sie sind offline. Ein Timer läuft erst, wenn Havenline ihn erhalten hat.',
+      start: 'Timer starten',
+      failed: 'Der Timer läuft nicht',
+    },
+    note: {
+      label: 'Notiz für Ihr Sicherheitsteam',
+      placeholder: 'Route, Fahrer, Kennzeichen',
+      hint: 'Optional. Ihr Team erhält sie nur, wenn Sie nicht einchecken.',
+    },
+    fact: {
+      server: {
+        title: 'Läuft ohne Ihr Telefon',
+        detail: 'Der Alarm geht auch raus, wenn es aus oder weg ist.',
+      },
+      reminder: {
+        title: 'Erinnerung 5 Minuten vorher',
+        detail: 'Mit einem Tipp einchecken oder verlängern.',
+      },
+      noReminder: {
+        title: 'Keine Erinnerung',
+        detail: 'Mitteilungen sind aus.',
+        action: 'Erlauben',
+      },
+      position: {
+        title: 'Mit Ihrem Standort',
+        detail: 'Der Alarm enthält Ihren zuletzt geteilten Standort.',
+      },
+      noPosition: {
+        title: 'Ohne Ihren Standort',
+        detail:
+          'Die Standortfreigabe ist aus. Sie startet erst mit einem Alarm, sofern Ihr Telefon an ist.',
+      },
+    },
+    phase: {
+      running: {
+        title: 'Einchecken bis {{time}}',
+        summary: 'Sonst alarmieren wir Ihr Sicherheitsteam.',
+      },
+      dueSoon: {
+        title: 'Zeit zum Einchecken',
+        summary:
+          'Um {{time}} alarmieren wir Ihr Team, wenn Sie nicht einchecken oder verlängern.',
+      },
+      overdue: {
+        title: 'Ihr Check-in ist überfällig',
+        summary:
+          'Er war um {{time}} fällig. Checken Sie jetzt ein, damit Ihr Team weiß, dass Sie sicher sind.',
+      },
+      missed: {
+        title: 'Check-in verpasst',
+        summary:
+          'Wir haben Ihr Team alarmiert. Checken Sie jetzt ein, damit es weiß, dass Sie sicher sind.',
+      },
+      undelivered: {
+        title: 'Check-in noch nicht zugestellt',
+        summary:
+          'Wir versuchen es alle 10 Sekunden. Kommt er bis {{time}} nicht an, wird Ihr Team alarmiert.',
+      },
+      undeliveredOverdue: {
+        title: 'Check-in noch nicht zugestellt',
+        summary:
+          'Er war um {{time}} fällig. Ihr Team sucht Sie womöglich. Rufen Sie die Hotline an. Wir versuchen es weiter.',
+      },
+    },
+    extend: {
+      open: 'Verlängern',
+      title: 'Timer verlängern',
+      message: 'Ihr Check-in ist um {{time}} fällig.',
+      option: '+{{duration}} · bis {{time}}',
+      done: 'Verlängert bis {{time}}',
+      failed: 'Weiterhin fällig um {{time}}',
+    },
+    delivered: {
+      onTime: 'Eingecheckt. Der Timer ist beendet.',
+      late: 'Verspätet eingecheckt. Ihr Team wird informiert.',
+    },
+    error: {
+      unreachable:
+        'Havenline ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+      feature_disabled: 'Ihr Arbeitgeber hat den Check-in-Timer abgeschaltet.',
+      timer_running: 'Es läuft bereits ein Timer.',
+      timer_ended: 'Dieser Timer ist bereits beendet.',
+      validation_error: 'Wählen Sie eine Uhrzeit in den nächsten 24 Stunden.',
+    },
+    backgroundNotice: {
+      title: 'Check-in wird gesendet',
+      body: 'Wir versuchen es, bis er zugestellt ist.',
+    },
+  },
+  area: {
+    inside: {
+      high: 'Sie sind in einem Gebiet mit hohem Risiko',
+      extreme: 'Sie sind in einem Gebiet mit extremem Risiko',
+    },
+    possiblyInside: {
+      high: 'Sie sind womöglich in einem Gebiet mit hohem Risiko',
+      extreme: 'Sie sind womöglich in einem Gebiet mit extremem Risiko',
+    },
+    showOnMap: 'Auf Karte zeigen',
+  },
+  arrival: {
+    title: 'Angekommen: {{country}}',
+    readAdvice: 'Sicherheitslage',
+    dismiss: 'Ausblenden',
+  },
+  selfTest: {
+    title: 'Testalarm',
+    badge: 'Nur ein Test · niemand wird alarmiert',
+    button: 'Test',
+    repeat: 'Wiederholen',
+    done: 'Fertig',
+    confirmation: {
+      title: 'Testalarm senden?',
+      message: 'Dies ist nur ein Test. Niemand wird alarmiert.',
+      confirmLabel: 'Testalarm senden',
+    },
+    phase: {
+      idle: {
+        title: 'Notruf üben',
+        summary:
+          'Halten Sie die Taste wie im Notfall. Ihr Standort wird nicht geteilt.',
+      },
+      running: {
+        title: 'Test läuft',
+        summary: 'Wir prüfen, was ein echter Notruf braucht.',
+      },
+      passed: {
+        title: 'Test bestanden',
+        summary: 'Dieses Telefon ist bereit für einen echten Notruf.',
+      },
+      failed: {
+        title_one: '{{count}} Problem',
+        title_other: '{{count}} Probleme',
+        summary: 'Kümmern Sie sich jetzt darum, bevor Sie Hilfe brauchen.',
+      },
+    },
+    upcoming: {
+      server: 'Server erreichen',
+      position: 'Standort finden',
+      notification: 'Mitteilung anzeigen',
+      countries: 'Geladene Länder prüfen',
+    },
+    running: {
+      server: 'Testalarm wird gesendet',
+      position: 'Standort wird gesucht',
+      notification: 'Mitteilung wird angezeigt',
+      countries: 'Länder werden geprüft',
+    },
+    retry: {
+      server: 'Erneut senden',
+      position: 'Erneut suchen',
+      notification: 'Erneut anzeigen',
+      countries: 'Jetzt laden',
+    },
+    fix: {
+      location: 'Standort erlauben',
+      notifications: 'Mitteilungen erlauben',
+      addStay: 'Aufenthalt hinzufügen',
+    },
+    outcome: {
+      serverReached: {
+        title: 'Server erreicht',
+        detail: 'Der Testalarm kam in {{value}} s an',
+      },
+      serverUnreachable: {
+        title: 'Server nicht erreicht',
+        detail:
+          'Schalten Sie mobile Daten, Roaming oder WLAN ein. Ohne Daten erreichen Sie die Hotline per Anruf oder SMS.',
+      },
+      serverFailed: {
+        title: 'Der Server hat den Test nicht angenommen',
+        detail:
+          'Versuchen Sie es gleich erneut. Bleibt der Fehler, informieren Sie Ihr Sicherheitsteam.',
+      },
+      testDisabled: {
+        title: 'Testalarme sind abgeschaltet',
+        detail:
+          'Fragen Sie Ihr Sicherheitsteam danach. Echte Notrufe sind nicht betroffen.',
+      },
+      positionFound: {
+        title: 'Standort gefunden',
+        detail: 'Auf {{value}} genau',
+      },
+      positionDenied: {
+        title: 'Standort nicht erlaubt',
+        detail: 'Ein echter Notruf würde ohne Ihren Standort gesendet.',
+      },
+      positionTimeout: {
+        title: 'Standort nicht gefunden',
+        detail:
+          'Schalten Sie die Ortungsdienste ein und gehen Sie ins Freie oder an ein Fenster.',
+      },
+      notificationShown: {
+        title: 'Mitteilung angezeigt',
+        detail: 'Kein Ton? Prüfen Sie Lautstärke und „Nicht stören“.',
+      },
+      notificationDenied: {
+        title: 'Mitteilungen sind aus',
+        detail: 'Sie würden Warnungen und Antworten Ihres Teams verpassen.',
+      },
+      countriesDownloaded: {
+        title: 'Länder geladen',
+        detail: 'Offline verfügbar: {{value}}',
+      },
+      countriesMissing: {
+        title: 'Länder nicht geladen',
+        detail:
+          'Nicht verfügbar: {{value}}. Sie brauchen eine Verbindung und freien Speicher.',
+      },
+      noCountries: {
+        title: 'Kein Land geladen',
+        detail:
+          'Tragen Sie Ihre Reise ein. Dann speichern wir Kliniken und Hinweise auf diesem Telefon.',
+      },
+    },
+    notification: {
+      title: 'TEST: Dies ist kein echter Alarm',
+      body: 'So sieht eine kritische Warnung aus und so klingt sie. Niemand wurde alarmiert.',
+    },
+    realEmergency: {
+      message:
+        'Dieser Test ruft nie Hilfe. Halten Sie im echten Notfall die rote Taste auf der Startseite.',
+      action: 'Zur Startseite',
+    },
+    alertOpen: {
+      title: 'Ein echter Notruf ist offen',
+      message: 'Sie können einen Testalarm senden, sobald er beendet ist.',
+    },
+  },
+};

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTrackingReason } from '../../store/selectors/trackingSelectors';
+import { selectPermission } from '../../store/slices/deviceSlice';
+import { requestPermissionOrOpenSettings } from '../../store/thunks/permissionThunks';
+import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+
+/** What the traveller can rely on, given the phone's permissions and the tracking switch. */
+export function TimerFacts(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const canNotify = useAppSelector(
+    state => selectPermission(state, 'notifications') === 'granted',
+  );
+  const isSharing = useAppSelector(selectTrackingReason) !== null;
+  const position = isSharing ? 'position' : 'noPosition';
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconTile icon="cloud-check-outline" />}
+        title={t('extras.checkIn.fact.server.title')}
+        subtitle={t('extras.checkIn.fact.server.detail')}
+      />
+      {canNotify ? (
+        <ListRow
+          leading={<IconTile icon="bell-outline" />}
+          title={t('extras.checkIn.fact.reminder.title')}
+          subtitle={t('extras.checkIn.fact.reminder.detail')}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile icon="bell-off-outline" tone="warning" />}
+          title={t('extras.checkIn.fact.noReminder.title')}
+          subtitle={t('extras.checkIn.fact.noReminder.detail')}
+          trailing={
+            <AppText variant="bodyStrong" color="link">
+              {t('extras.checkIn.fact.noReminder.action')}
+            </AppText>
+          }
+          onPress={() =>
+            dispatch(requestPermissionOrOpenSettings('notifications'))
+          }
+        />
+      )}
+      <ListRow
+        leading={
+          <IconTile
+            icon={isSharing ? 'map-marker-outline' : 'map-marker-off-outline'}
+            tone={isSharing ? 'info' : 'neutral'}
+          />
+        }
+        title={t(`extras.checkIn.fact.${position}.title`)}
+        subtitle={t(`extras.checkIn.fact.${position}.detail`)}
+      />
+    </RowGroup>
+  );
+}

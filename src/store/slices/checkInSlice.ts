@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CheckInDelivery, LocalTimer } from '../../utils/checkInTimer';
+import { isSignOutAction } from './sessionSlice';
+
+interface CheckInState {
+  /** The timer that awaits a check-in. Only a response of the server sets or clears it. */
+  timer: LocalTimer | null;
+  delivery: CheckInDelivery | null;
+  /** The server may have a timer or deadline that `timer` lacks, as after a lost response. */
+  isStale: boolean;
+}
+
+const initialState: CheckInState = {
+  timer: null,
+  delivery: null,
+  isStale: false,
+};
+
+const checkInSlice = createSlice({
+  name: 'checkIn',
+  initialState,
+  reducers: {
+    timerReceived(state, { payload }: PayloadAction<LocalTimer | null>) {
+      if (payload?.server.id !== state.timer?.server.id) {
+        state.delivery = null;
+      }
+      state.timer = payload;
+      state.isStale = false;
+    },
+    timerInvalidated(state) {
+      state.isStale = true;
+    },
+    checkInRequested(state) {
+      if (state.timer) {
+        state.delivery ??= 'sending';
+      }
+    },
+    checkInAttemptFailed(state) {
+      state.delivery = 'undelivered';
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isSignOutAction, () => initialState),
+  selectors: {
+    selectCheckInTimer: state => state.timer,
+    selectCheckInDelivery: state => state.delivery,
+    selectHasPendingCheckIn: state => state.delivery !== null,
+    selectIsTimerStale: state => state.isStale,
+  },
+});
+
+export const checkInReducer = checkInSlice.reducer;
+export const {
+  timerReceived,
+  timerInvalidated,
+  checkInRequested,
+  checkInAttemptFailed,
+} = checkInSlice.actions;
+export const {
+  selectCheckInTimer,
+  selectCheckInDelivery,
+  selectHasPendingCheckIn,
+  selectIsTimerStale,
+} = checkInSlice.selectors;

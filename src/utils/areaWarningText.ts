@@ -1,0 +1,36 @@
+import type { TFunction } from 'i18next';
+import type { AreaRead, CountrySummary } from '../api/generatedApi';
+import type { Position } from '../services/LocationService';
+import { isRiskLevel } from '../theme/riskLevels';
+
+const MAX_PRECISE_ACCURACY_M = 500;
+
+/** An approximate `position` does not prove that the traveller is inside `area`. */
+export function formatAreaTitle(
+  t: TFunction,
+  area: AreaRead,
+  position: Position,
+): string {
+  const certainty =
+    position.accuracyM <= MAX_PRECISE_ACCURACY_M ? 'inside' : 'possiblyInside';
+  return t(`extras.area.${certainty}.${area.level === 5 ? 'extreme' : 'high'}`);
+}
+
+export function formatRiskLevel(t: TFunction, level: number | null): string {
+  return isRiskLevel(level)
+    ? t('common.risk.label', { level, name: t(`common.risk.level${level}`) })
+    : t('common.risk.notAssessed');
+}
+
+/** "Police, Ambulance: 999 · Fire: 112" */
+export function formatEmergencyNumbers({
+  emergencyNumbers,
+}: CountrySummary): string {
+  const labelsByNumber = new Map<string, string[]>();
+  for (const { label, number } of emergencyNumbers) {
+    labelsByNumber.set(number, [...(labelsByNumber.get(number) ?? []), label]);
+  }
+  return [...labelsByNumber]
+    .map(([number, labels]) => `${labels.join(', ')}: ${number}`)
+    .join(' · ');
+}
