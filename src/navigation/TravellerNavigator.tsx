@@ -1,11 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CheckInTimerScreen } from '../screens/checkIn/CheckInTimerScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { NearestHospitalScreen } from '../screens/map/NearestHospitalScreen';
 import { PlacesScreen } from '../screens/map/PlacesScreen';
 import { EditProfileScreen } from '../screens/registration/EditProfileScreen';
 import { PermissionSetupScreen } from '../screens/registration/PermissionSetupScreen';
 import { ProfileSetupScreen } from '../screens/registration/ProfileSetupScreen';
+import { SelfTestScreen } from '../screens/selfTest/SelfTestScreen';
+import { ServicesScreen } from '../screens/services/ServicesScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useRequestedRoute } from './useRequestedRoute';
@@ -28,6 +31,9 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="NearestHospital" component={NearestHospitalScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="CheckInTimer" component={CheckInTimerScreen} />
+      <Stack.Screen name="SelfTest" component={SelfTestScreen} />
+      <Stack.Screen name="Services" component={ServicesScreen} />
     </Stack.Navigator>
   );
 }

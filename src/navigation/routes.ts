@@ -18,6 +18,7 @@ export type TabRoutes = {
 
 export type RootRoutes = RegistrationRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CheckInTimer: undefined;
   DestinationDetail: { countryCode: string };
   EditProfile: undefined;
   Emergency: { alertId: string };

@@ -7,6 +7,8 @@ import { persistReducer } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { alertsReducer } from './slices/alertsSlice';
+import { areaWarningsReducer } from './slices/areaWarningsSlice';
+import { checkInReducer } from './slices/checkInSlice';
 import { contentIndexReducer } from './slices/contentIndexSlice';
 import { contentReducer } from './slices/contentSlice';
 import { countriesReducer } from './slices/countriesSlice';
@@ -16,6 +18,7 @@ import { messagesReducer } from './slices/messagesSlice';
 import { navigationReducer } from './slices/navigationSlice';
 import { positionReducer } from './slices/positionSlice';
 import { registrationReducer } from './slices/registrationSlice';
+import { serviceItemsReducer } from './slices/serviceItemsSlice';
 import { sessionReducer } from './slices/sessionSlice';
 import { settingsReducer } from './slices/settingsSlice';
 import { staysReducer } from './slices/staysSlice';
@@ -28,10 +31,13 @@ export const STORAGE_VERSION = 1;
 /** Each has its own storage entry. All of them load before the first screen, so keep them small. */
 const PERSISTED_REDUCERS = {
   alerts: alertsReducer,
+  areaWarnings: areaWarningsReducer,
+  checkIn: checkInReducer,
   contentIndex: contentIndexReducer,
   countries: countriesReducer,
   position: positionReducer,
   registration: registrationReducer,
+  serviceItems: serviceItemsReducer,
   session: sessionReducer,
   settings: settingsReducer,
   stays: staysReducer,

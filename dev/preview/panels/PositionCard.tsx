@@ -8,6 +8,7 @@ import { useDeviceState } from '../useDeviceState';
 
 const PRESETS = {
   Nairobi: DEFAULT_DEVICE_STATE.position,
+  'Level 4 area': { lat: -1.275, lng: 36.85 },
   Lodwar: { lat: 3.1191, lng: 35.5973 },
   Monterrey: { lat: 25.6866, lng: -100.3161 },
   Osaka: { lat: 34.6937, lng: 135.5023 },

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
@@ -27,6 +27,11 @@ class UnregistrationNotice(BaseModel):
     traveller: TravellerRead
     due_at: datetime
     note: str | None
+
+
+async def lock_user_timers(db: AsyncSession, user_id: UUID) -> None:
+    """Call it before locking the user: the worker locks a timer first and its user second."""
+    await db.execute(select(CheckInTimer.id).filter_by(user_id=user_id).with_for_update())
 
 
 async def erase_user_timers(db: AsyncSession, user: User) -> None:

@@ -10,6 +10,7 @@ from havenline.alerts.models import IS_OPEN_ALERT, AlertEvent, AlertEventType, E
 from havenline.alerts.notices import announce_event
 from havenline.alerts.position import EMPTY_POSITION
 from havenline.alerts.service import select_user_alerts
+from havenline.check_in_timers.unregistration import erase_user_timers, lock_user_timers
 from havenline.core.clock import get_current_time
 from havenline.core.scheduling import create_transactional_job
 from havenline.locations.models import LocationAccess, LocationPoint, TrackingChange
@@ -62,12 +63,14 @@ async def defer_erasure(db: AsyncSession, user: User, open_alerts: list[Emergenc
 
 
 async def unregister_user(db: AsyncSession, user_id: UUID) -> None:
+    await lock_user_timers(db, user_id)
     # FOR UPDATE waits for uploads and alerts that are being stored, so the next query sees them.
     user = await db.scalar(
         select(User).filter_by(id=user_id, unregistered_at=None).with_for_update(of=User)
     )
     if user is None:
         return
+    await erase_user_timers(db, user)
     await erase_address_records(db, user.email)
     open_alerts = list(await db.scalars(select_user_alerts(user_id).where(IS_OPEN_ALERT)))
     if open_alerts:

@@ -49,7 +49,8 @@ async def make_timers_overdue(database):
 
 async def wait_until_timers_expire(database):
     async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        while await database.list_rows(CheckInTimer, state="running"):
+        # Another process changes the rows, so there is no event to wait for.
+        while await database.list_rows(CheckInTimer, state="running"):  # noqa: ASYNC110
             await asyncio.sleep(0.1)
 
 

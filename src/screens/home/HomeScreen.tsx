@@ -5,7 +5,9 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { CallHotlineButton } from '../../components/emergency/CallHotlineButton';
 import { EmergencyButton } from '../../components/emergency/EmergencyButton';
 import { NearestHospitalButton } from '../../components/emergency/NearestHospitalButton';
+import { EmployerRows } from '../../components/home/EmployerRows';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { HomeStatusCards } from '../../components/home/HomeStatusCards';
 import { PlacesHomeRow } from '../../components/map/PlacesHomeRow';
 import { ProfileReminder } from '../../components/registration/ProfileReminder';
 import { TrackingCard } from '../../components/tracking/TrackingCard';
@@ -24,11 +26,13 @@ export function HomeScreen(): ReactElement {
         <CallHotlineButton />
         <NearestHospitalButton />
       </ButtonRow>
+      <HomeStatusCards />
       <ProfileReminder />
       <TrackingCard />
       <RowGroup>
         <PlacesHomeRow />
       </RowGroup>
+      <EmployerRows />
     </HeroScreen>
   );
 }

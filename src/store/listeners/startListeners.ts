@@ -1,4 +1,6 @@
 import { startAlertListeners } from './alertListeners';
+import { startAreaWarningListeners } from './areaWarningListeners';
+import { startCheckInListeners } from './checkInListeners';
 import { startContentListeners } from './contentListeners';
 import { startDeviceListeners } from './deviceListeners';
 import type { ListenerContext } from './listenerSupport';
@@ -14,8 +16,10 @@ export function startListeners(context: ListenerContext): void {
   startDeviceListeners(context);
   startNotificationListeners(context);
   startAlertListeners(context);
+  startCheckInListeners(context);
   startSyncListeners(context);
   startContentListeners(context);
   startRealtimeListeners(context);
   startTrackingListeners(context);
+  startAreaWarningListeners(context);
 }

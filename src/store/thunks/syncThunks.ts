@@ -1,18 +1,22 @@
 import { selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import { deliverAlerts } from './alertDeliveryThunks';
+import { syncCheckInTimer } from './checkInThunks';
 import { refreshDestinations } from './destinationThunks';
 import { fetchMissedEvents } from './messageSyncThunks';
+import { refreshServiceItems } from './serviceItemThunks';
 import { refreshSession } from './sessionThunks';
 import { refreshStays } from './stayThunks';
 import { syncTracking } from './trackingThunks';
 import { flushWriteQueue } from './writeQueueThunks';
 
 const SYNC_TASKS: (() => AppThunk<Promise<unknown>>)[] = [
+  syncCheckInTimer,
   fetchMissedEvents,
   flushWriteQueue,
   refreshSession,
   refreshDestinations,
+  refreshServiceItems,
   refreshStays,
   syncTracking,
 ];
