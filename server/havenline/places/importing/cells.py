@@ -58,7 +58,7 @@ def parse_coordinate(text: str, axis: Literal["latitude", "longitude"]) -> float
 
 def parse_place_type(text: str, default_type: PlaceType | None) -> PlaceType:
     """An exact type wins, then `default_type`, then a description such as "Private Hospital"."""
-    description = collapse_whitespace(text).casefold()
+    description = collapse_whitespace(text).casefold().rstrip(".")
     if place_type := PLACE_TYPES.get(description, default_type):
         return place_type
     for place_type, pattern in PLACE_TYPE_PATTERNS.items():
@@ -82,7 +82,7 @@ def collapse_whitespace(text: str) -> str:
 
 def parse_risk_level(text: str) -> int:
     for level, name in enumerate(RISK_LEVEL_NAMES, start=1):
-        if re.fullmatch(rf"{level}([.,]0+)?|({level}\W+)?{name}", text, re.IGNORECASE):
+        if re.fullmatch(rf"{level}([.,]0+)?(e\+?0+)?|({level}\W+)?{name}", text, re.IGNORECASE):
             return level
     raise ValueError(f"level {text[:60]!r} is not 1 to 5 or one of {', '.join(RISK_LEVEL_NAMES)}")
 

@@ -24,6 +24,10 @@ WGS84_NAME_PATTERN = re.compile(r"CRS:?84|\b4326\b")
 FEATURE_ID_COLUMN = "feature id"
 
 
+def is_json_file(file: ImportFile) -> bool:
+    return file.name.lower().endswith("json") or JSON_START_PATTERN.match(file.content) is not None
+
+
 def load_features(file: ImportFile) -> list[Any]:
     """Accept a FeatureCollection, an array of features, one feature or one geometry."""
     try:
@@ -87,7 +91,7 @@ def read_spatial_table(
 ) -> Table:
     """Read GeoJSON, CSV or XLSX. A column in `column_options` replaces its field's aliases."""
     overrides = {field: [name] for field, name in column_options.items() if name}
-    read_rows = read_feature_table if JSON_START_PATTERN.match(file.content) else read_table
+    read_rows = read_feature_table if is_json_file(file) else read_table
     table = read_rows(file, {**aliases, **overrides})
     for field in overrides:
         if field not in table.fields:

@@ -89,7 +89,7 @@ def require_columns(file: ImportFile, table: Table, options: PlaceImportOptions)
 def derive_names(table: Table) -> None:
     """Lists of diplomatic missions identify each by its operator and type, without a name."""
     for row in table.rows:
-        name_parts = [row.values["operator"], row.values["type"].title()]
+        name_parts = [row.values["operator"], row.values["type"].rstrip(".").title()]
         if all(name_parts):
             row.values["name"] = " \N{EN DASH} ".join(name_parts)
 
