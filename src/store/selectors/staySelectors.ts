@@ -1,20 +1,77 @@
-import { format } from 'date-fns/format';
-import type { StayRead } from '../../api/generatedApi';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { formatCalendarDate } from '../../utils/calendarDate';
+import { compareStays, getStayPeriod, type LocalStay } from '../../utils/stays';
+import { selectConfirmedStays } from '../slices/staysSlice';
+import { isWriteTo, type QueuedWrite } from '../slices/writeQueueSlice';
 import type { RootState } from '../types';
+import { selectOwnWrites } from './writeQueueSelectors';
 
-export function selectStays(state: RootState): StayRead[] {
-  return state.stays.items;
+type StayQueuedWrite = QueuedWrite<'saveStay'> | QueuedWrite<'deleteStay'>;
+
+function isStayWrite(write: QueuedWrite): write is StayQueuedWrite {
+  return isWriteTo(write, 'saveStay') || isWriteTo(write, 'deleteStay');
+}
+
+/** Keeps its reference while only other endpoints' writes change. */
+export const selectStayWrites = createSelector(
+  [selectOwnWrites],
+  writes => writes.filter(isStayWrite),
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  },
+);
+
+function applyWrite(
+  stays: Map<string, LocalStay>,
+  write: StayQueuedWrite,
+): void {
+  const { id } = write.argument;
+  const stay = stays.get(id);
+  const rejectionCode = write.rejection?.code;
+  if (write.endpoint === 'saveStay') {
+    stays.set(id, {
+      id,
+      userId: write.userId,
+      accommodation: '',
+      lat: null,
+      lng: null,
+      ...write.argument.stayWrite,
+      syncStatus: write.rejection ? 'saveRejected' : 'pending',
+      rejectionCode,
+    });
+  } else if (stay && write.rejection) {
+    stays.set(id, { ...stay, syncStatus: 'deleteRejected', rejectionCode });
+  } else {
+    stays.delete(id);
+  }
+}
+
+/** The server's stays with the queued writes applied, latest start first. */
+export const selectStays = createSelector(
+  [selectConfirmedStays, selectStayWrites],
+  (confirmedStays, writes) => {
+    const stays = new Map<string, LocalStay>(
+      confirmedStays.map(stay => [stay.id, { ...stay, syncStatus: 'synced' }]),
+    );
+    writes.forEach(write => applyWrite(stays, write));
+    return [...stays.values()].sort(compareStays);
+  },
+);
+
+export function selectStay(
+  state: RootState,
+  stayId: string | undefined,
+): LocalStay | undefined {
+  return selectStays(state).find(stay => stay.id === stayId);
 }
 
 /** The stay that covers the phone's local day at time `now`. The latest start wins. */
 export function selectCurrentStay(
   state: RootState,
   now: number,
-): StayRead | undefined {
-  const today = format(now, 'yyyy-MM-dd');
-  return selectStays(state)
-    .filter(stay => stay.startDate <= today && today <= stay.endDate)
-    .sort((first, second) =>
-      second.startDate.localeCompare(first.startDate),
-    )[0];
+): LocalStay | undefined {
+  const today = formatCalendarDate(now);
+  return selectStays(state).find(stay => getStayPeriod(stay, today) === 'now');
 }
