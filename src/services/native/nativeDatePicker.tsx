@@ -41,7 +41,7 @@ function IosDatePicker({
   onConfirm,
   onCancel,
 }: DatePickerProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const [date, setDate] = useState(initialDate);
   return (
@@ -51,7 +51,6 @@ function IosDatePicker({
         display="inline"
         value={date}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
-        locale={`${i18n.language}-${nativeLocale.getLocale().regionCode}`}
         accentColor={colors.link}
         themeVariant={isDark ? 'dark' : 'light'}
         style={styles.calendar}
