@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/Services';
 import { createFakeBackground } from './fakeBackground';
+import { FakeDatePicker } from './FakeDatePicker';
 import type { FakeDevice } from './FakeDevice';
 import { createFakeLinks } from './fakeLinks';
 import { createFakeLocation } from './fakeLocation';
@@ -29,6 +30,7 @@ export function createFakeServices(
       readText: async () => device.state.clipboardText,
       writeText: clipboardText => device.updateState({ clipboardText }),
     },
+    datePicker: { DatePicker: FakeDatePicker },
     haptics: { playPattern: () => undefined },
     lifecycle: {
       isForeground: () => device.state.isForeground,

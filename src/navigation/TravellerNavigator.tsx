@@ -9,6 +9,8 @@ import { PermissionSetupScreen } from '../screens/registration/PermissionSetupSc
 import { ProfileSetupScreen } from '../screens/registration/ProfileSetupScreen';
 import { SelfTestScreen } from '../screens/selfTest/SelfTestScreen';
 import { ServicesScreen } from '../screens/services/ServicesScreen';
+import { StayFormScreen } from '../screens/stays/StayFormScreen';
+import { StaysScreen } from '../screens/stays/StaysScreen';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useRequestedRoute } from './useRequestedRoute';
@@ -34,6 +36,8 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="CheckInTimer" component={CheckInTimerScreen} />
       <Stack.Screen name="SelfTest" component={SelfTestScreen} />
       <Stack.Screen name="Services" component={ServicesScreen} />
+      <Stack.Screen name="Stays" component={StaysScreen} />
+      <Stack.Screen name="StayForm" component={StayFormScreen} />
     </Stack.Navigator>
   );
 }

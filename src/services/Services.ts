@@ -1,6 +1,7 @@
 import type { BackgroundService } from './BackgroundService';
 import type { ClipboardService } from './ClipboardService';
 import type { CodeScanner } from './CodeScanner';
+import type { DatePickerService } from './DatePickerService';
 import type { HapticsService } from './HapticsService';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { LifecycleService } from './LifecycleService';
@@ -18,6 +19,7 @@ export interface Services {
   background: BackgroundService;
   clipboard: ClipboardService;
   CodeScanner: CodeScanner;
+  datePicker: DatePickerService;
   haptics: HapticsService;
   lifecycle: LifecycleService;
   links: LinkService;

@@ -10,6 +10,8 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeStatusCards } from '../../components/home/HomeStatusCards';
 import { PlacesHomeRow } from '../../components/map/PlacesHomeRow';
 import { ProfileReminder } from '../../components/registration/ProfileReminder';
+import { HomeStayCard } from '../../components/stays/HomeStayCard';
+import { HomeStaysRow } from '../../components/stays/HomeStaysRow';
 import { TrackingCard } from '../../components/tracking/TrackingCard';
 import { useAppDispatch } from '../../store/hooks';
 import { syncWithServer } from '../../store/thunks/syncThunks';
@@ -29,7 +31,9 @@ export function HomeScreen(): ReactElement {
       <HomeStatusCards />
       <ProfileReminder />
       <TrackingCard />
+      <HomeStayCard />
       <RowGroup>
+        <HomeStaysRow />
         <PlacesHomeRow />
       </RowGroup>
       <EmployerRows />

@@ -4,6 +4,7 @@ import type { Services } from '../Services';
 import { nativeBackground } from './nativeBackground';
 import { nativeClipboard } from './nativeClipboard';
 import { NativeCodeScanner } from './NativeCodeScanner';
+import { nativeDatePicker } from './nativeDatePicker';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeLifecycle } from './nativeLifecycle';
 import { nativeLinks } from './nativeLinks';
@@ -20,6 +21,7 @@ export function createNativeServices(config: AppConfig): Services {
     background: nativeBackground,
     clipboard: nativeClipboard,
     CodeScanner: NativeCodeScanner,
+    datePicker: nativeDatePicker,
     haptics: nativeHaptics,
     lifecycle: nativeLifecycle,
     links: nativeLinks,
