@@ -33,7 +33,7 @@ export function CurrentAreaCard(): ReactElement | null {
         onPress: () =>
           navigation.navigate('Tabs', {
             screen: 'Map',
-            params: { countryCode: area.countryCode, areaId: area.id },
+            params: { countryCode: area.countryCode, featureId: area.id },
           }),
       }}
     />

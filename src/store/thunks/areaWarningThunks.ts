@@ -50,7 +50,7 @@ function notifyEnteredAreas(position: Position, now: number): AppThunk {
           name: 'Tabs',
           params: {
             screen: 'Map',
-            params: { countryCode: area.countryCode, areaId: area.id },
+            params: { countryCode: area.countryCode, featureId: area.id },
           },
         },
       });
