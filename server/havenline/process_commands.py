@@ -99,6 +99,7 @@ def run_worker() -> None:
         async with start_worker(settings):
             logger.info("worker_started")
             await wait_for_termination_signal()
+            logger.info("worker_stopping")
         logger.info("worker_stopped")
 
     asyncio.run(run_until_terminated())

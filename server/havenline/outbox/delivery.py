@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
@@ -22,6 +22,8 @@ MAX_RETRY_DELAY_SECONDS = {
     OutboxQueue.INTERACTIVE: 30,
     OutboxQueue.BULK: 900,
 }
+# A frozen or disconnected worker keeps its row lock until PostgreSQL ends its session.
+SET_LOCK_DURATION_LIMIT = text("SET LOCAL idle_in_transaction_session_timeout = '2min'")
 
 logger = structlog.get_logger()
 
@@ -57,6 +59,7 @@ class OutboxConsumer:
                 entry = await claim_due_entry(db, queue)
                 if entry is None:
                     return
+                await db.execute(SET_LOCK_DURATION_LIMIT)
                 await self.process_entry(db, entry)
 
     async def process_entry(self, db: AsyncSession, entry: OutboxEntry) -> None:

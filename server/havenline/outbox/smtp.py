@@ -14,6 +14,14 @@ SMTP_TIMEOUT_SECONDS = 15
 DEFAULT_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 # RFC 5321: mailbox unavailable, user not local, mailbox name not allowed.
 UNKNOWN_MAILBOX_STATUS_CODES = {550, 551, 553}
+# RFC 3463: a policy refusal, such as "relaying denied", and a refused sender address.
+CONFIGURATION_STATUS_PREFIXES = (b"5.7.", b"5.1.7", b"5.1.8")
+
+
+def is_mailbox_unknown(status_code: int, reply: bytes) -> bool:
+    return status_code in UNKNOWN_MAILBOX_STATUS_CODES and not reply.startswith(
+        CONFIGURATION_STATUS_PREFIXES
+    )
 
 
 def get_sender_domain(settings: Settings) -> str:
@@ -51,7 +59,7 @@ async def send_mail(settings: Settings, mail: EmailMessage) -> None:
     except smtplib.SMTPRecipientsRefused as error:
         status_codes = {status_code for status_code, _reply in error.recipients.values()}
         cause = f"SMTP server refused the recipient with status {sorted(status_codes)}"
-        if status_codes <= UNKNOWN_MAILBOX_STATUS_CODES:
+        if all(is_mailbox_unknown(*refusal) for refusal in error.recipients.values()):
             raise PermanentDeliveryError(cause) from error
         raise TemporaryDeliveryError(cause) from error
     except OSError as error:
