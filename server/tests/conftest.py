@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 
 import httpx2
 import pytest
+import structlog
 import time_machine
 
 from dev.database import create_temporary_database
@@ -17,6 +18,12 @@ from tests.support.cli import Cli
 from tests.support.database import DatabaseProbe
 from tests.support.factories import Factory
 from tests.support.worker import Worker
+
+
+def pytest_configure():
+    # The default formatter prints every local variable, which takes seconds per exception.
+    renderer = structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+    structlog.configure(processors=[renderer])
 
 
 @pytest.fixture(scope="session")
