@@ -4,11 +4,14 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 
+from asyncpg import PostgresError
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.sessions import Traveller
+from havenline.core.error_handlers import convert_error
 from havenline.core.errors import ApiError, UnauthorizedError, describe_validation_errors
 from havenline.messages.schemas import MessageCreate, StaffMessageCreate
 from havenline.messages.service import send_staff_message, send_traveller_message
@@ -26,8 +29,9 @@ from havenline.realtime.schemas import (
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5.0
 SEND_TIMEOUT_SECONDS = 15.0
-# A refused socket closes with 4000 plus the HTTP status of the refusal: 4401, 4403 or 4422.
+# A refused socket closes with 4000 plus the HTTP status of the refusal: 4401, 4403, 4503, ....
 APPLICATION_CLOSE_CODE_BASE = 4000
+DATABASE_ERRORS = (SQLAlchemyError, PostgresError, OSError)
 
 Authenticator = Callable[[AsyncSession, str], Awaitable[Principal]]
 
@@ -73,8 +77,8 @@ async def read_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
             elif isinstance(frame, MessageSendFrame):
                 async with websocket.app.state.session_factory.begin() as db:
                     await store_sent_message(db, subscriber.principal, frame.data)
-        except ApiError as error:
-            subscriber.enqueue_frame(ErrorFrame(data=error).model_dump_json())
+        except (ApiError, *DATABASE_ERRORS) as error:
+            subscriber.enqueue_frame(ErrorFrame(data=convert_error(error)).model_dump_json())
 
 
 async def write_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
@@ -118,9 +122,10 @@ async def serve_socket(websocket: WebSocket, authenticator: Authenticator) -> No
         await exchange_frames(websocket, principal)
     except WebSocketDisconnect:
         return
-    except ApiError as error:
-        await close_socket(websocket, APPLICATION_CLOSE_CODE_BASE + error.status_code, error.code)
     except TimeoutError:
         await close_socket(websocket, status.WS_1008_POLICY_VIOLATION, "timeout")
+    except (ApiError, *DATABASE_ERRORS) as cause:
+        error = convert_error(cause)
+        await close_socket(websocket, APPLICATION_CLOSE_CODE_BASE + error.status_code, error.code)
     else:
         await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER, "reconnect")

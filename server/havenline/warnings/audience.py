@@ -38,7 +38,9 @@ def build_candidate_filter(warning: ThreatWarning) -> ColumnElement[bool]:
     if warning.client_id is not None:
         client_ids = client_ids.where(ClientCompany.id == warning.client_id)
     has_thread = exists().where(Thread.warning_id == warning.id, Thread.user_id == User.id)
-    return and_(User.active, User.client_id.in_(client_ids), ~has_thread)
+    return and_(
+        User.active, User.unregistered_at.is_(None), User.client_id.in_(client_ids), ~has_thread
+    )
 
 
 def select_staying_users(warning: ThreatWarning, country_code: str) -> Select[UUID]:

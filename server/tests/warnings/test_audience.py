@@ -1,0 +1,151 @@
+from datetime import timedelta
+
+import pytest
+
+from havenline.core.clock import get_current_time
+from havenline.locations.models import AccessContext, LocationAccess
+from havenline.places.models import SecurityArea
+from tests.support.locations import set_tracking, share_point
+from tests.support.messages import close_warning, list_message_kinds, list_messages, send_warning
+
+INSIDE_AREA = {"lat": -1.29, "lng": 36.82}
+OUTSIDE_AREA = {"lat": -4.05, "lng": 39.67}
+
+
+def get_date(day_offset):
+    return get_current_time().date() + timedelta(days=day_offset)
+
+
+@pytest.fixture
+async def area_audience(database):
+    polygon = [[-1.4, 36.7], [-1.4, 36.9], [-1.2, 36.9], [-1.2, 36.7]]
+    area = SecurityArea(country_code="KE", level=4, label="Centre", polygon=polygon)
+    return {"areaId": str((await database.insert_row(area)).id)}
+
+
+@pytest.mark.parametrize(
+    ("stay", "expected_count"),
+    [
+        ({}, 1),
+        ({"start_date": get_date(0)}, 1),
+        ({"end_date": get_date(0)}, 1),
+        ({"end_date": get_date(-2)}, 0),
+        ({"start_date": get_date(2)}, 0),
+        ({"country_code": "TZ"}, 0),
+    ],
+)
+async def test_country_warning_selects_stays(traveller, officer, factory, stay, expected_count):
+    await factory.create_stay(traveller, **stay)
+
+    assert (await send_warning(officer))["recipientCount"] == expected_count
+
+
+@pytest.mark.usefixtures("area_audience")
+@pytest.mark.parametrize(
+    ("point", "expected_count"),
+    [
+        (OUTSIDE_AREA | {"countryCode": "KE"}, 1),
+        (OUTSIDE_AREA | {"countryCode": "TZ"}, 0),
+        (INSIDE_AREA, 1),
+        ({"lat": 52.5, "lng": 13.4}, 0),
+    ],
+)
+async def test_country_warning_selects_positions(traveller, officer, point, expected_count):
+    await share_point(traveller, **point)
+
+    assert (await send_warning(officer))["recipientCount"] == expected_count
+
+
+@pytest.mark.parametrize(
+    ("stay", "expected_count"),
+    [(INSIDE_AREA, 1), (OUTSIDE_AREA, 0), ({}, 1), ({"country_code": "TZ"}, 0)],
+)
+async def test_area_warning_selects_stays(
+    traveller, officer, factory, area_audience, stay, expected_count
+):
+    await factory.create_stay(traveller, **stay)
+
+    assert (await send_warning(officer, audience=area_audience))["recipientCount"] == expected_count
+
+
+@pytest.mark.parametrize(("point", "expected_count"), [(INSIDE_AREA, 1), (OUTSIDE_AREA, 0)])
+async def test_area_warning_selects_positions(
+    traveller, officer, area_audience, point, expected_count
+):
+    await share_point(traveller, **point)
+
+    assert (await send_warning(officer, audience=area_audience))["recipientCount"] == expected_count
+
+
+async def test_position_older_than_a_day_does_not_count(traveller, officer, clock):
+    await share_point(traveller, countryCode="KE")
+    clock.shift(timedelta(hours=25))
+
+    assert (await send_warning(officer))["recipientCount"] == 0
+
+
+async def test_position_that_is_no_longer_shared_does_not_count(traveller, officer):
+    await share_point(traveller, countryCode="KE")
+    await set_tracking(traveller, False)
+
+    assert (await send_warning(officer))["recipientCount"] == 0
+
+
+async def test_selection_by_position_is_logged_as_a_read(traveller, officer, database):
+    await share_point(traveller, countryCode="KE")
+
+    await send_warning(officer)
+
+    [access] = await database.list_rows(LocationAccess)
+    assert (access.staff_id, access.context) == (officer.account.id, AccessContext.WARNING)
+
+
+async def test_traveller_who_matches_twice_gets_it_once(traveller, officer, factory, worker):
+    await factory.create_stay(traveller)
+    await factory.create_stay(traveller)
+    await share_point(traveller, countryCode="KE")
+
+    await send_warning(officer)
+    await worker.run_jobs()
+
+    assert await list_message_kinds(traveller) == ["warning"]
+
+
+async def test_officers_warning_skips_other_clients(officer, factory):
+    await factory.create_stay(await factory.create_traveller(await factory.create_client()))
+
+    assert (await send_warning(officer))["recipientCount"] == 0
+
+
+async def test_deactivated_traveller_is_skipped(officer, factory, client_company):
+    traveller = await factory.create_traveller(client_company, active=False)
+
+    assert (await send_warning(officer, traveller))["recipientCount"] == 0
+
+
+async def test_stay_added_later_gets_the_warning(traveller, officer, factory, worker):
+    await send_warning(officer)
+    await factory.create_stay(traveller)
+
+    await worker.run_jobs()
+
+    assert await list_message_kinds(traveller) == ["warning"]
+
+
+async def test_stay_that_begins_later_gets_the_warning(traveller, officer, factory, worker, clock):
+    await factory.create_stay(traveller, start_date=get_date(2))
+    await send_warning(officer)
+    clock.shift(timedelta(days=2))
+
+    await worker.run_jobs()
+
+    assert await list_message_kinds(traveller) == ["warning"]
+
+
+async def test_closed_warning_reaches_nobody_new(traveller, officer, factory, worker):
+    await close_warning(officer, await send_warning(officer))
+    await factory.create_stay(traveller)
+
+    await worker.run_jobs()
+
+    assert await list_messages(traveller) == []
