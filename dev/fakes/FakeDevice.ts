@@ -1,3 +1,4 @@
+import type { MessageRead } from '../../src/api/generatedApi';
 import type { PhonePlatform } from '../../src/services/LinkService';
 import type { AppNotification } from '../../src/services/NotificationService';
 import type {
@@ -33,6 +34,8 @@ export interface FakeDeviceState {
   /** A press that the app has not handled yet. */
   pressedNotification: AppNotification | null;
   soundCount: number;
+  /** Setting it makes the push gateway deliver a scripted message. */
+  pushedMessage: MessageRead | null;
 }
 
 export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
@@ -60,6 +63,7 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   scheduledNotifications: [],
   pressedNotification: null,
   soundCount: 0,
+  pushedMessage: null,
 };
 
 export class FakeDevice extends ObservableState<FakeDeviceState> {

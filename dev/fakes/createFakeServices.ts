@@ -7,6 +7,7 @@ import { createFakeLocation } from './fakeLocation';
 import { createFakeNetwork, type Transport } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePermissions } from './fakePermissions';
+import { createFakePush } from './fakePush';
 import { createFakeTokenStorage } from './fakeTokenStorage';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 
@@ -51,6 +52,7 @@ export function createFakeServices(
     network: createFakeNetwork(device, transport),
     notifications: createFakeNotifications(device),
     permissions: createFakePermissions(device),
+    push: createFakePush(device),
     tokenStorage: createFakeTokenStorage(device, keychain),
   };
 }

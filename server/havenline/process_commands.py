@@ -78,6 +78,8 @@ def serve_api(
         forwarded_allow_ips=[str(network) for network in settings.trusted_proxies],
         timeout_graceful_shutdown=20,
         ws_max_size=MAX_FRAME_BYTES,
+        # Each ping wakes a phone's radio. Proxies commonly close a socket after 60 idle seconds.
+        ws_ping_interval=50,
         # Compression doubles the memory per socket, and the frames are small.
         ws_per_message_deflate=False,
     )

@@ -7,6 +7,7 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { useRuntime } from '../hooks/useRuntime';
 import { AlertBannerLayout } from '../components/emergency/AlertBannerLayout';
+import { CriticalPopUp } from '../components/messages/CriticalPopUp';
 import { useAppSelector } from '../store/hooks';
 import { selectIsStorageLoaded } from '../store/slices/deviceSlice';
 import { selectUserId } from '../store/slices/sessionSlice';
@@ -65,6 +66,7 @@ export function RootNavigator(): ReactElement | null {
       ) : (
         <AlertBannerLayout isBannerAllowed={!isEmergencyFocused}>
           <TravellerNavigator />
+          {!isEmergencyFocused && <CriticalPopUp />}
         </AlertBannerLayout>
       )}
     </NavigationContainer>

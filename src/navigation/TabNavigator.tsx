@@ -9,6 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { useAppSelector } from '../store/hooks';
+import { selectUnreadThreadCount } from '../store/selectors/messageSelectors';
 import { useTheme } from '../theme/ThemeContext';
 import type { TabRoutes } from './routes';
 
@@ -33,6 +36,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useAppSelector(selectUnreadThreadCount);
   return (
     <Tab.Navigator
       screenOptions={{
@@ -58,6 +62,22 @@ export function TabNavigator(): ReactElement {
         name="Map"
         component={MapScreen}
         options={createTabOptions(t('common.tabs.map'), 'map-outline')}
+      />
+      <Tab.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{
+          ...createTabOptions(
+            t('common.tabs.messages'),
+            'message-text-outline',
+          ),
+          ...(unreadCount > 0 && {
+            tabBarBadge: unreadCount,
+            tabBarAccessibilityLabel: t('messages.unreadTab', {
+              count: unreadCount,
+            }),
+          }),
+        }}
       />
     </Tab.Navigator>
   );

@@ -4,6 +4,7 @@ import { CheckInTimerScreen } from '../screens/checkIn/CheckInTimerScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { NearestHospitalScreen } from '../screens/map/NearestHospitalScreen';
 import { PlacesScreen } from '../screens/map/PlacesScreen';
+import { ThreadScreen } from '../screens/messages/ThreadScreen';
 import { EditProfileScreen } from '../screens/registration/EditProfileScreen';
 import { PermissionSetupScreen } from '../screens/registration/PermissionSetupScreen';
 import { ProfileSetupScreen } from '../screens/registration/ProfileSetupScreen';
@@ -38,6 +39,7 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="Services" component={ServicesScreen} />
       <Stack.Screen name="Stays" component={StaysScreen} />
       <Stack.Screen name="StayForm" component={StayFormScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
     </Stack.Navigator>
   );
 }

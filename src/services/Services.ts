@@ -12,6 +12,7 @@ import type { MapService } from './MapService';
 import type { NetworkService } from './NetworkService';
 import type { NotificationService } from './NotificationService';
 import type { PermissionService } from './PermissionService';
+import type { PushGateway } from './PushGateway';
 import type { TokenStorage } from './TokenStorage';
 
 /** Every device capability that the app uses. The entry point provides the implementations. */
@@ -29,6 +30,7 @@ export interface Services {
   network: NetworkService;
   notifications: NotificationService;
   permissions: PermissionService;
+  push: PushGateway;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
 }

@@ -4,6 +4,7 @@ import type { FakeDevice } from '../../fakes/FakeDevice';
 import { useDeviceState } from '../useDeviceState';
 import { CheckboxRow } from './CheckboxRow';
 import { PositionCard } from './PositionCard';
+import { PushCard } from './PushCard';
 import { SelectRow } from './SelectRow';
 
 const PERMISSION_LABELS = {
@@ -67,6 +68,7 @@ export function DevicePanel({ device }: DevicePanelProps): ReactElement {
         </code>
       </section>
       <PositionCard device={device} />
+      <PushCard device={device} />
       <section className="card">
         <h2>Permissions</h2>
         {PERMISSION_NAMES.map(name => (

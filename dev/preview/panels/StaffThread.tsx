@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import type { MessageList } from '../../staff/generatedStaffApi';
+import type { MessageList, MessageRead } from '../../staff/generatedStaffApi';
 import { useStaffResource, type StaffApi } from '../../staff/useStaffApi';
+
+function describeDelivery(message: MessageRead): string {
+  if (message.readAt) {
+    return 'opened';
+  }
+  return message.receivedAt ? 'received' : 'not confirmed';
+}
 
 interface StaffThreadProps {
   api: StaffApi;
@@ -15,6 +22,7 @@ export function StaffThread({ api, threadId }: StaffThreadProps): ReactElement {
     await api.http.post(path, {
       id: crypto.randomUUID(),
       body: form.get('body'),
+      severity: form.has('isCritical') ? 'critical' : 'info',
     });
   }
 
@@ -24,18 +32,29 @@ export function StaffThread({ api, threadId }: StaffThreadProps): ReactElement {
         <p key={message.id}>
           <strong>{message.senderName ?? message.senderRole}:</strong>{' '}
           {message.body}
+          {message.senderRole !== 'traveller' && (
+            <small>
+              {message.severity} · {describeDelivery(message)}
+            </small>
+          )}
         </p>
       ))}
-      <form className="row" action={sendReply}>
-        <input
-          name="body"
-          aria-label="Reply as officer"
-          placeholder="Reply as officer"
-          required
-          pattern=".*\S.*"
-          maxLength={4000}
-        />
-        <button className="primary">Send reply</button>
+      <form className="stack" action={sendReply}>
+        <div className="row">
+          <input
+            name="body"
+            aria-label="Reply as officer"
+            placeholder="Reply as officer"
+            required
+            pattern=".*\S.*"
+            maxLength={4000}
+          />
+          <button className="primary">Send reply</button>
+        </div>
+        <label className="row">
+          Critical: pops up and makes a sound
+          <input type="checkbox" name="isCritical" />
+        </label>
       </form>
     </>
   );

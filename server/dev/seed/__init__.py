@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import seed_accounts
 from dev.seed.destinations import seed_destinations
+from dev.seed.messages import seed_messages
 from dev.seed.places import seed_provider_places
 from havenline.clients.models import ClientCompany
 
@@ -15,4 +16,5 @@ async def seed_database(db: AsyncSession) -> None:
         return
     await seed_accounts(db)
     await seed_destinations(db)
+    await seed_messages(db)
     await seed_provider_places(db)

@@ -15,6 +15,8 @@ export interface DialogProps {
   caption?: string;
   title: string;
   message?: string;
+  /** Covers any other overlay, and ignores a tap outside. */
+  isUrgent?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
@@ -26,12 +28,18 @@ export function Dialog({
   caption,
   title,
   message,
+  isUrgent,
   onClose,
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Overlay label={title} onClose={onClose} alignment="center">
+    <Overlay
+      label={title}
+      onClose={onClose}
+      alignment="center"
+      isUrgent={isUrgent}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -13,6 +15,8 @@ interface OverlayProps {
   label: string;
   onClose(): void;
   alignment: ViewStyle['justifyContent'];
+  /** Covers any other overlay, and ignores a tap outside. */
+  isUrgent?: boolean;
   children: ReactNode;
 }
 
@@ -21,10 +25,37 @@ export function Overlay({
   label,
   onClose,
   alignment,
+  isUrgent = false,
   children,
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const layer = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.layer,
+        { backgroundColor: colors.scrim, justifyContent: alignment },
+      ]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={isUrgent}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </KeyboardAvoidingView>
+  );
+  // iOS does not present a Modal while another one is open.
+  if (isUrgent && Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+        {layer}
+      </FullWindowOverlay>
+    );
+  }
   return (
     <Modal
       transparent
@@ -34,21 +65,7 @@ export function Overlay({
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.layer,
-          { backgroundColor: colors.scrim, justifyContent: alignment },
-        ]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </KeyboardAvoidingView>
+      {layer}
     </Modal>
   );
 }

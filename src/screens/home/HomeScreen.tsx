@@ -9,6 +9,7 @@ import { EmployerRows } from '../../components/home/EmployerRows';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeStatusCards } from '../../components/home/HomeStatusCards';
 import { PlacesHomeRow } from '../../components/map/PlacesHomeRow';
+import { LatestMessages } from '../../components/messages/LatestMessages';
 import { ProfileReminder } from '../../components/registration/ProfileReminder';
 import { HomeStayCard } from '../../components/stays/HomeStayCard';
 import { HomeStaysRow } from '../../components/stays/HomeStaysRow';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactElement {
       <HomeStatusCards />
       <ProfileReminder />
       <TrackingCard />
+      <LatestMessages />
       <HomeStayCard />
       <RowGroup>
         <HomeStaysRow />

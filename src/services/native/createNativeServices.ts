@@ -14,6 +14,7 @@ import { nativeMap } from './nativeMap';
 import { createNativeNetwork } from './nativeNetwork';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePermissions } from './nativePermissions';
+import { createNativePush } from './nativePush';
 import { nativeTokenStorage } from './nativeTokenStorage';
 
 export function createNativeServices(config: AppConfig): Services {
@@ -31,6 +32,7 @@ export function createNativeServices(config: AppConfig): Services {
     network: createNativeNetwork(config.apiUrl),
     notifications: createNativeNotifications(),
     permissions: nativePermissions,
+    push: createNativePush(),
     storage: createAsyncStorage('havenline'),
     tokenStorage: nativeTokenStorage,
   };

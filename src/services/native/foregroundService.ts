@@ -37,10 +37,20 @@ function setActiveNotices(notices: OngoingNotice[]): void {
   lastUpdate = lastUpdate.then(applyActiveNotices).catch(() => undefined);
 }
 
-/** The service runs until every caller has called the function that it got back. */
-export function acquireForegroundService(notice: OngoingNotice): () => void {
+/**
+ * The service runs until every caller has called the function that it got back. A notice of low
+ * `priority` is shown only while there is no other.
+ */
+export function acquireForegroundService(
+  notice: OngoingNotice,
+  priority: 'low' | 'high' = 'high',
+): () => void {
   const ownNotice = { ...notice };
-  setActiveNotices([...activeNotices, ownNotice]);
+  setActiveNotices(
+    priority === 'high'
+      ? [...activeNotices, ownNotice]
+      : [ownNotice, ...activeNotices],
+  );
   return () =>
     setActiveNotices(activeNotices.filter(other => other !== ownNotice));
 }

@@ -4,6 +4,7 @@ import { startCheckInListeners } from './checkInListeners';
 import { startContentListeners } from './contentListeners';
 import { startDeviceListeners } from './deviceListeners';
 import type { ListenerContext } from './listenerSupport';
+import { startMessageListeners } from './messageListeners';
 import { startNotificationListeners } from './notificationListeners';
 import { startRealtimeListeners } from './realtimeListeners';
 import { startSessionListeners } from './sessionListeners';
@@ -19,6 +20,7 @@ export function startListeners(context: ListenerContext): void {
   startCheckInListeners(context);
   startSyncListeners(context);
   startContentListeners(context);
+  startMessageListeners(context);
   startRealtimeListeners(context);
   startTrackingListeners(context);
   startAreaWarningListeners(context);

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectIsOnline,
+  selectPermission,
+} from '../../store/slices/deviceSlice';
+import {
+  selectMessagesSyncedAt,
+  selectMessageSyncError,
+} from '../../store/slices/messagesSlice';
+import { requestPermissionOrOpenSettings } from '../../store/thunks/permissionThunks';
+import { Notice } from '../common/Notice';
+
+/** The reasons why a warning might not reach the traveller now. */
+export function MessageNotices(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatDateTime } = useFormatters();
+  const isOnline = useAppSelector(selectIsOnline);
+  const syncError = useAppSelector(selectMessageSyncError);
+  const syncedAt = useAppSelector(selectMessagesSyncedAt);
+  const permission = useAppSelector(state =>
+    selectPermission(state, 'notifications'),
+  );
+  return (
+    <>
+      {(!isOnline || syncError) && syncedAt !== null && (
+        <Notice
+          icon="cloud-off-outline"
+          tone="neutral"
+          message={t('common.offlineAsOf', { time: formatDateTime(syncedAt) })}
+        />
+      )}
+      {permission && permission !== 'granted' && (
+        <Notice
+          icon="bell-off-outline"
+          tone="warning"
+          title={t('messages.notificationsOff.title')}
+          message={t('messages.notificationsOff.message')}
+          action={{
+            label: t('messages.notificationsOff.action'),
+            onPress: () =>
+              dispatch(requestPermissionOrOpenSettings('notifications')),
+          }}
+        />
+      )}
+    </>
+  );
+}
