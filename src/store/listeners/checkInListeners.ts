@@ -35,15 +35,13 @@ export function startCheckInListeners({
 }: ListenerContext): void {
   const { dispatch } = store;
 
-  observeState(
-    store,
-    state => state.checkIn,
-    () => {
-      // redux-persist writes from a timer, which does not fire if the phone is locked first.
-      persistor.flush();
-      dispatch(updateCheckInReminders());
-    },
-  );
+  function handleTimerChange(): void {
+    // redux-persist writes from a timer, which does not fire if the phone is locked first.
+    persistor.flush();
+    dispatch(updateCheckInReminders());
+  }
+  observeState(store, selectCheckInTimer, handleTimerChange);
+  observeState(store, selectHasPendingCheckIn, handleTimerChange);
 
   observeState(store, selectHasPendingCheckIn, isPending => {
     if (isPending) {
