@@ -27,11 +27,11 @@ type TimerChange = AppThunk<Promise<ApiError | null>>;
 
 export const refreshCheckInTimer = serializeThunk(
   async (dispatch, getState) => {
-    const stateAtRequest = getState().checkIn;
+    const timerAtRequest = selectCheckInTimer(getState());
     const requestedAt = Date.now();
     const { data } = await dispatch(callApi('listCheckInTimers', undefined));
     // A change that happened during the request is newer than this response.
-    if (data?.items && getState().checkIn === stateAtRequest) {
+    if (data?.items && selectCheckInTimer(getState()) === timerAtRequest) {
       const [server] = data.items;
       dispatch(
         timerReceived(server ? createLocalTimer(server, requestedAt) : null),

@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { accountReceived } from '../../src/store/slices/sessionSlice';
+import {
+  handleTimerRoutes,
+  startPhoneWithTimerFeature,
+} from '../support/checkInTimers';
+import { createErrorResponse } from '../support/FakeApi';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { buildSession } from '../support/TestPhone';
+
+let phone;
+let server;
+
+beforeEach(async () => {
+  jest.setSystemTime(Date.parse('2027-01-12T16:37:20Z'));
+  phone = await startPhoneWithTimerFeature();
+  server = handleTimerRoutes(phone.api);
+  await renderApp(phone);
+});
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+function disableFeatures() {
+  return act(() => phone.dispatchAction(accountReceived(buildSession())));
+}
+
+it('offers no timer without the feature flag', async () => {
+  await disableFeatures();
+
+  expect(screen.queryByText('Check-in timer')).toBeNull();
+});
+
+it('steps the deadline in quarter hours', async () => {
+  await pressButton(/Check-in timer/);
+
+  await pressButton('Later');
+  await pressButton('Later');
+  await pressButton('Start timer');
+
+  expect(server.timer.dueAt).toBe('2027-01-12T18:00:00.000Z');
+});
+
+it('keeps the note when the server refuses the timer', async () => {
+  phone.api.handleRoute('POST /check-in-timers', () =>
+    createErrorResponse(403, 'feature_disabled'),
+  );
+  await pressButton(/Check-in timer/);
+  fireEvent.changeText(screen.getByLabelText('Note for your officers'), 'Taxi');
+
+  await pressButton('Start timer');
+
+  expect(screen.getByText('The timer has not started')).toBeVisible();
+  expect(screen.getByDisplayValue('Taxi')).toBeVisible();
+});
+
+it('accepts a check-in on Home after the flag is switched off', async () => {
+  await pressButton(/Check-in timer/);
+  await pressButton('Start timer');
+  await pressButton('Back');
+  await disableFeatures();
+
+  await pressButton('Check in');
+
+  expect(
+    screen.getByText('Checked in. The timer has ended.'),
+  ).toBeOnTheScreen();
+});

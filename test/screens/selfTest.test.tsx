@@ -1,0 +1,88 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { selectTrackingReason } from '../../src/store/selectors/trackingSelectors';
+import { routeRequested } from '../../src/store/slices/navigationSlice';
+import { raiseAlert } from '../../src/store/thunks/alertThunks';
+import { hangRequest } from '../support/FakeApi';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { buildSession, startSignedInPhone } from '../support/TestPhone';
+
+let phone;
+
+function acceptTestAlert({ body }) {
+  return { data: { id: body.id } };
+}
+
+async function runTest(deviceState = {}, handler = acceptTestAlert) {
+  phone = await startSignedInPhone(
+    deviceState,
+    buildSession({ client: { featureFlags: ['alert_self_test'] } }),
+  );
+  phone.api.handleRoute('POST /test-alerts', handler);
+  await phone.dispatchAction(routeRequested({ name: 'SelfTest' }));
+  await renderApp(phone);
+  fireEvent(screen.getByRole('button', { name: 'Test' }), 'pressIn');
+  await advanceTime(2_000);
+}
+
+it('sends no coordinates', async () => {
+  await runTest();
+
+  const [{ body }] = phone.api.listRequests('POST /test-alerts');
+  expect(Object.keys(body)).toEqual(['id', 'createdAt']);
+});
+
+it('starts no tracking', async () => {
+  await runTest();
+
+  expect(selectTrackingReason(phone.state)).toBeNull();
+});
+
+it('does not count a captive portal as the server', async () => {
+  await runTest({}, () => ({ data: { login: true } }));
+
+  expect(screen.getByText('Server not reached')).toBeVisible();
+});
+
+it('reports a position request that never answers', async () => {
+  await runTest({ position: null });
+
+  await advanceTime(15_000);
+
+  expect(screen.getByText('Position not found')).toBeVisible();
+});
+
+it('names a country that is not downloaded', async () => {
+  await runTest();
+
+  expect(screen.getByText(/Missing: Kenya/)).toBeVisible();
+});
+
+it.each([
+  ['location', 'Allow location', 'Position found'],
+  ['notifications', 'Allow notifications', 'Notification shown'],
+])(
+  'repeats the check once %s is allowed',
+  async (permission, name, expectedText) => {
+    await runTest({ permissions: { [permission]: 'requestable' } });
+
+    fireEvent.press(screen.getByRole('button', { name }));
+    await advanceTime();
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+describe('a real alert during a hanging test', () => {
+  beforeEach(async () => {
+    await runTest({}, hangRequest);
+    await act(() => phone.dispatchAction(raiseAlert()));
+  });
+
+  it('is sent at once', () => {
+    expect(phone.api.listRequests('POST /alerts')).toHaveLength(1);
+  });
+
+  it('replaces the checklist', () => {
+    expect(screen.getByText('A real alert is open')).toBeVisible();
+  });
+});
