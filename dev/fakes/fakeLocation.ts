@@ -1,43 +1,95 @@
 import type {
   LocationService,
   Position,
+  TrackedPositionListener,
+  TrackingOptions,
 } from '../../src/services/LocationService';
+import type { Coordinates } from '../../src/utils/coordinates';
+import { calculateDistanceMeters } from '../../src/utils/distance';
 import type { FakeDevice } from './FakeDevice';
 
-export function createFakeLocation(device: FakeDevice): LocationService {
-  let trackingTimer: ReturnType<typeof setInterval> | undefined;
-  let trackingListener: ((position: Position) => void) | undefined;
+const APPROXIMATE_GRID_DEGREES = 0.02;
 
-  function reportPosition(listener: typeof trackingListener): void {
-    if (
-      device.state.position &&
-      device.state.permissions.location === 'granted'
-    ) {
-      listener?.({
-        ...device.state.position,
-        accuracyM: 12,
-        recordedAt: Date.now(),
-      });
+function roundToGrid(degrees: number): number {
+  return (
+    Math.round(degrees / APPROXIMATE_GRID_DEGREES) * APPROXIMATE_GRID_DEGREES
+  );
+}
+
+function readPosition({ state }: FakeDevice): Position | null {
+  const { position, permissions, isLocationEnabled, isLocationPrecise } = state;
+  if (!position || !isLocationEnabled || permissions.location !== 'granted') {
+    return null;
+  }
+  const recordedAt = Date.now();
+  return isLocationPrecise
+    ? { ...position, accuracyM: 12, recordedAt }
+    : {
+        lat: roundToGrid(position.lat),
+        lng: roundToGrid(position.lng),
+        accuracyM: 2000,
+        recordedAt,
+      };
+}
+
+export function createFakeLocation(device: FakeDevice): LocationService {
+  let trackingListener: TrackedPositionListener | undefined;
+  let stopTracker: (() => void) | undefined;
+
+  /** Returns the function that stops it. */
+  function startTracker({
+    intervalSeconds,
+    distanceMeters,
+  }: TrackingOptions): () => void {
+    let lastReported: Coordinates | null = device.state.position;
+
+    function reportPosition(): void {
+      const position = readPosition(device);
+      if (position) {
+        lastReported = position;
+        trackingListener?.(position);
+      }
     }
+
+    const timer = setInterval(reportPosition, intervalSeconds * 1000);
+    const removeObserver = device.observeField('position', position => {
+      if (
+        position &&
+        (!lastReported ||
+          calculateDistanceMeters(lastReported, position) > distanceMeters)
+      ) {
+        reportPosition();
+      }
+    });
+    return () => {
+      clearInterval(timer);
+      removeObserver();
+    };
   }
 
-  device.observeField(
-    'position',
-    () => trackingTimer && reportPosition(trackingListener),
-  );
-
   return {
-    getCurrentPosition: () => new Promise(reportPosition),
-    async startTracking({ intervalSeconds }) {
-      clearInterval(trackingTimer);
-      trackingTimer = setInterval(
-        () => reportPosition(trackingListener),
-        intervalSeconds * 1000,
-      );
+    getCurrentPosition: () =>
+      device.state.position
+        ? Promise.resolve(readPosition(device))
+        : new Promise(() => undefined),
+    getProviderStatus: async () => ({
+      isEnabled: device.state.isLocationEnabled,
+      isPrecise: device.state.isLocationPrecise,
+    }),
+    onProviderChange(listener) {
+      device.observeField('isLocationEnabled', listener);
+      device.observeField('isLocationPrecise', listener);
+    },
+    openProviderSettings: async () =>
+      device.updateState({ lastOpenedUrl: 'location-settings:' }),
+    async startTracking(options) {
+      stopTracker?.();
+      stopTracker = startTracker(options);
+      device.updateState({ isTrackerRunning: true });
     },
     async stopTracking() {
-      clearInterval(trackingTimer);
-      trackingTimer = undefined;
+      stopTracker?.();
+      device.updateState({ isTrackerRunning: false });
     },
     onTrackedPosition(listener) {
       trackingListener = listener;

@@ -1,5 +1,66 @@
 export const tracking = {
   title: 'Standort teilen',
-  sharing: 'Standort wird geteilt',
-  off: 'Aus',
+  backgroundNotice: 'Ihr Sicherheitsteam kann sehen, wo Sie sind.',
+  status: {
+    sharing: 'Standort wird geteilt',
+    locating: 'Keine aktuelle Position',
+    waiting: 'Wartet auf Upload',
+    foregroundOnly: 'Nur bei offener App',
+    approximate: 'Nur ungefähr',
+    noPermission: 'Keine Berechtigung',
+    servicesOff: 'Ortung ist aus',
+  },
+  summary: {
+    off: 'Aus, bis Sie es einschalten oder Alarm auslösen',
+    offUnsent:
+      'Aus. Ihr Team sieht frühere Positionen, bis Sie wieder online sind.',
+    offAfterAlert: 'Wieder aus, da Ihr Alarm beendet ist',
+    emergency: 'An, solange Ihr Alarm offen ist',
+    neverShared: 'Noch nichts geteilt',
+    lastShared: 'Zuletzt geteilt: {{age}}',
+    waiting_one: '{{count}} Position noch nicht gesendet',
+    waiting_other: '{{count}} Positionen noch nicht gesendet',
+  },
+  problem: {
+    servicesOff: {
+      message:
+        'Die Ortung ist auf diesem Telefon ausgeschaltet. Es wird nichts geteilt.',
+      action: 'Ortung einschalten',
+    },
+    noPermission: {
+      message:
+        'Havenline darf Ihren Standort nicht verwenden. Es wird nichts geteilt.',
+      action: 'Zugriff erlauben',
+    },
+    foregroundOnly: {
+      message:
+        'Ihr Standort wird nur geteilt, solange die App geöffnet ist. Danach kann Ihr Team Ihnen nicht folgen.',
+      action: 'Immer erlauben',
+    },
+    approximate: {
+      message:
+        'Ihr Team sieht nur eine ungefähre Position, die mehrere Kilometer abweichen kann.',
+      action: 'Genauen Standort nutzen',
+    },
+  },
+  consent: {
+    title: 'Standort teilen?',
+    readers: {
+      title: 'Wer ihn sieht',
+      detail:
+        'Das Sicherheitsteam von {{company}} und das Assistance-Team, nur solange Sie teilen. In den Einstellungen sehen Sie jeden Abruf.',
+    },
+    frequency: {
+      title: 'Was geteilt wird',
+      detail:
+        'Ihre Position alle 15 Minuten oder 500 Meter, auch wenn die App geschlossen ist oder nicht genutzt wird.',
+    },
+    retention: {
+      title: '30 Tage gespeichert',
+      detail:
+        'Danach wird sie gelöscht. Sie können schon vorher ausschalten oder den Verlauf löschen.',
+    },
+    confirm: 'Teilen starten',
+    decline: 'Jetzt nicht',
+  },
 };

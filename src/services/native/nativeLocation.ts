@@ -1,88 +1,169 @@
+import { Linking, Platform } from 'react-native';
 import BackgroundGeolocation, {
-  type Config,
   type Location,
 } from 'react-native-background-geolocation';
-import Geolocation from 'react-native-geolocation-service';
+import Geolocation, {
+  type GeoPosition,
+} from 'react-native-geolocation-service';
+import {
+  check,
+  checkLocationAccuracy,
+  PERMISSIONS,
+} from 'react-native-permissions';
 import type {
   LocationService,
   Position,
-  TrackingOptions,
+  TrackedPositionListener,
 } from '../LocationService';
+import { buildTrackingConfig } from './trackingConfig';
 
-interface LibraryPosition {
-  coords: { latitude: number; longitude: number; accuracy: number };
-  timestamp: string | number;
-}
+const FIX_TIMEOUT_MS = 15_000;
+const MAX_CACHED_FIX_AGE_MS = 10_000;
 
-let positionListener: ((position: Position) => void) | undefined;
+let positionListener: TrackedPositionListener | undefined;
+let lastOperation: Promise<unknown> = Promise.resolve();
 
-function convertPosition({ coords, timestamp }: LibraryPosition): Position {
+function buildPosition(
+  coords: { latitude: number; longitude: number; accuracy: number },
+  recordedAt: number,
+): Position {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
     accuracyM: coords.accuracy,
-    recordedAt: new Date(timestamp).getTime(),
+    recordedAt: Math.min(Math.round(recordedAt), Date.now()),
   };
 }
 
-function buildTrackingConfig(options: TrackingOptions): Config {
-  return {
-    geolocation: {
-      distanceFilter: options.distanceMeters,
-      disableElasticity: true,
-      disableLocationAuthorizationAlert: true,
-      locationAuthorizationRequest: 'Any',
-    },
-    app: {
-      stopOnTerminate: false,
-      startOnBoot: true,
-      enableHeadless: true,
-      heartbeatInterval: options.intervalSeconds,
-      notification: { title: options.notice.title, text: options.notice.body },
-    },
-    persistence: { maxRecordsToPersist: 0 },
-  };
+/** `timestamp` can be satellite time, so it is limited to the age that the request allows. */
+function convertRequestedFix(
+  { coords, timestamp }: GeoPosition,
+  requestedAt: number,
+): Position {
+  return buildPosition(
+    coords,
+    Math.max(timestamp, requestedAt - MAX_CACHED_FIX_AGE_MS),
+  );
 }
 
+/** `recorded_at` is when the library received the fix, which was then `age` seconds old. */
+function convertTrackedFix(location: Location): Position {
+  const receivedAt = new Date(location.recorded_at).getTime();
+  return buildPosition(location.coords, receivedAt - location.age * 1000);
+}
+
+async function reportLocation(location: Location): Promise<void> {
+  // Samples are the intermediate fixes of one request.
+  if (!location.sample) {
+    await positionListener?.(convertTrackedFix(location));
+  }
+}
+
+/** A heartbeat event carries only the last known position, so this requests a new one. */
 async function reportStationaryPosition(): Promise<void> {
   const location = await BackgroundGeolocation.getCurrentPosition({
     samples: 1,
     persist: false,
+    timeout: FIX_TIMEOUT_MS / 1000,
   }).catch(() => null);
   if (location) {
-    positionListener?.(convertPosition(location));
+    await reportLocation(location);
   }
 }
 
+/** Keeps the system from suspending the app before `task` has uploaded its point. */
+async function runBackgroundTask(task: () => Promise<void>): Promise<void> {
+  const taskId = await BackgroundGeolocation.startBackgroundTask().catch(
+    () => null,
+  );
+  try {
+    await task();
+  } finally {
+    if (taskId !== null) {
+      await BackgroundGeolocation.stopBackgroundTask(taskId);
+    }
+  }
+}
+
+/** Runs operations in call order, so that a slow start cannot complete after a later stop. */
+function enqueueOperation(operation: () => Promise<void>): Promise<void> {
+  const completion = lastOperation.then(operation);
+  lastOperation = completion.catch(() => undefined);
+  return completion;
+}
+
+/** On Android, the tracking library's `accuracyAuthorization` is always Full. */
+async function checkIsPrecise(): Promise<boolean> {
+  if (Platform.OS === 'android') {
+    return (
+      (await check(PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION)) === 'granted'
+    );
+  }
+  // It rejects while the app has no location permission.
+  return (await checkLocationAccuracy().catch(() => 'full')) === 'full';
+}
+
 export const nativeLocation: LocationService = {
-  getCurrentPosition: () =>
-    new Promise(resolve =>
+  getCurrentPosition() {
+    const requestedAt = Date.now();
+    return new Promise(resolve =>
       Geolocation.getCurrentPosition(
-        position => resolve(convertPosition(position)),
+        position => resolve(convertRequestedFix(position, requestedAt)),
         () => resolve(null),
         {
           enableHighAccuracy: true,
-          timeout: 15_000,
-          maximumAge: 10_000,
+          timeout: FIX_TIMEOUT_MS,
+          maximumAge: MAX_CACHED_FIX_AGE_MS,
           showLocationDialog: false,
+          // Without it, Android refuses a fix when only GPS is switched on.
+          forceRequestLocation: true,
         },
       ),
-    ),
-  async startTracking(options) {
-    const config = buildTrackingConfig(options);
-    await BackgroundGeolocation.ready(config);
-    await BackgroundGeolocation.setConfig(config);
-    await BackgroundGeolocation.start();
+    );
   },
-  async stopTracking() {
-    await BackgroundGeolocation.stop();
+
+  getProviderStatus: async () => ({
+    isEnabled: (await BackgroundGeolocation.getProviderState()).enabled,
+    isPrecise: await checkIsPrecise(),
+  }),
+
+  onProviderChange(listener) {
+    BackgroundGeolocation.onProviderChange(() => listener());
   },
+
+  openProviderSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+
+  startTracking: options =>
+    enqueueOperation(async () => {
+      // A repeated `ready` acts as `setConfig`. After Android recreates the activity, it also
+      // registers the library's events again.
+      await BackgroundGeolocation.ready(buildTrackingConfig(options));
+      await BackgroundGeolocation.start();
+      if (options.isContinuous) {
+        await BackgroundGeolocation.changePace(true);
+      }
+    }),
+
+  stopTracking: () =>
+    enqueueOperation(async () => {
+      await BackgroundGeolocation.stop();
+      await BackgroundGeolocation.destroyLocations();
+      await BackgroundGeolocation.logger.destroyLog();
+    }),
+
   onTrackedPosition(listener) {
     positionListener = listener;
-    BackgroundGeolocation.onLocation(location =>
-      listener(convertPosition(location)),
+    BackgroundGeolocation.onLocation(
+      location => runBackgroundTask(() => reportLocation(location)),
+      // Without an error callback, the library passes errors to the location callback.
+      () => undefined,
     );
-    BackgroundGeolocation.onHeartbeat(reportStationaryPosition);
+    BackgroundGeolocation.onHeartbeat(() =>
+      runBackgroundTask(reportStationaryPosition),
+    );
   },
 };
 
@@ -91,7 +172,7 @@ export function registerHeadlessLocationTask(storeReady: Promise<void>): void {
   BackgroundGeolocation.registerHeadlessTask(async event => {
     await storeReady;
     if (event.name === 'location') {
-      positionListener?.(convertPosition(event.params as Location));
+      await reportLocation(event.params as Location);
     } else if (event.name === 'heartbeat') {
       await reportStationaryPosition();
     }

@@ -1,52 +1,145 @@
-import { selectHasPendingAlertRequest } from '../selectors/alertSelectors';
-import { selectTrackingReason } from '../selectors/trackingSelectors';
-import { selectPermission } from '../slices/deviceSlice';
+import { isAnyOf } from '@reduxjs/toolkit';
+import type { LocationReason } from '../../api/generatedApi';
+import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
+import {
+  isBlockingProblem,
+  selectHasPendingUpload,
+  selectLocationProblem,
+  selectTrackingReason,
+} from '../selectors/trackingSelectors';
+import { foregroundChanged, selectPermission } from '../slices/deviceSlice';
 import { positionReceived } from '../slices/positionSlice';
-import { receivePosition, refreshPosition } from '../thunks/positionThunks';
-import { recordPoint, syncTracking } from '../thunks/trackingThunks';
+import { accountReceived } from '../slices/sessionSlice';
+import {
+  historyDeleted,
+  optInChanged,
+  pointRecorded,
+} from '../slices/trackingSlice';
+import { refreshPermissions } from '../thunks/permissionThunks';
+import {
+  refreshPosition,
+  refreshProviderStatus,
+} from '../thunks/positionThunks';
+import {
+  configureTracker,
+  receiveServerOptIn,
+  receiveTrackedPosition,
+  recordPoint,
+} from '../thunks/trackingThunks';
+import { uploadTracking } from '../thunks/trackingUploadThunks';
+import type { RootState } from '../types';
 import {
   observeAction,
   observeState,
+  startInterval,
   type ListenerContext,
 } from './listenerSupport';
 
-const INTERVAL_SECONDS = { tracking: 15 * 60, emergency: 60 };
-const DISTANCE_METERS = 500;
+/** Longer than the request timeout, so that retries on a dead link do not run back to back. */
+const UPLOAD_RETRY_INTERVAL_MS = 30_000;
 
-export function startTrackingListeners({
+/** Undefined until the permissions are checked, so that a start does not stop a running tracker. */
+function selectBackgroundReason(
+  state: RootState,
+): LocationReason | null | undefined {
+  const reason = selectTrackingReason(state);
+  const statuses = [
+    selectPermission(state, 'location'),
+    selectPermission(state, 'backgroundLocation'),
+  ];
+  if (reason && statuses.includes(undefined)) {
+    return undefined;
+  }
+  return statuses.every(status => status === 'granted') ? reason : null;
+}
+
+/** The tracking reason, while the phone is able to take a fix. */
+function selectRecordingReason(state: RootState): LocationReason | null {
+  const canRecord =
+    selectPermission(state, 'location') === 'granted' &&
+    !isBlockingProblem(selectLocationProblem(state));
+  return canRecord ? selectTrackingReason(state) : null;
+}
+
+function startProviderListeners({ store, services }: ListenerContext): void {
+  function refreshStatus(): void {
+    store.dispatch(refreshProviderStatus());
+  }
+
+  observeState(
+    store,
+    state => selectPermission(state, 'location'),
+    refreshStatus,
+  );
+  observeAction(store, foregroundChanged.match, refreshStatus);
+  services.location.onProviderChange(() => {
+    refreshStatus();
+    store.dispatch(refreshPermissions());
+  });
+}
+
+/** Without the background permission no tracker runs, and points come from foreground fixes. */
+function startRecordingListeners({
   store,
   services,
-  i18n,
+  persistor,
 }: ListenerContext): void {
   const { dispatch } = store;
-  services.location.onTrackedPosition(position =>
-    dispatch(receivePosition(position)),
-  );
+
+  function updateTracker(): void {
+    const reason = selectBackgroundReason(store.getState());
+    if (reason !== undefined) {
+      dispatch(configureTracker(reason));
+    }
+  }
+
+  services.location.onTrackedPosition(async position => {
+    await dispatch(receiveTrackedPosition(position));
+    await persistor.flush();
+  });
   observeAction(store, positionReceived.match, ({ payload }) =>
     dispatch(recordPoint(payload)),
   );
-  observeState(store, selectHasPendingAlertRequest, () => {
-    dispatch(syncTracking());
+  observeState(store, selectRecordingReason, reason => {
+    if (reason) {
+      dispatch(refreshPosition());
+    }
   });
-  observeState(
+  observeState(store, selectBackgroundReason, updateTracker);
+  // The system can stop the tracker, and Android detaches its events with the activity.
+  observeAction(
     store,
-    state =>
-      selectPermission(state, 'location') === 'granted'
-        ? selectTrackingReason(state)
-        : null,
-    reason => {
-      if (reason) {
-        services.location.startTracking({
-          intervalSeconds: INTERVAL_SECONDS[reason],
-          distanceMeters: DISTANCE_METERS,
-          notice: {
-            title: i18n.t('common.appName'),
-            body: i18n.t('tracking.sharing'),
-          },
-        });
-        dispatch(refreshPosition());
-        return () => services.location.stopTracking();
-      }
-    },
+    foregroundChanged.match,
+    ({ payload: isForeground }) => isForeground && updateTracker(),
   );
+  // redux-persist writes from a timer, which does not fire in the background.
+  observeAction(
+    store,
+    isAnyOf(optInChanged, pointRecorded, historyDeleted),
+    () => persistor.flush(),
+  );
+}
+
+function startUploadListeners({ store }: ListenerContext): void {
+  const { dispatch } = store;
+  observeState(store, selectHasUndeliveredAlert, () => {
+    dispatch(uploadTracking());
+  });
+  observeState(store, selectHasPendingUpload, hasPendingUpload => {
+    if (hasPendingUpload) {
+      return startInterval(
+        () => dispatch(uploadTracking()),
+        UPLOAD_RETRY_INTERVAL_MS,
+      );
+    }
+  });
+  observeAction(store, accountReceived.match, ({ payload }) =>
+    dispatch(receiveServerOptIn(payload.user.trackingOptIn)),
+  );
+}
+
+export function startTrackingListeners(context: ListenerContext): void {
+  startProviderListeners(context);
+  startRecordingListeners(context);
+  startUploadListeners(context);
 }

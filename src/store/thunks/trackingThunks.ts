@@ -1,57 +1,152 @@
 import { v4 as createUuid } from 'uuid';
+import type { ApiError } from '../../api/apiError';
+import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
 import { callApi } from '../../api/callApi';
+import type { LocationReason } from '../../api/generatedApi';
 import type { Position } from '../../services/LocationService';
-import { formatIsoTime } from '../../utils/time';
-import { selectHasPendingAlertRequest } from '../selectors/alertSelectors';
-import { selectTrackingReason } from '../selectors/trackingSelectors';
+import { MINUTE_MS } from '../../utils/time';
 import {
+  isFixStale,
+  isPointDue,
+  POINT_DISTANCE_METERS,
+  POINT_INTERVALS_MS,
+} from '../../utils/trackingRules';
+import { selectTrackingReason } from '../selectors/trackingSelectors';
+import { selectIsForeground, selectPermission } from '../slices/deviceSlice';
+import { trackerFailureChanged } from '../slices/positionSlice';
+import {
+  clockRead,
+  historyDeleted,
   optInChanged,
   pointRecorded,
-  pointsUploaded,
+  serverOptInReceived,
 } from '../slices/trackingSlice';
 import type { AppThunk } from '../types';
-import { enqueueWrite } from './writeQueueThunks';
+import { requestPermission } from './permissionThunks';
+import { receivePosition, refreshPosition } from './positionThunks';
+import { uploadTracking } from './trackingUploadThunks';
 
-const MAX_BATCH_POINT_COUNT = 500;
+const BACKGROUND_FIX_TIMEOUT_MS = 10_000;
 
-export function setTrackingOptIn(trackingEnabled: boolean): AppThunk {
+/** Takes effect on the phone at once, with or without a connection. */
+export function setTrackingOptIn(isEnabled: boolean): AppThunk {
   return dispatch => {
-    dispatch(
-      enqueueWrite('updateAccount', { userUpdate: { trackingEnabled } }),
-    );
-    dispatch(optInChanged(trackingEnabled));
+    const changedAt = Date.now();
+    dispatch(clockRead(changedAt));
+    dispatch(optInChanged({ id: createUuid(), isEnabled, changedAt }));
+    dispatch(uploadTracking());
+  };
+}
+
+/** Switches tracking on and prompts for the permissions that are missing. */
+export function enableTracking(): AppThunk<Promise<void>> {
+  return async dispatch => {
+    dispatch(setTrackingOptIn(true));
+    if ((await dispatch(requestPermission('location'))) === 'granted') {
+      await dispatch(requestPermission('backgroundLocation'));
+    }
+  };
+}
+
+/** Adopts a change from the traveller's other phone, unless the response can predate one of ours. */
+export function receiveServerOptIn(isEnabled: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const { pendingChanges, changesUploadedAt } = getState().tracking;
+    if (
+      pendingChanges.length === 0 &&
+      Math.abs(Date.now() - changesUploadedAt) > REQUEST_TIMEOUT_MS
+    ) {
+      dispatch(serverOptInReceived(isEnabled));
+    }
+  };
+}
+
+/** Starts the background tracker for `reason`, or stops it if `reason` is null. */
+export function configureTracker(
+  reason: LocationReason | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { location }, i18n }) => {
+    const [{ status }] = await Promise.allSettled([
+      reason
+        ? location.startTracking({
+            intervalSeconds: POINT_INTERVALS_MS[reason] / 1000,
+            distanceMeters: POINT_DISTANCE_METERS,
+            isContinuous: reason === 'emergency',
+            notice: {
+              title: i18n.t('tracking.status.sharing'),
+              body: i18n.t('tracking.backgroundNotice'),
+            },
+          })
+        : location.stopTracking(),
+    ]);
+    dispatch(trackerFailureChanged(reason !== null && status === 'rejected'));
+  };
+}
+
+/** Records `position` if a point is due. `intervalMs` replaces the interval of the tracking reason. */
+export function recordPoint(position: Position, intervalMs?: number): AppThunk {
+  return (dispatch, getState) => {
+    const reason = selectTrackingReason(getState());
+    const now = Date.now();
+    if (!reason || isFixStale(position, now)) {
+      return;
+    }
+    dispatch(clockRead(now));
+    const point = { ...position, id: createUuid(), reason };
+    if (
+      isPointDue(
+        point,
+        getState().tracking.lastPoint,
+        intervalMs ?? POINT_INTERVALS_MS[reason],
+      )
+    ) {
+      dispatch(pointRecorded(point));
+      dispatch(uploadTracking());
+    }
+  };
+}
+
+export function receiveTrackedPosition(
+  position: Position,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (dispatch(receivePosition(position))) {
+      // The tracker has its own interval. Skipping one of its fixes would double the gap.
+      dispatch(recordPoint(position, MINUTE_MS));
+      await dispatch(uploadTracking());
+    }
   };
 }
 
 export function syncTracking(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const points = getState().tracking.pendingPoints.slice(
-      0,
-      MAX_BATCH_POINT_COUNT,
-    );
-    // The server accepts emergency points only once it has their alert.
-    if (points.length === 0 || selectHasPendingAlertRequest(getState())) {
-      return;
+    const state = getState();
+    // On iOS, a background refresh is the only time at which a stationary phone can take a fix.
+    if (
+      selectTrackingReason(state) &&
+      !selectIsForeground(state) &&
+      selectPermission(state, 'backgroundLocation') === 'granted'
+    ) {
+      await Promise.race([
+        dispatch(refreshPosition()),
+        new Promise<void>(resolve =>
+          setTimeout(resolve, BACKGROUND_FIX_TIMEOUT_MS),
+        ),
+      ]);
     }
-    const locationBatch = { points, sentAt: formatIsoTime(Date.now()) };
-    const { data } = await dispatch(
-      callApi('uploadLocations', { locationBatch }),
-    );
-    if (data) {
-      dispatch(pointsUploaded(points));
-    }
+    await dispatch(uploadTracking());
   };
 }
 
-export function recordPoint(position: Position): AppThunk {
-  return (dispatch, getState) => {
-    const reason = selectTrackingReason(getState());
-    if (reason) {
-      const recordedAt = formatIsoTime(position.recordedAt);
-      dispatch(
-        pointRecorded({ ...position, id: createUuid(), reason, recordedAt }),
-      );
-      dispatch(syncTracking());
+/** Resolves to the error if the server did not confirm the deletion. */
+export function deleteTrackingHistory(): AppThunk<
+  Promise<ApiError | undefined>
+> {
+  return async dispatch => {
+    const { error } = await dispatch(callApi('deleteLocations', undefined));
+    if (!error) {
+      dispatch(historyDeleted());
     }
+    return error;
   };
 }

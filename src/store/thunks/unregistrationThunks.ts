@@ -1,0 +1,90 @@
+import { isPermanentError } from '../../api/apiError';
+import { callApi } from '../../api/callApi';
+import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
+import { handOffFailed, toastShown } from '../slices/feedbackSlice';
+import {
+  accountErased,
+  selectClient,
+  selectUserId,
+} from '../slices/sessionSlice';
+import {
+  unregistrationFailed,
+  unregistrationRequested,
+} from '../slices/unregistrationSlice';
+import type { AppThunk } from '../types';
+import { deliverAlerts } from './alertDeliveryThunks';
+import { flushWriteQueue } from './writeQueueThunks';
+
+export type UnregistrationFailure =
+  'alertUndelivered' | 'unreachable' | 'unconfirmed';
+
+/** Clears the phone, once the server has erased the account. */
+export function eraseLocalData(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services, i18n }) => {
+    const state = getState();
+    const client = selectClient(state);
+    const userId = selectUserId(state) ?? state.session.lastEnd?.userId;
+    const hasUndeliveredAlert = state.alerts.items.some(
+      alert => alert.userId === userId && alert.deliveredAt === null,
+    );
+
+    dispatch(accountErased());
+    // An alert that was raised while the deletion was in flight has no account to be sent from.
+    if (hasUndeliveredAlert && client) {
+      dispatch(
+        handOffFailed({
+          title: i18n.t('settings.unregister.alertNotSentTitle'),
+          message: i18n.t('settings.unregister.alertNotSent'),
+          text: client.hotlineNumber,
+        }),
+      );
+    } else {
+      dispatch(toastShown(i18n.t('settings.unregister.done')));
+    }
+    await services.notifications.cancelAllNotifications();
+    const keys = await services.storage.getAllKeys();
+    await Promise.allSettled(keys.map(key => services.storage.removeItem(key)));
+  };
+}
+
+function requestAccountDeletion(): AppThunk<
+  Promise<UnregistrationFailure | null>
+> {
+  return async (dispatch, getState) => {
+    dispatch(unregistrationRequested(Date.now()));
+    const { error } = await dispatch(callApi('deleteAccount', undefined));
+    if (!error) {
+      await dispatch(eraseLocalData());
+    } else if (isPermanentError(error)) {
+      dispatch(unregistrationFailed());
+    }
+    return selectUserId(getState()) === null ? null : 'unconfirmed';
+  };
+}
+
+/** Resolves to null once the account is erased. Queued alerts and writes are sent first. */
+export function unregisterAccount(): AppThunk<
+  Promise<UnregistrationFailure | null>
+> {
+  return async (dispatch, getState, { i18n }) => {
+    await dispatch(deliverAlerts());
+    // A valid session at this point lets a later 401 count as confirmation of the deletion.
+    const { error } = await dispatch(callApi('getAccount', undefined));
+    if (!error) {
+      await dispatch(flushWriteQueue());
+    }
+    if (selectUserId(getState()) === null) {
+      dispatch(toastShown(i18n.t('settings.unregister.sessionEnded')));
+      return 'unreachable';
+    }
+    if (selectHasUndeliveredAlert(getState())) {
+      return 'alertUndelivered';
+    }
+    if (error) {
+      return getState().unregistration.requestedAt === null
+        ? 'unreachable'
+        : 'unconfirmed';
+    }
+    return dispatch(requestAccountDeletion());
+  };
+}
