@@ -16,6 +16,9 @@ export interface FakeDeviceState {
   isForeground: boolean;
   /** null simulates a location provider that never answers. */
   position: Coordinates | null;
+  isLocationEnabled: boolean;
+  isLocationPrecise: boolean;
+  isTrackerRunning: boolean;
   permissions: Record<PermissionName, PermissionStatus>;
   /** What the user answers to a permission prompt. */
   promptAnswer: 'granted' | 'blocked';
@@ -44,6 +47,9 @@ export const DEFAULT_DEVICE_STATE: FakeDeviceState = {
   isAirplaneMode: false,
   isForeground: true,
   position: { lat: -1.2864, lng: 36.8172 },
+  isLocationEnabled: true,
+  isLocationPrecise: true,
+  isTrackerRunning: false,
   permissions: {
     camera: 'requestable',
     location: 'granted',

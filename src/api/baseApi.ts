@@ -9,7 +9,7 @@ import {
 } from './apiError';
 import { parseResponse, type ApiResult } from './parseResponse';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiRequest {
   url: string;

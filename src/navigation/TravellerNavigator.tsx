@@ -10,6 +10,10 @@ import { PermissionSetupScreen } from '../screens/registration/PermissionSetupSc
 import { ProfileSetupScreen } from '../screens/registration/ProfileSetupScreen';
 import { SelfTestScreen } from '../screens/selfTest/SelfTestScreen';
 import { ServicesScreen } from '../screens/services/ServicesScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { LocationAccessLogScreen } from '../screens/settings/LocationAccessLogScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TrackingHistoryScreen } from '../screens/settings/TrackingHistoryScreen';
 import { StayFormScreen } from '../screens/stays/StayFormScreen';
 import { StaysScreen } from '../screens/stays/StaysScreen';
 import type { RootRoutes } from './routes';
@@ -40,6 +44,13 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="Stays" component={StaysScreen} />
       <Stack.Screen name="StayForm" component={StayFormScreen} />
       <Stack.Screen name="Thread" component={ThreadScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="TrackingHistory" component={TrackingHistoryScreen} />
+      <Stack.Screen
+        name="LocationAccessLog"
+        component={LocationAccessLogScreen}
+      />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

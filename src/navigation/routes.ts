@@ -18,10 +18,12 @@ export type TabRoutes = {
 
 export type RootRoutes = RegistrationRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  About: undefined;
   CheckInTimer: undefined;
   DestinationDetail: { countryCode: string };
   EditProfile: undefined;
   Emergency: { alertId: string };
+  LocationAccessLog: undefined;
   NearestHospital: undefined;
   PermissionSetup: undefined;
   Places: { countryCode: string } | undefined;
@@ -32,6 +34,7 @@ export type RootRoutes = RegistrationRoutes & {
   StayForm: { stayId?: string; countryCode?: string } | undefined;
   Stays: undefined;
   Thread: { threadId: string };
+  TrackingHistory: undefined;
 };
 
 /** A route with its parameters, as plain data. */

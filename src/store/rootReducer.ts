@@ -23,6 +23,7 @@ import { sessionReducer } from './slices/sessionSlice';
 import { settingsReducer } from './slices/settingsSlice';
 import { staysReducer } from './slices/staysSlice';
 import { trackingReducer } from './slices/trackingSlice';
+import { unregistrationReducer } from './slices/unregistrationSlice';
 import { writeQueueReducer } from './slices/writeQueueSlice';
 
 /** Raise it, and add a redux-persist migration, when the shape of a persisted slice changes. */
@@ -42,6 +43,7 @@ const PERSISTED_REDUCERS = {
   settings: settingsReducer,
   stays: staysReducer,
   tracking: trackingReducer,
+  unregistration: unregistrationReducer,
   writeQueue: writeQueueReducer,
 };
 

@@ -5,6 +5,7 @@ import {
 } from '../../../src/utils/coordinates';
 import { DEFAULT_DEVICE_STATE, type FakeDevice } from '../../fakes/FakeDevice';
 import { useDeviceState } from '../useDeviceState';
+import { CheckboxRow } from './CheckboxRow';
 
 const PRESETS = {
   Nairobi: DEFAULT_DEVICE_STATE.position,
@@ -20,7 +21,8 @@ interface PositionCardProps {
 }
 
 export function PositionCard({ device }: PositionCardProps): ReactElement {
-  const { position } = useDeviceState(device);
+  const { position, isLocationEnabled, isLocationPrecise } =
+    useDeviceState(device);
 
   function submitCoordinates(form: FormData): void {
     const [lat = NaN, lng = NaN] = String(form.get('coordinates'))
@@ -55,6 +57,20 @@ export function PositionCard({ device }: PositionCardProps): ReactElement {
         />
         <button>Move</button>
       </form>
+      <CheckboxRow
+        label="Location services"
+        isChecked={isLocationEnabled}
+        onChange={isChecked =>
+          device.updateState({ isLocationEnabled: isChecked })
+        }
+      />
+      <CheckboxRow
+        label="Precise position"
+        isChecked={isLocationPrecise}
+        onChange={isChecked =>
+          device.updateState({ isLocationPrecise: isChecked })
+        }
+      />
     </section>
   );
 }

@@ -10,6 +10,7 @@ import { startRealtimeListeners } from './realtimeListeners';
 import { startSessionListeners } from './sessionListeners';
 import { startSyncListeners } from './syncListeners';
 import { startTrackingListeners } from './trackingListeners';
+import { startUnregistrationListeners } from './unregistrationListeners';
 
 /** Starts everything that runs without a screen. Call it once, after the stored state has loaded. */
 export function startListeners(context: ListenerContext): void {
@@ -23,5 +24,6 @@ export function startListeners(context: ListenerContext): void {
   startMessageListeners(context);
   startRealtimeListeners(context);
   startTrackingListeners(context);
+  startUnregistrationListeners(context);
   startAreaWarningListeners(context);
 }

@@ -28,6 +28,10 @@ export function selectHasOpenAlert(state: RootState): boolean {
   return selectLatestOpenAlert(state) !== undefined;
 }
 
+export function selectHasUndeliveredAlert(state: RootState): boolean {
+  return selectOwnAlerts(state).some(alert => alert.deliveredAt === null);
+}
+
 export function selectHasPendingAlertRequest(state: RootState): boolean {
   return selectOwnAlerts(state).some(
     alert => getPendingRequestType(alert) !== null,

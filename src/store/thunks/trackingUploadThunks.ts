@@ -1,5 +1,5 @@
 import { callApi } from '../../api/callApi';
-import type { LocationPointCreate } from '../../api/generatedApi';
+import type { LocationBatch } from '../../api/generatedApi';
 import { findCountryCode } from '../../utils/countryLookup';
 import { formatIsoTime } from '../../utils/time';
 import type { TrackedPoint } from '../../utils/trackingRules';
@@ -18,7 +18,9 @@ import { serializeThunk } from './serializeThunk';
 /** About 35 KB of points, which a slow link can send within the request timeout. */
 const MAX_BATCH_SIZE = 200;
 
-function buildPointRequest(point: TrackedPoint): LocationPointCreate {
+function buildPointRequest(
+  point: TrackedPoint,
+): LocationBatch['points'][number] {
   return {
     ...point,
     recordedAt: formatIsoTime(point.recordedAt),
