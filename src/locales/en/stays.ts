@@ -41,7 +41,7 @@ export const stays = {
     duration_other: '{{count}} days',
     accommodation: 'Accommodation (optional)',
     accommodationPlaceholder: 'Hotel or residence',
-    accommodationHint: 'Helps your safety team find you in an emergency.',
+    accommodationHint: 'Helps your security team find you in an emergency.',
     safetyInformation: 'Safety information',
     save: 'Save stay',
   },
@@ -56,12 +56,12 @@ export const stays = {
     save: {
       title: 'This change was not saved',
       message:
-        'Your safety team cannot see it. Check the details and save again.',
+        'Your security team cannot see it. Check the details and save again.',
       discard: 'Discard this change',
     },
     delete: {
       title: 'This stay was not deleted',
-      message: 'Your safety team can still see it. Delete it again or keep it.',
+      message: 'Your security team can still see it. Delete it again or keep it.',
       discard: 'Keep this stay',
     },
     limitReached:

@@ -5,7 +5,17 @@ from collections.abc import Sequence
 from typing import NamedTuple, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, func, insert, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Text,
+    func,
+    insert,
+    literal,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.clients.service import get_client
@@ -25,6 +35,11 @@ BATCH_SIZE = 500
 class StoredCounts(NamedTuple):
     created_count: int
     updated_count: int
+
+
+def build_name_filter(column: SQLColumnExpression[str], names: list[str]) -> ColumnElement[bool]:
+    """Match case-insensitively, with one array parameter however many `names` there are."""
+    return func.lower(column).in_(select(func.lower(func.unnest(literal(names, ARRAY(Text))))))
 
 
 async def lock_and_load_rows(db: AsyncSession, query: Select[Row], lock_name: str) -> list[Row]:
@@ -49,9 +64,9 @@ async def write_records(
         new_rows = []
         for record, row in pairs[start_index : start_index + BATCH_SIZE]:
             if row is None:
-                new_rows.append(record.model_dump(by_alias=False))
+                new_rows.append(vars(record))
                 continue
-            for name, value in record:
+            for name, value in vars(record).items():
                 if value != getattr(row, name) and (value or name not in preserved_fields):
                     setattr(row, name, value)
         if new_rows:
@@ -72,8 +87,11 @@ async def store_places(
 ) -> StoredCounts:
     if client_id is not None:
         await get_client(db, client_id)
-    country_codes = {place.country_code for place in places}
-    query = select(Place).where(Place.client_id == client_id, Place.country_code.in_(country_codes))
+    query = select(Place).where(
+        Place.client_id == client_id,
+        Place.country_code.in_({place.country_code for place in places}),
+        build_name_filter(Place.name, [place.name for place in places]),
+    )
     rows = await lock_and_load_rows(db, query, f"import-places:{client_id}")
     pairs = await asyncio.to_thread(PLACE_MATCHER.match_records, places, rows)
     return await write_records(
@@ -86,8 +104,10 @@ async def store_areas(
     areas: Sequence[AreaWrite],
     report_progress: ProgressCallback = ignore_progress,
 ) -> StoredCounts:
-    country_codes = {area.country_code for area in areas}
-    query = select(SecurityArea).where(SecurityArea.country_code.in_(country_codes))
+    query = select(SecurityArea).where(
+        SecurityArea.country_code.in_({area.country_code for area in areas}),
+        build_name_filter(SecurityArea.label, [area.label for area in areas]),
+    )
     rows = await lock_and_load_rows(db, query, "import-areas")
     pairs = await asyncio.to_thread(AREA_MATCHER.match_records, areas, rows)
     return await write_records(db, SecurityArea, pairs, [], report_progress)
