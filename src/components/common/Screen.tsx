@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -10,6 +10,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 interface ScreenProps extends ScreenHeaderProps {
   /** Pass false when `children` is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?(): Promise<unknown>;
   footer?: ReactNode;
   children: ReactNode;
@@ -18,6 +19,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** A screen with a plain header. */
 export function Screen({
   isScrollable = true,
+  scrollRef,
   onRefresh,
   footer,
   children,
@@ -31,6 +33,7 @@ export function Screen({
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           contentContainerStyle={[styles.content, { paddingBottom }]}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
