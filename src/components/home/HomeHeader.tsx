@@ -1,17 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentCountry } from '../../hooks/useCurrentCountry';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../store/hooks';
-import { selectCountrySummary } from '../../store/slices/countriesSlice';
 import { selectUser } from '../../store/slices/sessionSlice';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
-import { CountryFlag } from '../common/CountryFlag';
-import { RiskBadge } from '../common/RiskBadge';
-import { TrackingIndicator } from '../tracking/TrackingIndicator';
+import { IconButton } from '../common/IconButton';
+import { CountryOutline } from '../destinations/CountryOutline';
+import { CurrentCountrySummary } from './CurrentCountrySummary';
+import { UnknownCountry } from './UnknownCountry';
 
 function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(now).getHours();
@@ -23,39 +23,38 @@ function getDayPeriod(now: number): 'morning' | 'afternoon' | 'evening' {
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
-  const { formatCountryName } = useFormatters();
+  const navigation = useNavigation();
   const greeting = t(`home.greeting.${getDayPeriod(useCurrentTime())}`);
   const firstName = useAppSelector(selectUser)?.name?.split(' ')[0];
-  const countryCode = useCurrentCountry()?.countryCode;
-  const summary = useAppSelector(state =>
-    selectCountrySummary(state, countryCode),
-  );
+  const country = useCurrentCountry();
   return (
-    <View style={styles.header}>
-      <AppText color="onFillSecondary">
-        {[greeting, firstName].filter(Boolean).join(', ')}
-      </AppText>
-      <View style={styles.countryRow}>
-        {countryCode && <CountryFlag countryCode={countryCode} />}
+    <View>
+      {country && <CountryOutline countryCode={country.countryCode} />}
+      <View style={styles.greetingRow}>
         <AppText
-          role="heading"
-          variant="display"
-          color="onFill"
-          style={styles.countryName}
+          color="onFillSecondary"
+          numberOfLines={1}
+          style={styles.greeting}
         >
-          {countryCode
-            ? formatCountryName(countryCode)
-            : t('home.unknownCountry')}
+          {[greeting, firstName].filter(Boolean).join(', ')}
         </AppText>
-        {summary && <RiskBadge level={summary.level} />}
+        <IconButton
+          icon="cog-outline"
+          label={t('home.settings')}
+          color="onFill"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </View>
-      <TrackingIndicator />
+      {country ? <CurrentCountrySummary {...country} /> : <UnknownCountry />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.sm },
-  countryRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  countryName: { flex: 1 },
+  greetingRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+  },
+  greeting: { flex: 1 },
 });

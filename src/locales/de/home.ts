@@ -4,5 +4,12 @@ export const home = {
     afternoon: 'Guten Tag',
     evening: 'Guten Abend',
   },
+  settings: 'Einstellungen',
+  openCountry: 'Öffnet die Risikobewertung',
+  source: { position: 'Laut Standort', stay: 'Laut Aufenthalt in {{city}}' },
   unknownCountry: 'Wo sind Sie?',
+  noPermission: 'Sehen Sie Risikostufe und Notrufnummern.',
+  noPosition: 'Ihr Telefon hat Ihr Land noch nicht erkannt.',
+  useLocation: 'Orten',
+  enterStay: 'Aufenthalt eintragen',
 };

@@ -1,4 +1,4 @@
-import { NOT_MODIFIED_ERROR, type ApiError } from '../../api/apiError';
+import { NOT_MODIFIED_ERROR } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
 import { CONTENT_RESOURCES, type ContentId } from '../../utils/countryContent';
 import { DAY_MS, MINUTE_MS } from '../../utils/time';
@@ -10,6 +10,7 @@ import { selectIndexEntry } from '../slices/contentIndexSlice';
 import {
   countriesConfirmed,
   countriesReceived,
+  countriesRefreshFailed,
   selectCountrySummary,
 } from '../slices/countriesSlice';
 import type { AppThunk, RootState } from '../types';
@@ -57,15 +58,16 @@ export const downloadPinnedCountries = serializeThunk(
 
 /**
  * Refreshes every country's level and emergency numbers, and each cached assessment whose level has
- * changed. Resolves to the error if the list could not be refreshed.
+ * changed.
  */
-export function refreshCountries(): AppThunk<Promise<ApiError | undefined>> {
+function refreshCountries(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { data, error } = await dispatch(
       callApi('listCountries', { 'If-None-Match': getState().countries.etag }),
     );
     if (error && error.code !== NOT_MODIFIED_ERROR.code) {
-      return error;
+      dispatch(countriesRefreshFailed());
+      return;
     }
     const changedCountries = (data?.items ?? []).filter(
       ({ countryCode, level }) =>
