@@ -8,7 +8,7 @@ import { Touchable } from '../common/Touchable';
 interface SegmentedTabsProps<Value> {
   tabs: { value: Value; label: string }[];
   selectedValue: Value;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 export function SegmentedTabs<Value extends string>({
