@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
+import { DestinationsScreen } from '../screens/destinations/DestinationsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
@@ -57,6 +58,11 @@ export function TabNavigator(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={createTabOptions(t('common.tabs.home'), 'shield-home')}
+      />
+      <Tab.Screen
+        name="Destinations"
+        component={DestinationsScreen}
+        options={createTabOptions(t('common.tabs.destinations'), 'earth')}
       />
       <Tab.Screen
         name="Map"

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CheckInTimerScreen } from '../screens/checkIn/CheckInTimerScreen';
+import { AdvicePartScreen } from '../screens/destinations/AdvicePartScreen';
+import { DestinationDetailScreen } from '../screens/destinations/DestinationDetailScreen';
 import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { NearestHospitalScreen } from '../screens/map/NearestHospitalScreen';
 import { PlacesScreen } from '../screens/map/PlacesScreen';
@@ -36,6 +38,15 @@ export function TravellerNavigator(): ReactElement {
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       <Stack.Screen name="PermissionSetup" component={PermissionSetupScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen
+        name="DestinationDetail"
+        component={DestinationDetailScreen}
+      />
+      <Stack.Screen
+        name="AdvicePart"
+        component={AdvicePartScreen}
+        options={{ animationTypeForReplace: 'push' }}
+      />
       <Stack.Screen name="NearestHospital" component={NearestHospitalScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
       <Stack.Screen name="CheckInTimer" component={CheckInTimerScreen} />

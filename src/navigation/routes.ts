@@ -19,6 +19,7 @@ export type TabRoutes = {
 export type RootRoutes = RegistrationRoutes & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
+  AdvicePart: { countryCode: string; partIndex: number };
   CheckInTimer: undefined;
   DestinationDetail: { countryCode: string };
   EditProfile: undefined;

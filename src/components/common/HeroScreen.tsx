@@ -10,6 +10,8 @@ import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 
 interface HeroScreenProps {
+  /** Stays at the top while the rest scrolls. */
+  toolbar?: ReactNode;
   hero: ReactNode;
   heroColor?: ColorName;
   sheetColor?: 'background' | 'surface';
@@ -20,6 +22,7 @@ interface HeroScreenProps {
 
 /** A screen with a coloured header under a rounded sheet. Both scroll together. */
 export function HeroScreen({
+  toolbar,
   hero,
   heroColor = 'header',
   sheetColor = 'background',
@@ -40,6 +43,7 @@ export function HeroScreen({
     >
       <View style={[styles.scrollArea, { paddingTop: insets.top }]}>
         <View style={[styles.overscrollBackdrop, heroFill]} />
+        {toolbar}
         <ScrollView
           contentContainerStyle={styles.scrollContent}
           keyboardShouldPersistTaps="handled"
