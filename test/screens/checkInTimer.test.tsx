@@ -43,6 +43,15 @@ it('steps the deadline in quarter hours', async () => {
   expect(server.timer.dueAt).toBe('2027-01-12T18:00:00.000Z');
 });
 
+it('does not end a new timer on a double tap', async () => {
+  await pressButton(/Check-in timer/);
+
+  await pressButton('Start timer');
+  await pressButton('Check in');
+
+  expect(server.timer.checkedInAt).toBeNull();
+});
+
 it('keeps the note when the server refuses the timer', async () => {
   phone.api.handleRoute('POST /check-in-timers', () =>
     createErrorResponse(403, 'feature_disabled'),

@@ -193,6 +193,20 @@ describe('a check-in', () => {
     expect(server.timer.checkedInAt).not.toBeNull();
   });
 
+  it('is not undone by the slow response to an extension', async () => {
+    const storeExtension = phone.api.handlers.get(EXTEND_ROUTE);
+    phone.api.handleRoute(
+      EXTEND_ROUTE,
+      request => new Promise(resolve => setTimeout(resolve, 1_000, storeExtension(request))),
+    );
+    phone.runtime.store.dispatch(extendCheckInTimer(getTimer(), HOUR_MS));
+    await phone.dispatchAction(submitCheckIn());
+
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    expect(getTimer()).toBeNull();
+  });
+
   it('does not wait behind a hanging write', async () => {
     phone.api.handleRoute('PATCH /me', hangRequest);
     await phone.dispatchAction(

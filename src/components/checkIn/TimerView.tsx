@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTimerStatus } from '../../hooks/useTimerStatus';
@@ -15,6 +15,9 @@ import { TimerActions } from './TimerActions';
 import { TIMER_APPEARANCES } from './timerAppearance';
 import { TimerFacts } from './TimerFacts';
 
+/** "Check in" appears where "Start timer" was, so a double tap would end the new timer. */
+const TOUCH_DELAY_MS = 800;
+
 interface TimerViewProps {
   timer: LocalTimer;
 }
@@ -25,6 +28,13 @@ export function TimerView({ timer }: TimerViewProps): ReactElement {
   const { icon, fill, text } = TIMER_APPEARANCES[phase];
   const isUndelivered =
     phase === 'undelivered' || phase === 'undeliveredOverdue';
+
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setAcceptsTouches(true), TOUCH_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -61,7 +71,7 @@ export function TimerView({ timer }: TimerViewProps): ReactElement {
         isUndelivered ? (
           <CallHotlineButton />
         ) : (
-          <TimerActions timer={timer} canExtend={countdown !== null} />
+          <View style={!acceptsTouches && styles.inert}><TimerActions timer={timer} canExtend={countdown !== null} /></View>
         )
       }
     >
@@ -82,5 +92,6 @@ export function TimerView({ timer }: TimerViewProps): ReactElement {
 const styles = StyleSheet.create({
   hero: { gap: spacing.xs, paddingBottom: spacing.xs },
   title: { marginTop: spacing.md },
+  inert: { pointerEvents: 'none' },
   note: { gap: spacing.xs },
 });

@@ -95,7 +95,7 @@ export const extras = {
     },
     error: {
       unreachable:
-        'Havenline ist nicht erreichbar. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
+        'Havenline hat es nicht bestätigt. Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
       feature_disabled: 'Ihr Arbeitgeber hat den Check-in-Timer abgeschaltet.',
       timer_running: 'Es läuft bereits ein Timer.',
       timer_ended: 'Dieser Timer ist bereits beendet.',
@@ -118,7 +118,7 @@ export const extras = {
     showOnMap: 'Auf Karte zeigen',
   },
   arrival: {
-    title: 'Angekommen: {{country}}',
+    title: 'Neues Land: {{country}}',
     readAdvice: 'Sicherheitslage',
     dismiss: 'Ausblenden',
   },
@@ -137,7 +137,7 @@ export const extras = {
       idle: {
         title: 'Notruf üben',
         summary:
-          'Halten Sie die Taste wie im Notfall. Ihr Standort wird nicht geteilt.',
+          'Halten Sie die Taste wie im Notfall. Der Test teilt Ihren Standort nicht.',
       },
       running: {
         title: 'Test läuft',

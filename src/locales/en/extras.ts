@@ -94,7 +94,7 @@ export const extras = {
     },
     error: {
       unreachable:
-        'We could not reach Havenline. Check your connection and try again.',
+        'Havenline did not confirm it. Check your connection and try again.',
       feature_disabled: 'Your employer has switched the check-in timer off.',
       timer_running: 'You already have a timer running.',
       timer_ended: 'This timer has already ended.',
@@ -117,7 +117,7 @@ export const extras = {
     showOnMap: 'Show on map',
   },
   arrival: {
-    title: 'You have arrived: {{country}}',
+    title: 'New country: {{country}}',
     readAdvice: 'Safety information',
     dismiss: 'Dismiss',
   },
@@ -136,7 +136,7 @@ export const extras = {
       idle: {
         title: 'Practise an alert',
         summary:
-          'Hold the button as you would in an emergency. Your position is not shared.',
+          'Hold the button as you would in an emergency. The test does not share your position.',
       },
       running: {
         title: 'Testing',

@@ -44,16 +44,17 @@ function sendTimerChange(
   request: AppThunk<Promise<ApiResult<CheckInTimerRead>>>,
 ): TimerChange {
   return async (dispatch, getState) => {
+    const idAtRequest = selectCheckInTimer(getState())?.server.id;
     const requestedAt = Date.now();
     const { data, error = UNREACHABLE_ERROR } = await dispatch(request);
-    if (data?.serverTime) {
+    // A slow response must not restore a timer that a check-in has ended meanwhile.
+    const isCurrent = selectCheckInTimer(getState())?.server.id === idAtRequest;
+    if (data?.serverTime && isCurrent) {
       dispatch(timerReceived(createLocalTimer(data, requestedAt)));
-      return null;
-    }
-    if (selectUserId(getState()) !== null) {
+    } else if (selectUserId(getState()) !== null) {
       dispatch(timerInvalidated());
     }
-    return error;
+    return data?.serverTime ? null : error;
   };
 }
 
