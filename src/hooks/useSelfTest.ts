@@ -6,6 +6,7 @@ import { selectPermission } from '../store/slices/deviceSlice';
 import {
   CHECK_NAMES,
   runSelfTestCheck,
+  selectPositionSettingFailure,
   type CheckName,
   type CheckResult,
 } from '../store/thunks/selfTestThunks';
@@ -24,8 +25,10 @@ interface SelfTest {
 
 function selectIsCauseFixed(state: RootState, result?: CheckResult): boolean {
   switch (result?.outcome) {
+    case 'positionServicesOff':
     case 'positionDenied':
-      return selectPermission(state, 'location') === 'granted';
+    case 'positionApproximate':
+      return selectPositionSettingFailure(state) !== result.outcome;
     case 'notificationDenied':
       return selectPermission(state, 'notifications') === 'granted';
     case 'noCountries':

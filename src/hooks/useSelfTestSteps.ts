@@ -10,6 +10,7 @@ import {
   type CheckResult,
 } from '../store/thunks/selfTestThunks';
 import { useFormatters } from './useFormatters';
+import { useRuntime } from './useRuntime';
 import type { CheckResults } from './useSelfTest';
 
 const PASSED_OUTCOMES: CheckResult['outcome'][] = [
@@ -26,6 +27,7 @@ export function useSelfTestSteps(
 ): Step[] {
   const { t, i18n } = useTranslation();
   const { formatCountryName, formatDistance } = useFormatters();
+  const { services } = useRuntime();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
 
@@ -43,23 +45,39 @@ export function useSelfTestSteps(
   }
 
   function getFix(name: CheckName, { outcome }: CheckResult): TextLinkProps {
-    if (outcome === 'positionDenied' || outcome === 'notificationDenied') {
-      const permission = name === 'position' ? 'location' : 'notifications';
-      return {
-        label: t(`extras.selfTest.fix.${permission}`),
-        onPress: () => dispatch(requestPermissionOrOpenSettings(permission)),
-      };
+    switch (outcome) {
+      case 'positionDenied':
+        return {
+          label: t('extras.selfTest.fix.location'),
+          onPress: () => dispatch(requestPermissionOrOpenSettings('location')),
+        };
+      case 'positionServicesOff':
+        return {
+          label: t('common.openSettings'),
+          onPress: () => services.location.openProviderSettings(),
+        };
+      case 'positionApproximate':
+        return {
+          label: t('common.openSettings'),
+          onPress: () => services.permissions.openSystemSettings(),
+        };
+      case 'notificationDenied':
+        return {
+          label: t('extras.selfTest.fix.notifications'),
+          onPress: () =>
+            dispatch(requestPermissionOrOpenSettings('notifications')),
+        };
+      case 'noCountries':
+        return {
+          label: t('extras.selfTest.fix.addStay'),
+          onPress: () => navigation.navigate('StayForm'),
+        };
+      default:
+        return {
+          label: t(`extras.selfTest.retry.${name}`),
+          onPress: () => runCheck(name),
+        };
     }
-    if (outcome === 'noCountries') {
-      return {
-        label: t('extras.selfTest.fix.addStay'),
-        onPress: () => navigation.navigate('StayForm'),
-      };
-    }
-    return {
-      label: t(`extras.selfTest.retry.${name}`),
-      onPress: () => runCheck(name),
-    };
   }
 
   return CHECK_NAMES.map(name => {

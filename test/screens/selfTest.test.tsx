@@ -51,6 +51,18 @@ it('reports a position request that never answers', async () => {
   expect(screen.getByText('Position not found')).toBeVisible();
 });
 
+it.each([
+  ['isLocationEnabled', 'Location services are off'],
+  ['isLocationPrecise', 'Approximate position only'],
+])(
+  'fails the position check when %s is false',
+  async (setting, expectedText) => {
+    await runTest({ [setting]: false });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
 it('names a country that is not downloaded', async () => {
   await runTest();
 

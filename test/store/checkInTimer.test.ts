@@ -197,7 +197,10 @@ describe('a check-in', () => {
     const storeExtension = phone.api.handlers.get(EXTEND_ROUTE);
     phone.api.handleRoute(
       EXTEND_ROUTE,
-      request => new Promise(resolve => setTimeout(resolve, 1_000, storeExtension(request))),
+      request =>
+        new Promise(resolve =>
+          setTimeout(resolve, 1_000, storeExtension(request)),
+        ),
     );
     phone.runtime.store.dispatch(extendCheckInTimer(getTimer(), HOUR_MS));
     await phone.dispatchAction(submitCheckIn());

@@ -71,7 +71,9 @@ export function TimerView({ timer }: TimerViewProps): ReactElement {
         isUndelivered ? (
           <CallHotlineButton />
         ) : (
-          <View style={!acceptsTouches && styles.inert}><TimerActions timer={timer} canExtend={countdown !== null} /></View>
+          <View style={!acceptsTouches && styles.inert}>
+            <TimerActions timer={timer} canExtend={countdown !== null} />
+          </View>
         )
       }
     >

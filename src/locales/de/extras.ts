@@ -204,10 +204,19 @@ export const extras = {
         title: 'Standort nicht erlaubt',
         detail: 'Ein echter Notruf würde ohne Ihren Standort gesendet.',
       },
+      positionServicesOff: {
+        title: 'Ortungsdienste sind aus',
+        detail:
+          'Schalten Sie sie ein, damit ein echter Notruf Ihren Standort enthält.',
+      },
+      positionApproximate: {
+        title: 'Nur ungefährer Standort',
+        detail: 'Erlauben Sie den genauen Standort, damit Hilfe Sie findet.',
+      },
       positionTimeout: {
         title: 'Standort nicht gefunden',
         detail:
-          'Schalten Sie die Ortungsdienste ein und gehen Sie ins Freie oder an ein Fenster.',
+          'Gehen Sie ins Freie oder an ein Fenster und schalten Sie WLAN ein.',
       },
       notificationShown: {
         title: 'Mitteilung angezeigt',

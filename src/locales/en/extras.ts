@@ -203,9 +203,17 @@ export const extras = {
         title: 'Location is not allowed',
         detail: 'A real alert would go out without your position.',
       },
+      positionServicesOff: {
+        title: 'Location services are off',
+        detail: 'Switch them on, so that a real alert has your position.',
+      },
+      positionApproximate: {
+        title: 'Approximate position only',
+        detail: 'Switch on precise location, so that help can find you.',
+      },
       positionTimeout: {
         title: 'Position not found',
-        detail: 'Switch on location services, then go outside or to a window.',
+        detail: 'Go outside or to a window, and switch Wi-Fi on.',
       },
       notificationShown: {
         title: 'Notification shown',

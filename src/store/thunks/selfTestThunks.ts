@@ -5,18 +5,22 @@ import { callApi } from '../../api/callApi';
 import { formatIsoTime } from '../../utils/time';
 import { selectIsAvailableOffline } from '../selectors/contentSelectors';
 import { selectPinnedCountryCodes } from '../selectors/countrySelectors';
+import { selectLocationProblem } from '../selectors/trackingSelectors';
 import { selectPermission } from '../slices/deviceSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { downloadPinnedCountries } from './destinationThunks';
 import { refreshPosition } from './positionThunks';
 
 const POSITION_TIMEOUT_MS = 15_000;
 
+type PositionSettingFailure =
+  'positionServicesOff' | 'positionDenied' | 'positionApproximate';
+
 export type CheckResult =
   | { outcome: 'serverReached'; durationMs: number }
   | { outcome: 'serverUnreachable' | 'serverFailed' | 'testDisabled' }
   | { outcome: 'positionFound'; accuracyM: number }
-  | { outcome: 'positionDenied' | 'positionTimeout' }
+  | { outcome: PositionSettingFailure | 'positionTimeout' }
   | { outcome: 'notificationShown' | 'notificationDenied' }
   | {
       outcome: 'countriesDownloaded' | 'countriesMissing';
@@ -44,9 +48,23 @@ const checkServer: Check = async dispatch => {
   return { outcome: error.status ? 'serverFailed' : 'serverUnreachable' };
 };
 
+export function selectPositionSettingFailure(
+  state: RootState,
+): PositionSettingFailure | null {
+  const problem = selectLocationProblem(state);
+  if (problem === 'servicesOff') {
+    return 'positionServicesOff';
+  }
+  if (problem === 'noPermission') {
+    return 'positionDenied';
+  }
+  return state.position.provider.isPrecise ? null : 'positionApproximate';
+}
+
 const checkPosition: Check = async (dispatch, getState) => {
-  if (selectPermission(getState(), 'location') !== 'granted') {
-    return { outcome: 'positionDenied' };
+  const settingFailure = selectPositionSettingFailure(getState());
+  if (settingFailure) {
+    return { outcome: settingFailure };
   }
   const timeout = new Promise<null>(resolve =>
     setTimeout(() => resolve(null), POSITION_TIMEOUT_MS),
