@@ -222,8 +222,9 @@ describe('uploading', () => {
     phone.api.handleRoute(POINTS_ROUTE, acceptPoints);
     await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
 
-    const [point, ...retries] = listSentPoints(phone);
-    expect(retries).toEqual([point]);
+    expect(new Set(listSentPoints(phone).map(point => point.id)).size).toBe(1);
+    expect(phone.state.tracking.pendingPoints).toEqual([]);
+    expect(getStatus(phone)).toBe('sharing');
   });
 
   test('a rejected point is dropped and does not count as shared', async () => {

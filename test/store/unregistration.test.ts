@@ -2,7 +2,6 @@ import { selectHandOffFallback } from '../../src/store/slices/feedbackSlice';
 import {
   selectClient,
   selectUserId,
-  sessionEnded,
 } from '../../src/store/slices/sessionSlice';
 import { raiseAlert } from '../../src/store/thunks/alertThunks';
 import { unregisterAccount } from '../../src/store/thunks/unregistrationThunks';
