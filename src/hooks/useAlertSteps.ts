@@ -3,32 +3,27 @@ import type { Step } from '../components/common/StepList';
 import { buildAlertSteps } from '../components/emergency/alertSteps';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
+  isBlockingProblem,
   selectLastSharedAt,
+  selectLocationProblem,
   selectTrackingReason,
 } from '../store/selectors/trackingSelectors';
-import {
-  selectIsSliceUnsaved,
-  selectPermission,
-} from '../store/slices/deviceSlice';
-import { requestPermissionOrOpenSettings } from '../store/thunks/permissionThunks';
+import { selectIsSliceUnsaved } from '../store/slices/deviceSlice';
+import { resolveLocationProblem } from '../store/thunks/positionThunks';
 import type { LocalAlert } from '../utils/localAlert';
 import { useFormatters } from './useFormatters';
 
 export function useAlertSteps(alert: LocalAlert, now: number): Step[] {
   const dispatch = useAppDispatch();
-  const locationPermission = useAppSelector(state =>
-    selectPermission(state, 'location'),
-  );
+  const locationProblem = useAppSelector(selectLocationProblem);
   return buildAlertSteps({
     alert,
     now,
     isSaved: !useAppSelector(state => selectIsSliceUnsaved(state, 'alerts')),
-    isLocationDenied:
-      locationPermission !== undefined && locationPermission !== 'granted',
+    isLocationDenied: isBlockingProblem(locationProblem),
     lastSharedAt: useAppSelector(selectLastSharedAt),
     trackingReason: useAppSelector(selectTrackingReason),
-    onAllowLocation: () =>
-      dispatch(requestPermissionOrOpenSettings('location')),
+    onAllowLocation: () => dispatch(resolveLocationProblem(locationProblem)),
     t: useTranslation().t,
     formatters: useFormatters(),
   });

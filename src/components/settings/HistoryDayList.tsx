@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { copyText } from '../../store/thunks/handOffThunks';
 import { spacing } from '../../theme/metrics';
 import { formatCoordinates } from '../../utils/coordinates';
+import { findNearbyCity } from '../../utils/nearbyCity';
 import { clusterPoints, type PointCluster } from '../../utils/pointClusters';
 import { formatTimeRange } from '../../utils/timeRange';
 import { AppText } from '../common/AppText';
@@ -32,7 +33,9 @@ function ClusterRow({
   const formatters = useFormatters();
   const isEmergency = point.reason === 'emergency';
   const coordinates = formatCoordinates(point);
+  const city = point.countryCode && findNearbyCity(point, point.countryCode);
   const details = [
+    city && t('settings.history.nearCity', { city: city.name }),
     isEmergency && t('settings.history.duringAlert'),
     pointCount > 1 && t('settings.history.clusterSize', { count: pointCount }),
   ];

@@ -39,8 +39,9 @@ export const settings = {
     positions: 'Positionen',
     distance: 'Strecke',
     period: 'Zeit',
+    nearCity: 'Bei {{city}}',
     duringAlert: 'Während eines Alarms',
-    clusterSize: '{{count}} Positionen hier',
+    clusterSize: '{{count}} Positionen',
     retention: 'Jede Position wird nach 30 Tagen gelöscht.',
     emptyTitle: 'Keine Positionen gespeichert',
     empty:

@@ -35,8 +35,9 @@ export const settings = {
     positions: 'Positions',
     distance: 'Distance',
     period: 'Time',
+    nearCity: 'Near {{city}}',
     duringAlert: 'During an alert',
-    clusterSize: '{{count}} positions here',
+    clusterSize: '{{count}} positions',
     retention: 'Each position is deleted after 30 days.',
     emptyTitle: 'No positions stored',
     empty:

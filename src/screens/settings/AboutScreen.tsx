@@ -66,7 +66,7 @@ export function AboutScreen(): ReactElement {
     <Screen title={t('settings.about.title')}>
       <View style={styles.identity}>
         <HaloIcon
-          icon="shield-check"
+          icon="shield-airplane"
           foreground="onFill"
           background="primary"
           size={112}

@@ -37,6 +37,7 @@ export function buildTrackingConfig({
         title: notice.title,
         text: notice.body,
         channelName: notice.title,
+        smallIcon: 'drawable/ic_notification',
       },
     },
     persistence: { persistMode: BackgroundGeolocation.PersistMode.None },
