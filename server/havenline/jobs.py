@@ -17,7 +17,7 @@ from havenline.locations.retention import LOCATION_RETENTION_JOB
 from havenline.messages.fallback_mail import FALLBACK_MAIL_TASK, queue_fallback_mails
 from havenline.outbox.service import OutboxTask
 from havenline.unregistration.service import DEFERRED_ERASURE_JOB
-from havenline.warnings.follow_up import WARNING_FOLLOW_UP_JOB
+from havenline.warnings.follow_up import WARNING_JOBS
 from havenline.warnings.notices import OFFICER_NOTICE_TASK
 
 OUTBOX_TASKS: list[OutboxTask[Any]] = [
@@ -37,7 +37,7 @@ PERIODIC_JOBS: list[PeriodicJob] = [
     create_transactional_job(delete_expired_auth_records, timedelta(minutes=10)),
     create_transactional_job(escalate_overdue_alerts, timedelta(seconds=1)),
     create_transactional_job(queue_fallback_mails, timedelta(seconds=2)),
-    WARNING_FOLLOW_UP_JOB,
+    *WARNING_JOBS,
     PeriodicJob("expire_overdue_timers", expire_overdue_timers, timedelta(seconds=1)),
     create_transactional_job(delete_old_timers, timedelta(hours=1)),
 ]

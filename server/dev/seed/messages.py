@@ -1,7 +1,7 @@
 """Sample messages for the test logins. End-to-end scenarios start without messages."""
 
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,8 +13,9 @@ from havenline.messages.models import Message, SenderRole, Severity
 from havenline.messages.threads import create_missing_conversation
 from havenline.staff.models import StaffMember
 from havenline.staff.service import authenticate_staff
+from havenline.warnings.broadcast import open_threads
 from havenline.warnings.schemas import Audience, WarningCreate
-from havenline.warnings.service import send_warning
+from havenline.warnings.service import create_warning
 
 WELCOME = {
     "title": "Welcome to Nairobi",
@@ -51,16 +52,23 @@ async def seed_conversation(db: AsyncSession, officer: StaffMember, user: User) 
         await db.flush()
 
 
+async def seed_warning(
+    db: AsyncSession, officer: StaffMember, user_ids: list[UUID], content: dict[str, str]
+) -> None:
+    values = WarningCreate(id=uuid4(), audience=Audience(user_ids=user_ids), **content)
+    await open_threads(db, await create_warning(db, officer, values), user_ids)
+
+
 async def seed_messages(db: AsyncSession) -> None:
     officer = await authenticate_staff(db, get_officer_token(NORTHWIND.domain))
     users = (await db.scalars(select(User).filter_by(client_id=officer.client_id))).all()
-    audience = Audience(user_ids=[user.id for user in users])
+    user_ids = [user.id for user in users]
 
-    await send_warning(db, officer, WarningCreate(id=uuid4(), audience=audience, **WELCOME))
+    await seed_warning(db, officer, user_ids, WELCOME)
     arrival_time = get_current_time() - timedelta(days=2)
     await db.execute(
         update(Message).values(sent_at=arrival_time, received_at=arrival_time, read_at=arrival_time)
     )
     for user in users:
         await seed_conversation(db, officer, user)
-    await send_warning(db, officer, WarningCreate(id=uuid4(), audience=audience, **FLOOD_WARNING))
+    await seed_warning(db, officer, user_ids, FLOOD_WARNING)

@@ -8,6 +8,7 @@ from sqlalchemy import (
     FetchedValue,
     ForeignKey,
     Index,
+    Text,
     UniqueConstraint,
     and_,
     func,
@@ -50,10 +51,6 @@ class MessageKind(StrEnum):
     NEEDS_HELP = "needs_help"
 
 
-# One warning inserts a message of each of these kinds for every recipient.
-BROADCAST_KINDS = (MessageKind.WARNING, MessageKind.REMINDER, MessageKind.ALL_CLEAR)
-
-
 class Thread(Base):
     """The messages between one traveller and the staff responsible for them.
 
@@ -65,6 +62,11 @@ class Thread(Base):
         UniqueConstraint("warning_id", "user_id"),
         Index(None, "client_id", "last_message_at", "id"),
         Index(None, "last_message_at", "id"),
+        Index(
+            "ix_threads_without_warning",
+            *("last_message_at", "id"),
+            postgresql_where=text("warning_id IS NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -92,7 +94,9 @@ class Message(Base):
         Index(None, "thread_id", "sequence"),
     )
 
-    id: Mapped[str] = mapped_column(primary_key=True, server_default=text("gen_random_uuid()"))
+    id: Mapped[str] = mapped_column(
+        Text(collation="C"), primary_key=True, server_default=text("gen_random_uuid()")
+    )
     thread_id: Mapped[UUID] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
     user_id: Mapped[UUID] = mapped_column(server_default=FetchedValue())
     sequence: Mapped[int] = mapped_column(BigInteger, server_default=FetchedValue())

@@ -31,6 +31,9 @@ async def list_staff_threads(
     scope = threads.select_staff_threads(staff)
     if kind:
         scope = scope.where(Thread.kind == kind)
+    if kind in (ThreadKind.ALERT, ThreadKind.CONVERSATION):
+        # Selects the partial index that omits the threads of warnings, which are the majority.
+        scope = scope.where(Thread.warning_id.is_(None))
     if user_id:
         scope = scope.where(Thread.user_id == user_id)
     return await threads.list_threads(db, scope, page)

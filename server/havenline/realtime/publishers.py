@@ -11,7 +11,7 @@ from havenline.alerts.models import EmergencyAlert
 from havenline.alerts.position import redact_closed_position
 from havenline.alerts.schemas import AlertRead
 from havenline.alerts.service import record_alert_reads
-from havenline.messages.models import BROADCAST_KINDS, Message, Thread
+from havenline.messages.models import Message, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.realtime.hub import Hub
 from havenline.realtime.schemas import AlertStateFrame, MessageNewFrame, WarningStateFrame
@@ -38,15 +38,33 @@ async def publish_alerts(db: AsyncSession, hub: Hub, alert_ids: list[str]) -> No
         await record_alert_reads(db, staff, alerts)
 
 
-async def publish_messages(db: AsyncSession, hub: Hub, message_ids: list[str]) -> None:
+async def load_message_frames(
+    db: AsyncSession, message_ids: list[str]
+) -> list[tuple[UUID, UUID, str]]:
+    """Return the user id, client id and frame of each message, in sequence order."""
     connection = await db.connection()
-    for row in await connection.execute(CREATED_MESSAGES_QUERY, {"message_ids": message_ids}):
-        is_for_staff = row.kind not in BROADCAST_KINDS
-        if is_for_staff or row.user_id in hub.travellers:
-            frame = MessageNewFrame(data=row._asdict()).model_dump_json()
-            hub.publish_to_traveller(row.user_id, frame)
-            if is_for_staff:
-                hub.publish_to_staff([row.client_id], frame)
+    result = await connection.execute(CREATED_MESSAGES_QUERY, {"message_ids": message_ids})
+    names = list(result.keys())
+    # Pydantic validates a plain dict several times faster than a Row.
+    messages = (dict(zip(names, row, strict=True)) for row in result.all())
+    return [
+        (message["user_id"], message["client_id"], MessageNewFrame(data=message).model_dump_json())
+        for message in messages
+    ]
+
+
+async def publish_messages(db: AsyncSession, hub: Hub, message_ids: list[str]) -> None:
+    for user_id, client_id, frame in await load_message_frames(db, message_ids):
+        hub.publish_to_traveller(user_id, frame)
+        hub.publish_to_staff([client_id], frame)
+
+
+async def publish_broadcast(db: AsyncSession, hub: Hub, entries: list[str]) -> None:
+    """An entry is `user_id/message_id`. Staff get `warning:state` instead of these messages."""
+    id_pairs = (entry.split("/") for entry in entries)
+    message_ids = [id for user_id, id in id_pairs if UUID(user_id) in hub.travellers]
+    for user_id, _client_id, frame in await load_message_frames(db, message_ids):
+        hub.publish_to_traveller(user_id, frame)
 
 
 async def publish_warnings(db: AsyncSession, hub: Hub, warning_ids: list[str]) -> None:
@@ -69,6 +87,7 @@ async def publish_revocations(_db: AsyncSession, hub: Hub, revoked_ids: list[str
 PUBLISHERS: dict[str, Publisher] = {
     "alert_changed": publish_alerts,
     "message_created": publish_messages,
+    "message_broadcast": publish_broadcast,
     "warning_changed": publish_warnings,
     "access_revoked": publish_revocations,
 }

@@ -5,13 +5,12 @@ from datetime import timedelta
 from uuid import UUID
 
 import shapely
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
-from havenline.core.errors import NotFoundError
 from havenline.locations.models import LatestPosition
 from havenline.locations.shared_positions import select_shared_positions
 from havenline.messages.models import Thread
@@ -37,9 +36,13 @@ def build_candidate_filter(warning: ThreatWarning) -> ColumnElement[bool]:
     client_ids = select(ClientCompany.id).where(ClientCompany.active)
     if warning.client_id is not None:
         client_ids = client_ids.where(ClientCompany.id == warning.client_id)
-    has_thread = exists().where(Thread.warning_id == warning.id, Thread.user_id == User.id)
+    # Unlike NOT EXISTS, a scalar subquery uses the index even with outdated table statistics.
+    thread_id = select(Thread.id).where(Thread.warning_id == warning.id, Thread.user_id == User.id)
     return and_(
-        User.active, User.unregistered_at.is_(None), User.client_id.in_(client_ids), ~has_thread
+        User.active,
+        User.unregistered_at.is_(None),
+        User.client_id.in_(client_ids),
+        thread_id.scalar_subquery().is_(None),
     )
 
 
@@ -128,22 +131,14 @@ async def find_area_recipients(
     return combine_recipients(staying_user_ids, located_user_ids)
 
 
-async def find_regional_recipients(db: AsyncSession, warning: ThreatWarning) -> Recipients:
+async def find_recipients(db: AsyncSession, warning: ThreatWarning) -> Recipients:
+    if warning.pending_user_ids:
+        listed_users = select(User.id).where(User.id.in_(warning.pending_user_ids))
+        return Recipients(
+            set(await db.scalars(listed_users.where(build_candidate_filter(warning))))
+        )
     if warning.country_code:
         return await find_country_recipients(db, warning, warning.country_code)
     if warning.area_id and (area := await db.get(SecurityArea, warning.area_id)):
         return await find_area_recipients(db, warning, area)
     return Recipients()
-
-
-async def find_listed_recipients(
-    db: AsyncSession, warning: ThreatWarning, user_ids: list[UUID]
-) -> Recipients:
-    """Skip deactivated travellers. Raise for an id that is unknown or of another client."""
-    query = select(User.id, build_candidate_filter(warning)).where(User.id.in_(user_ids))
-    if warning.client_id is not None:
-        query = query.where(User.client_id == warning.client_id)
-    rows = (await db.execute(query)).all()
-    if unknown_ids := set(user_ids) - {row.id for row in rows}:
-        raise NotFoundError("Traveller", min(unknown_ids))
-    return Recipients({user_id for user_id, is_candidate in rows if is_candidate})

@@ -1,10 +1,21 @@
 """Inserts a warning's threads and messages, in one statement each for any number of recipients."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, insert, literal, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    func,
+    literal,
+    select,
+)
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
@@ -26,7 +37,7 @@ async def insert_messages(
     *thread_filters: ColumnElement[bool],
     **overrides: object,
 ) -> None:
-    """Add a message to each matching thread of `warning`. `overrides` replace column values."""
+    """Add the text of `warning` to each matching thread. `overrides` replace column values."""
     defaults = {
         "kind": kind,
         "sender_role": SenderRole.OFFICER,
@@ -38,24 +49,38 @@ async def insert_messages(
     values = bind_values(Message, **defaults | overrides)
     rows = (
         select(Thread.id, *values.values())
-        .where(Thread.warning_id == warning.id, *thread_filters)
+        .where(*thread_filters)
         # The trigger locks each traveller's counter. One order prevents deadlocks of broadcasts.
         .order_by(Thread.user_id)
     )
     await db.execute(insert(Message).from_select(["thread_id", *values], rows))
 
 
+def build_id_filter(column: SQLColumnExpression[UUID], ids: list[UUID]) -> ColumnElement[bool]:
+    """Unlike `in_`, this binds one array, so the statement is prepared once for any length."""
+    return column == any_(literal(ids, ARRAY(Uuid)))
+
+
 async def open_threads(
-    db: AsyncSession, warning: ThreatWarning, user_ids: Collection[UUID]
-) -> None:
-    """Give each of `user_ids` a private thread that starts with `warning`."""
+    db: AsyncSession, warning: ThreatWarning, user_ids: list[UUID]
+) -> Sequence[Row[UUID, UUID, UUID]]:
+    """Give each of `user_ids` one thread that starts with `warning`, and return the new threads."""
     now = get_current_time()
     values = bind_values(
         Thread, kind=ThreadKind.WARNING, warning_id=warning.id, created_at=now, last_message_at=now
     )
-    rows = select(func.gen_random_uuid(), User.id, User.client_id, *values.values()).where(
-        User.id == any_(literal(list(user_ids), ARRAY(Uuid)))
+    rows = (
+        select(func.gen_random_uuid(), User.id, User.client_id, *values.values())
+        .where(build_id_filter(User.id, user_ids))
+        .order_by(User.id)
     )
-    await db.execute(insert(Thread).from_select(["id", "user_id", "client_id", *values], rows))
-    await insert_messages(db, warning, MessageKind.WARNING, Thread.created_at == now, sent_at=now)
-    warning.last_sent_at = now
+    result = await db.execute(
+        insert(Thread)
+        .from_select(["id", "user_id", "client_id", *values], rows)
+        .on_conflict_do_nothing(index_elements=["warning_id", "user_id"])
+        .returning(Thread.id, Thread.user_id, Thread.client_id)
+    )
+    threads = result.all()
+    is_new = build_id_filter(Thread.id, [thread.id for thread in threads])
+    await insert_messages(db, warning, MessageKind.WARNING, is_new, sent_at=now)
+    return threads

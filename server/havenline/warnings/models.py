@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, and_, or_
+from sqlalchemy import ARRAY, ColumnElement, ForeignKey, Index, Uuid, and_, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from havenline.core.clock import get_current_time
@@ -30,8 +30,8 @@ class ThreatWarning(Base):
     created_at: Mapped[InsertTime]
     expires_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
-    # When recipients were last added. Its update sends `warning:state` to their officers.
-    last_sent_at: Mapped[datetime | None]
+    # The audience's `userIds`, until the warning is delivered to all of them.
+    pending_user_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid), deferred=True)
 
 
 class WarningClient(Base):

@@ -3,12 +3,11 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.alerts.mail import format_time
-from havenline.messages.models import Severity, Thread
+from havenline.messages.models import Severity
 from havenline.outbox.channels import Channels
 from havenline.outbox.mail import render_mail
 from havenline.outbox.models import OutboxQueue
@@ -24,12 +23,13 @@ class OfficerNotice(BaseModel):
     staff_id: UUID
 
 
-async def add_affected_clients(db: AsyncSession, warning: ThreatWarning) -> None:
-    """Give each newly affected client access to `warning`, and mail its officers."""
-    clients = select(Thread.warning_id, Thread.client_id).where(Thread.warning_id == warning.id)
+async def add_affected_clients(
+    db: AsyncSession, warning: ThreatWarning, client_ids: set[UUID]
+) -> None:
+    """Give `client_ids` access to `warning`, and mail the officers of those that had none."""
     new_client_ids = await db.scalars(
         insert(WarningClient)
-        .from_select(["warning_id", "client_id"], clients.distinct())
+        .values([{"warning_id": warning.id, "client_id": id} for id in sorted(client_ids)])
         .on_conflict_do_nothing()
         .returning(WarningClient.client_id)
     )

@@ -1,4 +1,4 @@
-"""Sends and closes warnings. Whatever adds to a warning's threads holds the lock of its row."""
+"""Stores and closes warnings."""
 
 from uuid import UUID
 
@@ -6,22 +6,16 @@ from sqlalchemy import Select, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from havenline.accounts.models import User
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
-from havenline.locations.access_log import record_position_reads
-from havenline.locations.models import AccessContext
-from havenline.messages.models import MessageKind, SenderRole, Severity
+from havenline.messages.models import MessageKind, SenderRole, Severity, Thread
 from havenline.places.models import SecurityArea
 from havenline.staff.models import StaffMember, StaffRole
-from havenline.warnings.audience import (
-    Recipients,
-    find_listed_recipients,
-    find_regional_recipients,
-)
-from havenline.warnings.broadcast import insert_messages, open_threads
+from havenline.staff.service import build_client_filter
+from havenline.warnings.broadcast import insert_messages
 from havenline.warnings.models import ThreatWarning, WarningClient
-from havenline.warnings.notices import add_affected_clients
-from havenline.warnings.schemas import WarningCreate
+from havenline.warnings.schemas import Audience, WarningCreate
 
 ALL_CLEAR_BODY = "This warning has ended."
 
@@ -45,24 +39,24 @@ async def get_warning(
     return warning
 
 
-async def deliver_warning(db: AsyncSession, warning: ThreatWarning, recipients: Recipients) -> None:
-    if not recipients.user_ids:
-        return
-    await open_threads(db, warning, recipients.user_ids)
-    # The list of recipients tells the sender where these travellers are.
-    sender = await db.get_one(StaffMember, warning.sender_id)
-    await record_position_reads(db, sender, recipients.located_user_ids, AccessContext.WARNING)
-    if warning.client_id is None:
-        await add_affected_clients(db, warning)
+async def check_audience(db: AsyncSession, staff: StaffMember, audience: Audience) -> None:
+    """Raise for an unknown area, and for a traveller who is unknown or of another client."""
+    if audience.area_id and await db.get(SecurityArea, audience.area_id) is None:
+        raise NotFoundError("Security area", audience.area_id)
+    if audience.user_ids:
+        known_ids = await db.scalars(
+            select(User.id).where(
+                User.id.in_(audience.user_ids), build_client_filter(staff, User.client_id)
+            )
+        )
+        if unknown_ids := set(audience.user_ids).difference(known_ids):
+            raise NotFoundError("Traveller", min(unknown_ids))
 
 
 async def insert_warning(
     db: AsyncSession, staff: StaffMember, values: WarningCreate
 ) -> ThreatWarning | None:
     """Return None if a warning with `values.id` exists."""
-    area_id = values.audience.area_id
-    if area_id and await db.get(SecurityArea, area_id) is None:
-        raise NotFoundError("Security area", area_id)
     return await db.scalar(
         insert(ThreatWarning)
         .values(
@@ -71,7 +65,8 @@ async def insert_warning(
             sender_name=staff.name,
             client_id=staff.client_id,
             country_code=values.audience.country_code,
-            area_id=area_id,
+            area_id=values.audience.area_id,
+            pending_user_ids=values.audience.user_ids,
         )
         .on_conflict_do_nothing()
         .returning(ThreatWarning)
@@ -88,9 +83,10 @@ async def get_retried_warning(
     return warning
 
 
-async def send_warning(
+async def create_warning(
     db: AsyncSession, staff: StaffMember, values: WarningCreate
 ) -> ThreatWarning:
+    await check_audience(db, staff, values.audience)
     warning = await insert_warning(db, staff, values)
     if warning is None:
         return await get_retried_warning(db, staff, values)
@@ -98,11 +94,6 @@ async def send_warning(
         raise ApiError(422, "validation_error", "expiresAt must be in the future.")
     if staff.client_id is not None:
         db.add(WarningClient(warning_id=warning.id, client_id=staff.client_id))
-    if user_ids := values.audience.user_ids:
-        recipients = await find_listed_recipients(db, warning, user_ids)
-    else:
-        recipients = await find_regional_recipients(db, warning)
-    await deliver_warning(db, warning, recipients)
     return warning
 
 
@@ -124,6 +115,7 @@ async def close_warning(
             db,
             warning,
             MessageKind.ALL_CLEAR,
+            Thread.warning_id == warning.id,
             sender_role=SenderRole.OFFICER if body else SenderRole.SYSTEM,
             sender_name=staff.name,
             body=body or ALL_CLEAR_BODY,

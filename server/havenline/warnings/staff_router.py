@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from havenline.core.dependencies import Database
 from havenline.core.pagination import RequestedPage, fetch_page
 from havenline.messages.schemas import ResponseStatus
 from havenline.staff.dependencies import CurrentStaff
 from havenline.warnings import responses, service
+from havenline.warnings.delivery import deliver_warning
 from havenline.warnings.models import ThreatWarning
 from havenline.warnings.schemas import (
     SentWarning,
@@ -21,13 +22,18 @@ router = APIRouter(prefix="/staff/warnings", tags=["staff"])
 
 
 @router.post("", status_code=201)
-async def send_warning(values: WarningCreate, staff: CurrentStaff, db: Database) -> SentWarning:
-    """A retry with the same `id` returns the stored warning and sends nothing."""
-    warning = await service.send_warning(db, staff, values)
-    return SentWarning(
-        **dict(WarningRead.model_validate(warning)),
-        recipient_count=await responses.count_recipients(db, staff, warning),
-    )
+async def send_warning(
+    values: WarningCreate, staff: CurrentStaff, db: Database, request: Request
+) -> SentWarning:
+    """A retry with the same `id` reaches no traveller twice."""
+    warning = await service.create_warning(db, staff, values)
+    # The delivery has transactions of its own, which must see the warning.
+    await db.commit()
+    session_factory = request.app.state.session_factory
+    await deliver_warning(session_factory, warning.id)
+    async with session_factory() as count_db:
+        recipient_count = await responses.count_recipients(count_db, staff, warning)
+    return SentWarning(**dict(WarningRead.model_validate(warning)), recipient_count=recipient_count)
 
 
 @router.get("")

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from havenline.core.clock import get_current_time
+from havenline.warnings import delivery
 from tests.support.api import get_error
 from tests.support.messages import (
     build_warning_request,
@@ -31,6 +32,33 @@ async def test_retried_warning_is_sent_once(traveller, officer):
     await asyncio.gather(*(send_warning(officer, traveller, id=warning_id) for _ in range(3)))
 
     assert await list_message_kinds(traveller) == ["warning"]
+
+
+def fail_after_first_recipient(user_ids):
+    yield user_ids[:1]
+    raise ConnectionResetError
+
+
+async def test_worker_completes_an_interrupted_delivery(
+    traveller, officer, factory, client_company, worker, monkeypatch
+):
+    colleague = await factory.create_traveller(client_company)
+    with monkeypatch.context() as patch:
+        patch.setattr(delivery, "split_into_batches", fail_after_first_recipient)
+        await officer.post("/staff/warnings", build_warning_request(traveller, colleague))
+
+    await worker.run_jobs()
+
+    assert await list_message_kinds(traveller) == await list_message_kinds(colleague) == ["warning"]
+
+
+async def test_concurrent_warnings_reach_all(officer, factory, client_company, monkeypatch):
+    monkeypatch.setattr(delivery, "BATCH_SIZE", 7)
+    travellers = [await factory.create_traveller(client_company) for _ in range(30)]
+
+    warnings = await asyncio.gather(*(send_warning(officer, *travellers[n:]) for n in range(8)))
+
+    assert [warning["recipientCount"] for warning in warnings] == [30 - n for n in range(8)]
 
 
 async def test_reused_id_with_other_text_is_refused(officer):

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  header: { gap: spacing.sm },
+  header: { gap: spacing.sm, paddingTop: spacing.xs },
   sectionTitle: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   followingCard: { paddingTop: spacing.md },
 });

@@ -490,7 +490,7 @@ def upgrade() -> None:
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("last_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_user_ids", sa.ARRAY(sa.Uuid()), nullable=True),
         sa.ForeignKeyConstraint(
             ["area_id"],
             ["security_areas.id"],
@@ -583,6 +583,13 @@ def upgrade() -> None:
         op.f("ix_threads_last_message_at_id"), "threads", ["last_message_at", "id"], unique=False
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_index(
+        "ix_threads_without_warning",
+        "threads",
+        ["last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("warning_id IS NULL"),
+    )
     op.create_table(
         "warning_clients",
         sa.Column("warning_id", sa.Uuid(), nullable=False),
@@ -686,7 +693,12 @@ def upgrade() -> None:
     )
     op.create_table(
         "messages",
-        sa.Column("id", sa.Text(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "id",
+            sa.Text(collation="C"),
+            server_default=sa.text("gen_random_uuid()"),
+            nullable=False,
+        ),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), nullable=False),

@@ -39,6 +39,33 @@ BEGIN
 END $$
 """
 
+# The messages of a broadcast have their own channel, so that they delay no reply in an alert. Its
+# entries are `user_id/id`, so that a process loads only the messages of its own sockets.
+NOTIFY_CREATED_MESSAGES = """
+CREATE FUNCTION notify_created_messages() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify(channel, string_agg(entry, ','))
+    FROM (
+        SELECT
+            CASE WHEN is_broadcast THEN 'message_broadcast' ELSE 'message_created' END AS channel,
+            CASE WHEN is_broadcast THEN user_id || '/' || id ELSE id END AS entry,
+            (row_number() OVER () - 1) / 50 AS chunk_index
+        FROM changed_rows,
+             LATERAL (SELECT kind IN ('warning', 'reminder', 'all_clear') AS is_broadcast) AS flags
+    ) AS numbered
+    GROUP BY channel, chunk_index ORDER BY chunk_index;
+    RETURN NULL;
+END $$
+"""
+
+NOTIFY_WARNING_SHARED = """
+CREATE FUNCTION notify_warning_shared() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('warning_changed', NEW.warning_id::text);
+    RETURN NULL;
+END $$
+"""
+
 NOTIFY_ACCESS_REVOKED = """
 CREATE FUNCTION notify_access_revoked() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -70,7 +97,7 @@ TRIGGERS = [
     """assign_sequence BEFORE INSERT ON messages
        FOR EACH ROW EXECUTE FUNCTION assign_message_sequence()""",
     """notify_insert AFTER INSERT ON messages REFERENCING NEW TABLE AS changed_rows
-       FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('message_created')""",
+       FOR EACH STATEMENT EXECUTE FUNCTION notify_created_messages()""",
     # A message of kind `warning` is inserted together with its thread, whose time is then current.
     """update_thread AFTER INSERT ON messages
        FOR EACH ROW WHEN (NEW.kind <> 'warning') EXECUTE FUNCTION update_last_message_time()""",
@@ -78,6 +105,8 @@ TRIGGERS = [
        FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('warning_changed')""",
     """notify_update AFTER UPDATE ON warnings REFERENCING NEW TABLE AS changed_rows
        FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('warning_changed')""",
+    """notify_insert AFTER INSERT ON warning_clients
+       FOR EACH ROW EXECUTE FUNCTION notify_warning_shared()""",
     """notify_insert AFTER INSERT ON emergency_alerts REFERENCING NEW TABLE AS changed_rows
        FOR EACH STATEMENT EXECUTE FUNCTION notify_changed_rows('alert_changed')""",
     """notify_update AFTER UPDATE ON emergency_alerts REFERENCING NEW TABLE AS changed_rows
@@ -99,6 +128,8 @@ def upgrade() -> None:
         ASSIGN_MESSAGE_SEQUENCE,
         UPDATE_LAST_MESSAGE_TIME,
         NOTIFY_CHANGED_ROWS,
+        NOTIFY_CREATED_MESSAGES,
+        NOTIFY_WARNING_SHARED,
         NOTIFY_ACCESS_REVOKED,
     ):
         op.execute(function)
