@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -19,6 +20,8 @@ from havenline.realtime.listener import run_change_listener
 from havenline.routers import ROUTERS
 from havenline.staff.dependencies import require_staff_token
 
+# Python's default of 700 lets one broadcast trigger a full collection, which pauses every socket.
+GC_ALLOCATION_THRESHOLD = 10_000
 ALERT_POOL_SIZE = 5
 # The app retries an alert at this interval, and the retry needs a working connection.
 ALERT_STATEMENT_TIMEOUT_SECONDS = 10
@@ -74,4 +77,7 @@ def create_app(settings: Settings) -> FastAPI:
 def create_app_from_environment() -> FastAPI:
     """The factory that each process of `havenline serve` calls."""
     configure_logging()
-    return create_app(Settings())
+    app = create_app(Settings())
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
