@@ -34,18 +34,14 @@ function DayButton({
 }: DayButtonProps): ReactElement {
   const { colors } = useTheme();
   const { formatDatePattern } = useFormatters();
-  const idleColor = isToday(date) ? 'infoText' : 'text';
-  const idleFill = isToday(date) ? colors.infoTile : colors.transparent;
+  const idleColor = isToday(date) ? 'link' : 'text';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={formatDatePattern(date, 'PPP')}
       onPress={onPress}
-      style={[
-        styles.day,
-        { backgroundColor: isSelected ? colors.primary : idleFill },
-      ]}
+      style={[styles.day, isSelected && { backgroundColor: colors.primary }]}
     >
       <AppText
         variant={isSelected || isToday(date) ? 'bodyStrong' : 'body'}

@@ -56,6 +56,9 @@ test('a first stay', async ({ page, phone, scenario, travellerApi }) => {
   await getCityInput(phone).fill('Hakone plant');
   await selectDay(phone, 'startDate', 20);
   await selectDay(phone, 'endDate', 18);
+  await expect(
+    phone.getText(phone.t('stays.validation.dateOrder')),
+  ).toBeInViewport();
   await captureScreen(page, 'stays-invalid');
   await openDatePicker(phone, 'endDate');
   await captureScreen(page, 'stays-date-picker');

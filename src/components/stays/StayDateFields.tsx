@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { spacing } from '../../theme/metrics';
 import type { StayFormValues } from '../../utils/stayForm';
 import { countStayDays } from '../../utils/stays';
@@ -11,9 +17,14 @@ const MIN_FIELD_WIDTH = 160;
 
 interface StayDateFieldsProps {
   control: Control<StayFormValues>;
+  /** Called with the fields' offset when the end date's error appears, possibly off screen. */
+  onScrollRequest(offsetY: number): void;
 }
 
-export function StayDateFields({ control }: StayDateFieldsProps): ReactElement {
+export function StayDateFields({
+  control,
+  onScrollRequest,
+}: StayDateFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const end = useController({ control, name: 'endDate' });
@@ -28,8 +39,15 @@ export function StayDateFields({ control }: StayDateFieldsProps): ReactElement {
     startDate && endDate ? countStayDays({ startDate, endDate }) : 0;
   const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
 
+  function revealEndDateError({ nativeEvent }: LayoutChangeEvent): void {
+    // With the keyboard open, the layout changed because another field is being edited.
+    if (startDate && end.fieldState.error && !Keyboard.isVisible()) {
+      onScrollRequest(nativeEvent.layout.y);
+    }
+  }
+
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={revealEndDateError}>
       <View style={cellStyle}>
         <DateField
           label={t('stays.form.startDate')}

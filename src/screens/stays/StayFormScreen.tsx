@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
@@ -28,6 +28,7 @@ export function StayFormScreen({
   const { stay, control, ...form } = useStayForm(route.params);
   const country = useController({ control, name: 'countryCode' });
   const countryCode = country.field.value;
+  const scrollRef = useRef<ScrollView>(null);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   function confirmDeletion(): void {
@@ -38,6 +39,7 @@ export function StayFormScreen({
   return (
     <Screen
       title={t(stay ? 'stays.form.editTitle' : 'stays.form.addTitle')}
+      scrollRef={scrollRef}
       headerAction={
         stay && (
           <IconButton
@@ -63,7 +65,12 @@ export function StayFormScreen({
         onChange={country.field.onChange}
       />
       <CityField control={control} countryCode={countryCode} />
-      <StayDateFields control={control} />
+      <StayDateFields
+        control={control}
+        onScrollRequest={y =>
+          scrollRef.current?.scrollTo({ y, animated: false })
+        }
+      />
       <FormTextField
         control={control}
         name="accommodation"
