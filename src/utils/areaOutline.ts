@@ -4,6 +4,7 @@ import type { Coordinates } from './coordinates';
 
 /** Smaller rings are drawn unchanged. */
 const MIN_SIMPLIFIED_VERTEX_COUNT = 16;
+const LABEL_HEIGHT_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 
 const simplifiedShapes = new WeakMap<
   AreaShape,
@@ -42,11 +43,10 @@ export function simplifyShape(shape: AreaShape, tolerance: number): AreaShape {
   return entry.shape;
 }
 
-/** The middle of the widest interior segment at the central latitude. It is never in a hole. */
-export function findLabelPoint(shape: AreaShape): Coordinates {
-  const center = getBoundsCenter(shape.bounds);
-  const crossings = listEdgeCrossings(shape, center.lat);
-  let widestSegment = { west: center.lng, width: 0 };
+/** The middle of the widest interior segment at `lat`, so never in a hole. */
+function findInteriorPoint(shape: AreaShape, lat: number): Coordinates {
+  const crossings = listEdgeCrossings(shape, lat);
+  let widestSegment = { west: getBoundsCenter(shape.bounds).lng, width: 0 };
   for (let index = 0; index + 1 < crossings.length; index += 2) {
     const west = crossings[index]!;
     const width = crossings[index + 1]! - west;
@@ -55,7 +55,21 @@ export function findLabelPoint(shape: AreaShape): Coordinates {
     }
   }
   return {
-    lat: center.lat,
+    lat,
     lng: alignLongitude(widestSegment.west + widestSegment.width / 2, 0),
   };
+}
+
+/** The most central interior point that passes `isFree`, or undefined. */
+export function findLabelPoint(
+  shape: AreaShape,
+  isFree: (point: Coordinates) => boolean,
+): Coordinates | undefined {
+  const { south, north } = shape.bounds;
+  for (const fraction of LABEL_HEIGHT_FRACTIONS) {
+    const point = findInteriorPoint(shape, south + (north - south) * fraction);
+    if (isFree(point)) {
+      return point;
+    }
+  }
 }

@@ -19,7 +19,8 @@ const MAX_AREA_LABEL_COUNT = 12;
 const SPARSE_CLUSTER_RADIUS = 0.08;
 const DENSE_CLUSTER_RADIUS = 0.18;
 const OUTLINE_TOLERANCE = 0.005;
-const MIN_LABELLED_AREA_WIDTH = 0.22;
+const LABEL_WIDTH = 0.15;
+const LABEL_HEIGHT = 0.07;
 
 /** The longitude span of `viewport`, rounded to a zoom step so that panning does not change it. */
 export function getZoomSpan({ west, east }: Bounds): number {
@@ -55,26 +56,42 @@ export function getOutlineTolerance(zoomSpan: number): number {
   return zoomSpan * OUTLINE_TOLERANCE;
 }
 
-export interface AreaLabel {
+interface AreaLabelPosition {
   area: AreaRead;
   point: Coordinates;
 }
 
-/** Labels for the `areas` that are wide enough to hold one, highest level first. */
-export function listAreaLabels(
+/** Positions labels, highest level first, in the `areas` that have room for one beside `pins`. */
+export function positionAreaLabels(
   areas: AreaRead[],
+  pins: Coordinates[],
   zoomSpan: number,
-): AreaLabel[] {
-  return areas
-    .flatMap(area => {
-      const shape = getAreaShape(area);
-      const isLabelled =
-        shape &&
-        shape.bounds.east - shape.bounds.west >=
-          zoomSpan * MIN_LABELLED_AREA_WIDTH;
-      return isLabelled ? { area, shape } : [];
-    })
-    .sort((first, second) => second.area.level - first.area.level)
-    .slice(0, MAX_AREA_LABEL_COUNT)
-    .map(({ area, shape }) => ({ area, point: findLabelPoint(shape) }));
+): AreaLabelPosition[] {
+  const labels: AreaLabelPosition[] = [];
+  const occupiedPoints = [...pins];
+  const width = zoomSpan * LABEL_WIDTH;
+
+  function isFree({ lat, lng }: Coordinates): boolean {
+    const height = zoomSpan * LABEL_HEIGHT * getLongitudeScale(lat);
+    return occupiedPoints.every(
+      point =>
+        Math.abs(point.lng - lng) > width || Math.abs(point.lat - lat) > height,
+    );
+  }
+
+  for (const area of [...areas].sort(
+    (first, second) => second.level - first.level,
+  )) {
+    const shape = getAreaShape(area);
+    const hasRoom = shape && shape.bounds.east - shape.bounds.west >= width;
+    const point =
+      hasRoom &&
+      labels.length < MAX_AREA_LABEL_COUNT &&
+      findLabelPoint(shape, isFree);
+    if (point) {
+      labels.push({ area, point });
+      occupiedPoints.push(point);
+    }
+  }
+  return labels;
 }

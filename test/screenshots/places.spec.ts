@@ -1,11 +1,22 @@
 import { expect, test } from '../e2e/support/fixtures';
-import { getFeatureButton, LODWAR, LONGIDO, openMap, openNearestHospital, openPlaces, waitForBasemap } from '../e2e/support/places';
+import {
+  getFeatureButton,
+  LODWAR,
+  LONGIDO,
+  openMap,
+  openNearestHospital,
+  openPlaces,
+  waitForBasemap,
+} from '../e2e/support/places';
 import { captureScreen } from './captureScreen';
 
 const LOCATION_DENIED = { permissions: { location: 'requestable' } };
 
 async function captureSheet(phone, name) {
-  await expect(phone.page.getByRole('dialog')).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+  await expect(phone.page.getByRole('dialog')).toHaveCSS(
+    'transform',
+    'matrix(1, 0, 0, 1, 0, 0)',
+  );
   await captureScreen(phone.page, name);
 }
 
@@ -14,14 +25,18 @@ async function closeSheet(phone) {
 }
 
 async function captureHospitalState(phone, state) {
-  await expect(phone.getHeading(phone.t(`places.hospital.${state}.title`))).toBeVisible();
+  await expect(
+    phone.getHeading(phone.t(`places.hospital.${state}.title`)),
+  ).toBeVisible();
   await captureScreen(phone.page, `hospital-${state}`);
 }
 
 test('the map and its sheets', async ({ page, phone, scenario }) => {
   await phone.openSignedIn(scenario.session);
   await openMap(phone);
-  await expect(getFeatureButton(phone, 'Northwind Nairobi office')).toBeVisible();
+  await expect(
+    getFeatureButton(phone, 'Northwind Nairobi office'),
+  ).toBeVisible();
   await captureScreen(page, 'map');
 
   for (const [featureName, screenshotName] of [
@@ -51,7 +66,9 @@ test('the list of places', async ({ page, phone, scenario }) => {
   await expect(getFeatureButton(phone, 'Parkside Hospital')).toBeVisible();
   await captureScreen(page, 'places');
 
-  await page.getByRole('radio', { name: phone.t('places.filter.areas') }).click();
+  await page
+    .getByRole('radio', { name: phone.t('places.filter.areas') })
+    .click();
   await captureScreen(page, 'places-areas');
 
   await page.getByRole('searchbox').fill('airport');
@@ -65,7 +82,11 @@ test('the list of places', async ({ page, phone, scenario }) => {
   await captureScreen(page, 'places-no-maps-app');
 });
 
-test('the map tab without a Maps key, offline', async ({ page, phone, scenario }) => {
+test('the map tab without a Maps key, offline', async ({
+  page,
+  phone,
+  scenario,
+}) => {
   await phone.openSignedIn(scenario.session, { hasMapsKey: false });
   await page.getByRole('tab', { name: phone.t('common.tabs.map') }).click();
   await expect(getFeatureButton(phone, 'Parkside Hospital')).toBeVisible();
@@ -73,7 +94,11 @@ test('the map tab without a Maps key, offline', async ({ page, phone, scenario }
   await captureScreen(page, 'map-unavailable');
 });
 
-test('the nearest hospital as the traveller moves', async ({ page, phone, scenario }) => {
+test('the nearest hospital as the traveller moves', async ({
+  page,
+  phone,
+  scenario,
+}) => {
   await phone.openSignedIn(scenario.session);
   await openNearestHospital(phone);
   await waitForBasemap(phone);
@@ -85,14 +110,22 @@ test('the nearest hospital as the traveller moves', async ({ page, phone, scenar
   await captureHospitalState(phone, 'noneNearby');
 });
 
-test('the nearest hospital across a border', async ({ page, phone, scenario }) => {
+test('the nearest hospital across a border', async ({
+  page,
+  phone,
+  scenario,
+}) => {
   await phone.openSignedIn(scenario.session, { position: LONGIDO });
   await openNearestHospital(phone);
   await waitForBasemap(phone);
   await captureScreen(page, 'hospital-border');
 });
 
-test('the nearest hospital from the stay', async ({ page, phone, scenario }) => {
+test('the nearest hospital from the stay', async ({
+  page,
+  phone,
+  scenario,
+}) => {
   await phone.openSignedIn(scenario.session, LOCATION_DENIED);
   await openNearestHospital(phone);
   await waitForBasemap(phone);
@@ -100,7 +133,9 @@ test('the nearest hospital from the stay', async ({ page, phone, scenario }) => 
 });
 
 test('no position and no stay', async ({ page, phone, scenario, database }) => {
-  await database.query('DELETE FROM stays WHERE user_id = $1', [scenario.session.user.id]);
+  await database.query('DELETE FROM stays WHERE user_id = $1', [
+    scenario.session.user.id,
+  ]);
   await phone.openSignedIn(scenario.session, LOCATION_DENIED);
   await openNearestHospital(phone);
   await captureHospitalState(phone, 'noOrigin');

@@ -37,7 +37,7 @@ function drawLabel(
   const fontSize =
     (city.population >= LARGE_CITY_POPULATION ? 13 : 11) + (isCityZoom ? 3 : 0);
   // At city zoom the name stays clear of a pin on the city's centre.
-  const textY = y + (isCityZoom ? 56 : 16);
+  const textY = y + (isCityZoom ? 48 : 16);
   context.font = `600 ${fontSize}px 'Inter Variable', sans-serif`;
   context.textAlign = 'center';
   context.lineWidth = 4;

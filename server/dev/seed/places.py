@@ -141,7 +141,7 @@ COMPANY_PLACES = [
         "KE",
         PlaceType.OTHER,
         "Northwind equipment depot",
-        (-1.27, 36.853),
+        (-1.268, 36.853),
         "Gate 2, Twelfth Street, Nairobi",
         "+44 20 7946 0127",
         "Daylight visits only, with a company driver.",

@@ -18,7 +18,7 @@ import {
   getDrawnBounds,
   getOutlineTolerance,
   getZoomSpan,
-  listAreaLabels,
+  positionAreaLabels,
 } from '../../utils/mapScene';
 import { buildAreaPolygons } from './areaPolygons';
 import {
@@ -82,10 +82,7 @@ export function FeatureMap({
 
   const context = { t, selectedId, onFeaturePress: onSelect, onClusterPress };
   const selectedPlace = places.find(place => place.id === selectedId);
-  const markers = [
-    ...listAreaLabels(drawnAreas, zoomSpan).map(({ area, point }) =>
-      buildAreaLabelMarker(context, area, point),
-    ),
+  const pinMarkers = [
     ...clusters
       .filter(cluster => isPointInBounds(cluster.anchor, drawnBounds))
       .map(cluster => buildClusterMarker(context, cluster)),
@@ -94,13 +91,18 @@ export function FeatureMap({
     position &&
       buildPositionMarker(t, position, isPositionStale(position, now)),
   ].filter(marker => !!marker);
+  const labelMarkers = positionAreaLabels(
+    drawnAreas,
+    pinMarkers.map(marker => marker.coordinates),
+    zoomSpan,
+  ).map(({ area, point }) => buildAreaLabelMarker(context, area, point));
 
   return (
     <MapView
       isInteractive
       frame={frame}
       insets={insets}
-      markers={markers}
+      markers={[...labelMarkers, ...pinMarkers]}
       polygons={polygons}
       polylines={NO_POLYLINES}
       isDark={isDark}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TONES, type Tone } from '../../theme/colors';
@@ -28,8 +28,17 @@ export function FilterChips({
   onSelect,
 }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (selectedFilter === 'all') {
+      scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    }
+  }, [selectedFilter]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('places.filterLabel')}

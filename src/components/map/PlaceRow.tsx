@@ -8,6 +8,8 @@ import { selectCountryAreas } from '../../store/selectors/contentSelectors';
 import { openDirections } from '../../store/thunks/directionsThunks';
 import { spacing } from '../../theme/metrics';
 import { findAreasAtPoint } from '../../utils/areaGeometry';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -38,9 +40,17 @@ export function PlaceRow({
         <ListRow
           leading={<IconTile {...PLACE_APPEARANCES[place.type]} />}
           title={place.name}
-          subtitle={[...details, isInArea && t('places.sheet.inArea')]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={details.filter(Boolean).join(' · ')}
+          trailing={
+            isInArea && (
+              <View style={styles.warning}>
+                <Icon name="shield-alert" size={14} color="warningText" />
+                <AppText variant="captionStrong" color="warningText">
+                  {t('places.sheet.inArea')}
+                </AppText>
+              </View>
+            )
+          }
           hasChevron={false}
           onPress={onPress}
         />
@@ -57,5 +67,11 @@ export function PlaceRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  warning: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   summary: { flex: 1, marginRight: -spacing.md },
 });

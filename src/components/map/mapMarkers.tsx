@@ -6,7 +6,7 @@ import type { Coordinates } from '../../utils/coordinates';
 import { getStayName, type LocatedStay } from '../../utils/distanceOrigin';
 import type { MapFeature } from '../../utils/mapFeatures';
 import type { PlaceCluster } from '../../utils/placeClusters';
-import { RiskBadge } from '../common/RiskBadge';
+import { AreaLabel } from './AreaLabel';
 import { formatRiskLabel } from './areaText';
 import { ClusterPin } from './ClusterPin';
 import { MapPin, type MapPinProps } from './MapPin';
@@ -100,7 +100,7 @@ export function buildAreaLabelMarker(
   return {
     key: `${area.id}:${formatRiskLabel(t, area.level)}`,
     coordinates,
-    content: <RiskBadge level={area.level} />,
+    content: <AreaLabel level={area.level} />,
     accessibilityLabel: `${area.label}, ${formatRiskLabel(t, area.level)}`,
     zIndex: Z_INDEXES.areaLabel,
     onPress: () => onFeaturePress(area),

@@ -6,12 +6,16 @@ export const LODWAR = { lat: 3.1191, lng: 35.5973 };
 export const LONGIDO = { lat: -2.7322, lng: 36.6977 };
 
 export async function openMap(phone: PhoneDriver) {
-  await phone.page.getByRole('tab', { name: phone.t('common.tabs.map') }).click();
+  await phone.page
+    .getByRole('tab', { name: phone.t('common.tabs.map') })
+    .click();
   await waitForBasemap(phone);
 }
 
 export async function waitForBasemap(phone: PhoneDriver) {
-  await expect(phone.page.locator('.map-basemap[data-loaded=true]:visible')).toBeVisible();
+  await expect(
+    phone.page.locator('.map-basemap[data-loaded=true]:visible'),
+  ).toBeVisible();
 }
 
 export async function openPlaces(phone: PhoneDriver) {
