@@ -4,6 +4,7 @@ import {
   getCountryName,
   listAllCountryNames,
 } from './countryNames';
+import { normalizeSearchText } from './searchText';
 
 /** A shorter query matches only the displayed name, so that every result is self-explanatory. */
 const MIN_BROAD_QUERY_LENGTH = 3;
@@ -27,27 +28,15 @@ const MATCHERS: ((entry: SearchEntry, query: string) => boolean)[] = [
     query.length >= MIN_BROAD_QUERY_LENGTH && displayName.includes(query),
 ];
 
-/** Removes case, accents and punctuation: "Côte d’Ivoire" gives "cote divoire". */
-function normalizeName(name: string): string {
-  return name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.'’]/g, '')
-    .replace(/ß/g, 'ss')
-    .replace(/&/g, ' and ')
-    .replace(/[\s,()-]+/g, ' ')
-    .trim();
-}
-
 function createSearchEntry(
   countryCode: string,
   language: Language,
 ): SearchEntry {
-  const names = listAllCountryNames(countryCode).map(normalizeName);
+  const names = listAllCountryNames(countryCode).map(normalizeSearchText);
   const abbreviatedNames = names.map(name => name.replace(/^saint /, 'st '));
   return {
     countryCode,
-    displayName: normalizeName(getCountryName(countryCode, language)),
+    displayName: normalizeSearchText(getCountryName(countryCode, language)),
     allNames: [...new Set([...names, ...abbreviatedNames])],
   };
 }
@@ -63,7 +52,7 @@ function getSearchIndex(language: Language): SearchEntry[] {
 
 /** The codes that match `text`, best first and then by name. A blank `text` gives every country. */
 export function searchCountries(text: string, language: Language): string[] {
-  const query = normalizeName(text);
+  const query = normalizeSearchText(text);
   const index = getSearchIndex(language);
   const matches = MATCHERS.flatMap(isMatch =>
     index.filter(entry => isMatch(entry, query)),
