@@ -148,12 +148,26 @@ function groupPolygonsByCountry(atlas: Atlas): Record<string, AtlasPolygon[]> {
   return groups;
 }
 
+function combinePolygons(atlas: Atlas, polygons: AtlasPolygon[]): MultiPolygon {
+  return {
+    type: 'MultiPolygon',
+    coordinates: polygons.map(
+      polygon => feature(atlas, polygon).geometry.coordinates,
+    ),
+  };
+}
+
 function writeOutlines(atlas: Atlas): void {
   const outlines: Record<string, string> = {};
   for (const [countryCode, polygons] of Object.entries(
     groupPolygonsByCountry(atlas),
   )) {
-    const mainland = selectMainland(merge(atlas, polygons));
+    // Merging orders rings by planar area, which is wrong for a polygon around a pole.
+    const geometry =
+      countryCode === 'AQ'
+        ? combinePolygons(atlas, polygons)
+        : merge(atlas, polygons);
+    const mainland = selectMainland(geometry);
     if (mainland.coordinates.flat(2).length >= MIN_SOURCE_VERTEX_COUNT) {
       outlines[countryCode] = createOutline(mainland);
     }

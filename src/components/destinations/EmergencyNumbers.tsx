@@ -73,7 +73,7 @@ export function EmergencyNumbers({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   narrowTile: { flexGrow: 1, flexShrink: 1, minWidth: '28%' },
-  wideTile: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  wideTile: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
   card: { flexGrow: 1, gap: 0, padding: spacing.md },
   number: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

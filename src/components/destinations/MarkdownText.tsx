@@ -10,6 +10,7 @@ import { MARKDOWN_RULES } from './markdownRules';
 /** The library's default typographer would turn "(c)" in a legal reference into "©". */
 const PARSER = MarkdownIt({ typographer: false });
 
+/** A node type that is not listed keeps the library's style. */
 function createStyles(colors: Colors): Record<string, TextStyle> {
   const cell = { ...typography.caption, flex: 1, padding: spacing.sm };
   const list = { gap: spacing.xs };
@@ -19,6 +20,7 @@ function createStyles(colors: Colors): Record<string, TextStyle> {
   };
   return {
     body: { ...typography.body, gap: spacing.md },
+    paragraph: { flexDirection: 'column' },
     heading1: typography.title,
     heading2: { ...typography.headline, fontSize: 19, fontWeight: '700' },
     heading3: { ...typography.bodyStrong, fontSize: 16 },
@@ -40,6 +42,7 @@ function createStyles(colors: Colors): Record<string, TextStyle> {
     list_item: { flexDirection: 'row', gap: spacing.sm },
     listMarker: { minWidth: spacing.lg },
     listContent: { flex: 1, gap: spacing.xs },
+    code_inline: { backgroundColor: colors.background },
     code_block: { color: colors.text },
     fence: { color: colors.text },
     hr: { height: 1, backgroundColor: colors.border },

@@ -10,10 +10,27 @@ import { useAppDispatch } from '../../store/hooks';
 import { refreshDestinations } from '../../store/thunks/destinationThunks';
 import { spacing } from '../../theme/metrics';
 
+/** Holds the query, so that a keystroke does not render the screen around it. */
+function SearchableList(): ReactElement {
+  const { t } = useTranslation();
+  const { query, setQuery, countryCodes, isFiltered } = useCountrySearch();
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t('destinations.search.label')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <DestinationList countryCodes={countryCodes} isFiltered={isFiltered} />
+    </>
+  );
+}
+
 export function DestinationsScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { query, setQuery, countryCodes, isFiltered } = useCountrySearch();
 
   useFocusEffect(
     useCallback(() => {
@@ -23,14 +40,7 @@ export function DestinationsScreen(): ReactElement {
 
   return (
     <Screen title={t('common.tabs.destinations')} isTab isScrollable={false}>
-      <View style={styles.search}>
-        <SearchField
-          label={t('destinations.search.label')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      <DestinationList countryCodes={countryCodes} isFiltered={isFiltered} />
+      <SearchableList />
     </Screen>
   );
 }
