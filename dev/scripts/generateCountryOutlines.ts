@@ -39,6 +39,8 @@ const CODES_BY_NAME: Record<string, string> = {
   'N. Cyprus': 'CY',
   Somaliland: 'SO',
 };
+/** The atlas draws the line of control between these two, not the border that the app uses. */
+const OMITTED_COUNTRY_CODES = ['EH', 'MA'];
 const SIMFEROPOL: Point = [34.11, 44.96];
 
 function measureDistanceToLine(
@@ -83,6 +85,14 @@ function formatRing(ring: Point[]): string {
   return `M${start}l${offsets.join(' ')}z`.replaceAll(' -', '-');
 }
 
+/** How far from the mainland a part may lie, in mainland widths. Larger parts may lie farther. */
+function getMaxRelativeDistance(areaRatio: number): number {
+  if (areaRatio > 0.2) {
+    return 6;
+  }
+  return areaRatio > 0.02 ? 2.5 : 1.4;
+}
+
 /** Drops overseas parts and remote islets, which would shrink the mainland in the view box. */
 function selectMainland(geometry: MultiPolygon): MultiPolygon {
   const parts = geometry.coordinates
@@ -99,10 +109,9 @@ function selectMainland(geometry: MultiPolygon): MultiPolygon {
     .sort((first, second) => second.area - first.area);
   const nearbyParts = parts.filter(part => {
     const largest = parts[0]!;
-    const isMajorIsland = part.area > largest.area / 5;
     return (
       geoDistance(part.centroid, largest.centroid) <
-      Math.sqrt(largest.area) * (isMajorIsland ? 6 : 1.4)
+      Math.sqrt(largest.area) * getMaxRelativeDistance(part.area / largest.area)
     );
   });
   return {
@@ -140,7 +149,7 @@ function groupPolygonsByCountry(atlas: Atlas): Record<string, AtlasPolygon[]> {
       const isCrimea =
         atlasCode === 'RU' && geoContains(feature(atlas, polygon), SIMFEROPOL);
       const countryCode = isCrimea ? 'UA' : atlasCode;
-      if (countryCode) {
+      if (countryCode && !OMITTED_COUNTRY_CODES.includes(countryCode)) {
         (groups[countryCode] ??= []).push(polygon);
       }
     }
@@ -148,26 +157,12 @@ function groupPolygonsByCountry(atlas: Atlas): Record<string, AtlasPolygon[]> {
   return groups;
 }
 
-function combinePolygons(atlas: Atlas, polygons: AtlasPolygon[]): MultiPolygon {
-  return {
-    type: 'MultiPolygon',
-    coordinates: polygons.map(
-      polygon => feature(atlas, polygon).geometry.coordinates,
-    ),
-  };
-}
-
 function writeOutlines(atlas: Atlas): void {
   const outlines: Record<string, string> = {};
   for (const [countryCode, polygons] of Object.entries(
     groupPolygonsByCountry(atlas),
   )) {
-    // Merging orders rings by planar area, which is wrong for a polygon around a pole.
-    const geometry =
-      countryCode === 'AQ'
-        ? combinePolygons(atlas, polygons)
-        : merge(atlas, polygons);
-    const mainland = selectMainland(geometry);
+    const mainland = selectMainland(merge(atlas, polygons));
     if (mainland.coordinates.flat(2).length >= MIN_SOURCE_VERTEX_COUNT) {
       outlines[countryCode] = createOutline(mainland);
     }

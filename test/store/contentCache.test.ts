@@ -65,9 +65,12 @@ function listContentKeys() {
 }
 
 function receiveKenyaStay(startDate, endDate) {
-  return staysReceived([
-    { id: 'stay', countryCode: 'KE', city: 'Nairobi', startDate, endDate },
-  ]);
+  return staysReceived({
+    items: [
+      { id: 'stay', countryCode: 'KE', city: 'Nairobi', startDate, endDate },
+    ],
+    fetchedAt: Date.now(),
+  });
 }
 
 function receiveKenyaPosition() {

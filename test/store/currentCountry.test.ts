@@ -17,7 +17,9 @@ async function findCurrentCountry(
   stays = [MEXICO_STAY],
 ) {
   const phone = await startSignedInPhone({ position: null });
-  await phone.dispatchAction(staysReceived(stays));
+  await phone.dispatchAction(
+    staysReceived({ items: stays, fetchedAt: Date.now() }),
+  );
   await phone.dispatchAction(
     positionReceived({
       lat: -1.2864,

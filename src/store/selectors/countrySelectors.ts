@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { format } from 'date-fns/format';
 import type { Position } from '../../services/LocationService';
+import { formatCalendarDate } from '../../utils/calendarDate';
 import { findCountryCode } from '../../utils/countryLookup';
 import { HOUR_MS } from '../../utils/time';
 import { selectSavedCountryCodes } from '../slices/countriesSlice';
@@ -57,7 +57,7 @@ export function selectCurrentCountry(
 
 /** The current and upcoming stays at time `now`, earliest start first. */
 export const selectUnfinishedStays = createSelector(
-  [selectStays, (_state: RootState, now: number) => format(now, 'yyyy-MM-dd')],
+  [selectStays, (_state: RootState, now: number) => formatCalendarDate(now)],
   (stays, today) =>
     stays
       .filter(stay => stay.endDate >= today)
