@@ -109,6 +109,7 @@ test('the history shows a day on a map and can be deleted', async ({
   await pressRow(phone, 'Tracking history 16 positions');
   await expect(page.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
   await expect(page.locator('.map-polyline')).toBeVisible();
+  await expect(phone.getText('Near Nairobi · 3 positions')).toBeVisible();
 
   await phone.getButton('Delete history').click();
   await phone.getButton('Delete').click();

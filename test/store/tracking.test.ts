@@ -304,6 +304,7 @@ describe('status', () => {
   test.each([
     ['sharing', {}],
     ['waiting', { isAirplaneMode: true }],
+    ['waiting', { isAirplaneMode: true, position: null }],
     ['locating', { position: null }],
     ['approximate', { isLocationPrecise: false }],
     ['servicesOff', { isLocationEnabled: false }],

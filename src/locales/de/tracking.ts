@@ -53,12 +53,11 @@ export const tracking = {
     frequency: {
       title: 'Was geteilt wird',
       detail:
-        'Ihre Position alle 15 Minuten oder 500 Meter, auch wenn die App geschlossen ist oder nicht genutzt wird.',
+        'Ihre Position alle 15 Minuten oder 500 Meter, auch bei geschlossener App.',
     },
     retention: {
       title: '30 Tage gespeichert',
-      detail:
-        'Danach wird sie gelöscht. Sie können schon vorher ausschalten oder den Verlauf löschen.',
+      detail: 'Danach wird sie gelöscht, auf Wunsch auch früher.',
     },
     confirm: 'Teilen starten',
     decline: 'Jetzt nicht',

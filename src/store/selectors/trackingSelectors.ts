@@ -73,7 +73,7 @@ export function selectTrackingStatus(
   if (isBlockingProblem(problem)) {
     return problem;
   }
-  if (selectWaitingPointCount(state) > 0) {
+  if (state.tracking.hasUploadFailed && selectHasPendingUpload(state)) {
     return 'waiting';
   }
   const sharedAgeMs = now - (selectLastSharedAt(state) ?? 0);

@@ -26,7 +26,7 @@ export async function startSharing(phone: PhoneDriver) {
 }
 
 export async function openSettings(phone: PhoneDriver) {
-  await phone.getButton(phone.t('settings.title')).click();
+  await phone.getButton(phone.t('home.settings')).click();
 }
 
 export async function pressRow(phone: PhoneDriver, title: string) {
@@ -45,6 +45,7 @@ export async function uploadHistory(
       lng,
       accuracyM: 12,
       reason: 'tracking',
+      countryCode: 'KE',
       recordedAt: new Date(
         new Date().setHours(12, 0) -
           dayOffset * DAY_MS -
