@@ -6,9 +6,7 @@ import { formatDuration } from '../../utils/formatDuration';
 import { MINUTE_MS } from '../../utils/time';
 import { Chip } from '../common/Chip';
 
-const DURATIONS_MS = [30, 60, 120, 240, 480].map(
-  minutes => minutes * MINUTE_MS,
-);
+const DURATIONS_MS = [30, 60, 180, 360].map(minutes => minutes * MINUTE_MS);
 
 interface DurationChipsProps {
   selectedMs: number | null;

@@ -126,7 +126,7 @@ export const extras = {
     title: 'Testalarm',
     badge: 'Nur ein Test · niemand wird alarmiert',
     button: 'Test',
-    repeat: 'Wiederholen',
+    repeat: 'Nochmal',
     done: 'Fertig',
     confirmation: {
       title: 'Testalarm senden?',
