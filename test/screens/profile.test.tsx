@@ -16,7 +16,7 @@ async function openProfileSetup() {
 async function openEditProfile() {
   const phone = await startSignedInPhone();
   await renderApp(phone);
-  await pressButton('Settings');
+  await pressButton(/^Settings/);
   await pressButton(/Edit profile/);
   return phone;
 }

@@ -124,6 +124,26 @@ test('access that ends during an alert', async ({
   );
 });
 
+test('a postponed profile, edited offline', async ({ phone, scenario }) => {
+  const user = { ...scenario.session.user, mobile: null };
+  await phone.openSignedIn(
+    { ...scenario.session, user },
+    { isAirplaneMode: true },
+  );
+  await pressButton(phone, 'registration.profile.later');
+  await captureWhenShown(phone, 'profile.reminder', 'reminder');
+
+  const editButton = phone.getButton(
+    new RegExp(phone.t('settings.editProfile')),
+  );
+  await phone.getButton(new RegExp(`^${phone.t('settings.title')}`)).click();
+  await editButton.click();
+  await getField(phone, 'profile.mobile').fill('070 174 06 12');
+  await pressButton(phone, 'common.save');
+  await editButton.click();
+  await captureWhenShown(phone, 'profile.queued', 'edit-profile');
+});
+
 test('the invitation mail', async ({ page, scenario, officerApi }) => {
   const email = `nora@${scenario.emailDomain}`;
   await inviteAddress(officerApi, email);

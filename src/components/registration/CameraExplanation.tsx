@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { StepHeading } from './StepHeading';
 import { StepScreen } from './StepScreen';
 
 interface CameraExplanationProps {
@@ -15,6 +17,9 @@ export function CameraExplanation({
 }: CameraExplanationProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
+  const title = t('registration.scanner.explanationTitle');
+  const message = t('registration.scanner.explanation');
   return (
     <StepScreen
       stepNumber={1}
@@ -35,11 +40,11 @@ export function CameraExplanation({
         </>
       }
     >
-      <EmptyState
-        icon="qrcode-scan"
-        title={t('registration.scanner.explanationTitle')}
-        message={t('registration.scanner.explanation')}
-      />
+      {isShortScreen ? (
+        <StepHeading title={title}>{message}</StepHeading>
+      ) : (
+        <EmptyState icon="qrcode-scan" title={title} message={message} />
+      )}
     </StepScreen>
   );
 }

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { HeroScreen } from '../common/HeroScreen';
 import { IconButton } from '../common/IconButton';
 
 const STEP_COUNT = 3;
-const MIN_HEIGHT_FOR_LARGE_TITLE = 700;
 
 export interface StepHeader {
   stepNumber?: number;
@@ -35,7 +34,7 @@ export function StepScreen({
 }: StepScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTitleLarge = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_LARGE_TITLE;
+  const isTitleLarge = !useIsShortScreen();
   const hero = (
     <>
       <View style={[styles.bar, isTitleLarge && styles.spacedBar]}>

@@ -2,28 +2,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Globe } from './Globe';
 
-/** The height that the rest of the screen needs. The sheet covers what is left of the globe. */
-const RESERVED_HEIGHT = 590;
-const MIN_VISIBLE_HEIGHT = 56;
+/** The heights that the rest of the screen needs. */
+const RESERVED_HEIGHTS = { regular: 590, shortScreen: 520, message: 640 };
+/** The sheet covers the rest of the globe. */
+const VISIBLE_GLOBE_FRACTION = 0.74;
+const MIN_GLOBE_SIZE = 120;
 const MAX_GLOBE_SIZE = 420;
 
 interface WelcomeHeroProps {
-  isCompact: boolean;
+  /** Whether the sheet explains an ended session. */
+  hasMessage: boolean;
 }
 
-export function WelcomeHero({ isCompact }: WelcomeHeroProps): ReactElement {
+export function WelcomeHero({ hasMessage }: WelcomeHeroProps): ReactElement {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
-  const size = Math.min(frame.width - 2 * spacing.xl, MAX_GLOBE_SIZE);
-  const availableHeight = Math.min(frame.height - RESERVED_HEIGHT, size * 0.76);
-  const height = isCompact
-    ? Math.max(availableHeight * 0.8, 0)
-    : Math.max(availableHeight, MIN_VISIBLE_HEIGHT);
+  const layout = useIsShortScreen() ? 'shortScreen' : 'regular';
+  const availableHeight =
+    frame.height - RESERVED_HEIGHTS[hasMessage ? 'message' : layout];
+  const size = Math.min(
+    frame.width - 2 * spacing.xl,
+    availableHeight / VISIBLE_GLOBE_FRACTION,
+    MAX_GLOBE_SIZE,
+  );
+  const height = size * VISIBLE_GLOBE_FRACTION;
   return (
     <>
       <View style={styles.brand}>
@@ -32,7 +40,7 @@ export function WelcomeHero({ isCompact }: WelcomeHeroProps): ReactElement {
           {t('common.appName')}
         </AppText>
       </View>
-      {height > 0 && (
+      {size >= MIN_GLOBE_SIZE && (
         <View aria-hidden style={{ height }}>
           <View style={styles.globe}>
             <Globe size={size} />

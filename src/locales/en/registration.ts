@@ -30,7 +30,7 @@ export const registration = {
     client_inactive: {
       title: 'Your access has ended',
       message:
-        '{{clientName}} no longer provides Havenline. This phone no longer shares your location or gets warnings. Ask your employer who assists you now.',
+        '{{clientName}} no longer provides Havenline. This phone no longer shares your location or gets warnings.',
     },
   },
   interruptedAlert: {
@@ -70,7 +70,7 @@ export const registration = {
   manual: {
     title: 'Enter your code',
     message:
-      'You find it below the QR code in your invitation e-mail. The whole link works too.',
+      'You find it below the QR code in your invitation. The whole link works too.',
     label: 'Registration code',
     paste: 'Paste',
     malformed:

@@ -7,6 +7,7 @@ import { HeroScreen } from '../../components/common/HeroScreen';
 import { FactRow } from '../../components/registration/FactRow';
 import { SessionEndMessage } from '../../components/registration/SessionEndMessage';
 import { WelcomeHero } from '../../components/registration/WelcomeHero';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -27,6 +28,7 @@ export function WelcomeScreen({
 }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const titleVariant = useIsShortScreen() ? 'title' : 'display';
   const endReason = useAppSelector(selectSessionEndReason);
   const linkedCode = useAppSelector(selectLinkedInvitationCode);
 
@@ -40,7 +42,7 @@ export function WelcomeScreen({
 
   return (
     <HeroScreen
-      hero={<WelcomeHero isCompact={endReason !== null} />}
+      hero={<WelcomeHero hasMessage={endReason !== null} />}
       sheetColor="surface"
       footer={
         <>
@@ -63,7 +65,7 @@ export function WelcomeScreen({
         <SessionEndMessage reason={endReason} />
       ) : (
         <>
-          <AppText role="heading" variant="display" style={styles.title}>
+          <AppText role="heading" variant={titleVariant} style={styles.title}>
             {t('registration.welcome.title')}
           </AppText>
           {ACCESS_RULES.map(({ name, icon }) => (
