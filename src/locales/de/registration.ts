@@ -30,7 +30,7 @@ export const registration = {
     client_inactive: {
       title: 'Ihr Zugang ist beendet',
       message:
-        '{{clientName}} bietet Havenline nicht mehr an. Dieses Telefon teilt keinen Standort mehr und erhält keine Warnungen.',
+        '{{clientName}} bietet Havenline nicht mehr an. Standortfreigabe und Warnungen sind beendet.',
     },
   },
   interruptedAlert: {
