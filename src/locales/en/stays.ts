@@ -61,7 +61,8 @@ export const stays = {
     },
     delete: {
       title: 'This stay was not deleted',
-      message: 'Your security team can still see it. Delete it again or keep it.',
+      message:
+        'Your security team can still see it. Delete it again or keep it.',
       discard: 'Keep this stay',
     },
     limitReached:
