@@ -19,7 +19,7 @@ const MAX_AREA_LABEL_COUNT = 12;
 const SPARSE_CLUSTER_RADIUS = 0.08;
 const DENSE_CLUSTER_RADIUS = 0.18;
 const OUTLINE_TOLERANCE = 0.005;
-const LABEL_WIDTH = 0.15;
+const LABEL_WIDTH = 0.13;
 const LABEL_HEIGHT = 0.07;
 
 /** The longitude span of `viewport`, rounded to a zoom step so that panning does not change it. */

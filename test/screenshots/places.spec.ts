@@ -47,6 +47,7 @@ test('the map and its sheets', async ({ page, phone, scenario }) => {
     await getFeatureButton(phone, featureName).click();
     await captureSheet(phone, screenshotName);
     await closeSheet(phone);
+    await phone.getButton(phone.t('places.map.locate')).click();
   }
 
   await phone.getButton(phone.t('places.legend.title')).click();

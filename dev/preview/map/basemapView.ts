@@ -13,7 +13,7 @@ export const LIGHT_PALETTE = {
 };
 
 export const DARK_PALETTE: typeof LIGHT_PALETTE = {
-  water: '#0A1628',
+  water: '#0B2647',
   land: '#172133',
   border: '#4B5B75',
   park: '#16332F',

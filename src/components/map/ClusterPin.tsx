@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PIN_SHADOW } from '../../theme/mapColors';
 import { radii, spacing } from '../../theme/metrics';
@@ -9,7 +9,7 @@ interface ClusterPinProps {
   placeCount: number;
 }
 
-export function ClusterPin({ placeCount }: ClusterPinProps): ReactElement {
+function ClusterPinView({ placeCount }: ClusterPinProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -28,6 +28,8 @@ export function ClusterPin({ placeCount }: ClusterPinProps): ReactElement {
     </View>
   );
 }
+
+export const ClusterPin = memo(ClusterPinView);
 
 const styles = StyleSheet.create({
   pin: {

@@ -18,7 +18,8 @@ import { PLACE_APPEARANCES, STAY_ICON } from './placeAppearance';
 import { PlaceSourceLabel } from './PlaceSourceLabel';
 import { StaticMap, type StaticMapPin } from './StaticMap';
 
-const MAP_SHARE_OF_WINDOW_HEIGHT = 0.2;
+/** In a shorter window, the map would push Directions out of view. */
+const MIN_WINDOW_HEIGHT_FOR_MAP = 640;
 
 interface HospitalCardProps {
   hospital: RankedPlace;
@@ -36,7 +37,7 @@ export function HospitalCard({
 }: HospitalCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const maxHeight = useWindowDimensions().height * MAP_SHARE_OF_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
   const areas = useActiveAreas(place.countryCode);
   const pins: StaticMapPin[] = [
     {
@@ -56,14 +57,20 @@ export function HospitalCard({
   }
   return (
     <Card style={styles.card}>
-      <StaticMap
-        accessibilityLabel={t('places.hospital.mapLabel', { name: place.name })}
-        pins={pins}
-        paths={[{ id: 'line', points: [origin.point, place], isDotted: true }]}
-        areas={areas}
-        position={origin.source === 'stay' ? null : origin.point}
-        style={[styles.map, { maxHeight }]}
-      />
+      {height / fontScale >= MIN_WINDOW_HEIGHT_FOR_MAP && (
+        <StaticMap
+          accessibilityLabel={t('places.hospital.mapLabel', {
+            name: place.name,
+          })}
+          pins={pins}
+          paths={[
+            { id: 'line', points: [origin.point, place], isDotted: true },
+          ]}
+          areas={areas}
+          position={origin.source === 'stay' ? null : origin.point}
+          style={styles.map}
+        />
+      )}
       <View style={styles.body}>
         <Touchable onPress={onPress} style={styles.summary}>
           <View style={styles.titleRow}>

@@ -5,7 +5,7 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PlaceRead } from '../../api/generatedApi';
 import { useMapCamera } from '../../hooks/useMapCamera';
@@ -31,6 +31,8 @@ import { MapSummaryPanel } from './MapSummaryPanel';
 const FILTERS: PlaceFilter[] = ['all', 'hospital', 'company', 'areas'];
 const CHIP_ROW_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const INITIAL_PANEL_HEIGHT = sizes.control + 2 * spacing.md;
+/** A panel over this share of the window's height leaves no room for the chips. */
+const MAX_PANEL_SHARE_WITH_CHIPS = 0.5;
 
 interface MapBrowserProps {
   requestedCountryCode: string | undefined;
@@ -54,6 +56,8 @@ export function MapBrowser({
   const [filter, setFilter] = useState<PlaceFilter>('all');
   const [colocatedPlaces, setColocatedPlaces] = useState<PlaceRead[]>();
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
+  const hasChips =
+    panelHeight < useWindowDimensions().height * MAX_PANEL_SHARE_WITH_CHIPS;
 
   const { places, areas, stay } = content;
   const features = useMemo(
@@ -110,15 +114,20 @@ export function MapBrowser({
           position={position}
           selectedId={selectedId}
           camera={camera}
-          insets={{ top: topInset + CHIP_ROW_HEIGHT, bottom: panelHeight }}
+          insets={{
+            top: topInset + (hasChips ? CHIP_ROW_HEIGHT : 0),
+            bottom: panelHeight,
+          }}
           onSelect={selectFeature}
           onClusterPress={openCluster}
         />
-        <FilterChips
-          filters={FILTERS}
-          selectedFilter={filter}
-          onSelect={selectFilter}
-        />
+        {hasChips && (
+          <FilterChips
+            filters={FILTERS}
+            selectedFilter={filter}
+            onSelect={selectFilter}
+          />
+        )}
         {selectedFeature && (
           <FeatureSheet
             feature={selectedFeature}

@@ -25,6 +25,10 @@ export function MapControls({
   const { colors } = useTheme();
   const { isBusy, requestPosition } = useLocateAction();
   const [isLegendOpen, setIsLegendOpen] = useState(false);
+  const buttonStyle = [
+    styles.button,
+    { backgroundColor: colors.surface, borderColor: colors.border },
+  ];
 
   async function showPosition(): Promise<void> {
     const isCurrent = position && !isPositionStale(position, Date.now());
@@ -40,24 +44,22 @@ export function MapControls({
       <IconButton
         icon="information-outline"
         label={t('places.legend.title')}
-        fill="surface"
         onPress={() => setIsLegendOpen(true)}
-        style={styles.button}
+        style={buttonStyle}
       />
       {isBusy ? (
         <ActivityIndicator
           aria-label={t('places.locate.busy')}
           color={colors.link}
-          style={[styles.button, { backgroundColor: colors.surface }]}
+          style={buttonStyle}
         />
       ) : (
         <IconButton
           icon={position ? 'crosshairs-gps' : 'crosshairs-question'}
           label={t('places.map.locate')}
           color="link"
-          fill="surface"
           onPress={showPosition}
-          style={styles.button}
+          style={buttonStyle}
         />
       )}
       {isLegendOpen && <MapLegend onClose={() => setIsLegendOpen(false)} />}
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radii.pill,
+    borderWidth: 1,
     boxShadow: shadows.floating,
   },
 });

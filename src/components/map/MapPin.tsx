@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { PIN_SHADOW } from '../../theme/mapColors';
@@ -13,7 +13,7 @@ export interface MapPinProps {
   size?: keyof typeof DIAMETERS;
 }
 
-export function MapPin({
+function MapPinView({
   color,
   icon,
   size = icon ? 'regular' : 'dot',
@@ -36,6 +36,8 @@ export function MapPin({
     </View>
   );
 }
+
+export const MapPin = memo(MapPinView);
 
 const styles = StyleSheet.create({
   pin: {
