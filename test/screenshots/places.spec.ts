@@ -6,7 +6,7 @@ import {
   openMap,
   openNearestHospital,
   openPlaces,
-  waitForBasemap,
+  waitForBasemaps,
 } from '../e2e/support/places';
 import { captureScreen } from './captureScreen';
 
@@ -22,6 +22,12 @@ async function captureSheet(phone, name) {
 
 async function closeSheet(phone) {
   await phone.getButton(phone.t('common.close')).click();
+}
+
+async function captureHospital(phone, name) {
+  await expect(phone.getButton(phone.t('places.directions'))).toBeVisible();
+  await waitForBasemaps(phone);
+  await captureScreen(phone.page, name);
 }
 
 async function captureHospitalState(phone, state) {
@@ -102,8 +108,7 @@ test('the nearest hospital as the traveller moves', async ({
 }) => {
   await phone.openSignedIn(scenario.session);
   await openNearestHospital(phone);
-  await waitForBasemap(phone);
-  await captureScreen(page, 'hospital');
+  await captureHospital(phone, 'hospital');
 
   await phone.getButton(phone.t('common.back')).click();
   await phone.updateDevice({ position: LODWAR });
@@ -118,8 +123,7 @@ test('the nearest hospital across a border', async ({
 }) => {
   await phone.openSignedIn(scenario.session, { position: LONGIDO });
   await openNearestHospital(phone);
-  await waitForBasemap(phone);
-  await captureScreen(page, 'hospital-border');
+  await captureHospital(phone, 'hospital-border');
 });
 
 test('the nearest hospital from the stay', async ({
@@ -129,8 +133,7 @@ test('the nearest hospital from the stay', async ({
 }) => {
   await phone.openSignedIn(scenario.session, LOCATION_DENIED);
   await openNearestHospital(phone);
-  await waitForBasemap(phone);
-  await captureScreen(page, 'hospital-from-stay');
+  await captureHospital(phone, 'hospital-from-stay');
 });
 
 test('no position and no stay', async ({ page, phone, scenario, database }) => {

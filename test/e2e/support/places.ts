@@ -9,13 +9,14 @@ export async function openMap(phone: PhoneDriver) {
   await phone.page
     .getByRole('tab', { name: phone.t('common.tabs.map') })
     .click();
-  await waitForBasemap(phone);
+  await expect(phone.page.getByTestId('map')).toBeVisible();
+  await waitForBasemaps(phone);
 }
 
-export async function waitForBasemap(phone: PhoneDriver) {
+export async function waitForBasemaps(phone: PhoneDriver) {
   await expect(
-    phone.page.locator('.map-basemap[data-loaded=true]:visible'),
-  ).toBeVisible();
+    phone.page.locator('.map:visible:not(:has([data-loaded=true]))'),
+  ).toHaveCount(0);
 }
 
 export async function openPlaces(phone: PhoneDriver) {
