@@ -8,6 +8,7 @@ from importlib.metadata import version
 import structlog
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.routing import iter_route_contexts
 
 from havenline.core.database import open_database, open_engine
 from havenline.core.error_handlers import register_error_handlers
@@ -78,6 +79,8 @@ def create_app_from_environment() -> FastAPI:
     """The factory that each process of `havenline serve` calls."""
     configure_logging()
     app = create_app(Settings())
+    # FastAPI otherwise prepares the routes during the first request, which blocks the event loop.
+    list(iter_route_contexts(app.routes))
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
