@@ -1,0 +1,90 @@
+"""A client company with a traveller, an officer and one record of every kind."""
+
+from dataclasses import dataclass, field
+
+from havenline.clients.models import FeatureFlag
+from tests.support.api import ApiClient
+from tests.support.openapi.document import OPERATIONS, Operation
+from tests.support.openapi.encoding import send_inputs
+from tests.support.openapi.examples import build_inputs
+
+
+def get_resource_name(operation):
+    """Return "alerts" for /alerts, /alerts/{id}/cancel and /staff/alerts/{id}."""
+    return operation.path.removeprefix("/staff").split("/")[1]
+
+
+RESOURCE_NAMES = {
+    get_resource_name(operation) for operation in OPERATIONS if "{id}" in operation.path
+}
+CREATE_OPERATIONS = [
+    operation
+    for operation in OPERATIONS
+    if operation.method == "POST" and operation.path.removeprefix("/staff")[1:] in RESOURCE_NAMES
+]
+SETUP_OPERATIONS = [
+    Operation("PATCH", "/me"),
+    *CREATE_OPERATIONS,
+    Operation("POST", "/messages"),
+    Operation("POST", "/locations"),
+    Operation("PUT", "/staff/countries/{code}/risk"),
+    Operation("PUT", "/staff/countries/{code}/advice"),
+    Operation("PUT", "/staff/advice-sources/{code}"),
+]
+
+
+@dataclass
+class Tenant:
+    traveller: ApiClient
+    officer: ApiClient
+    operator: ApiClient
+    record_ids: dict = field(default_factory=dict)
+
+    def get_caller(self, operation):
+        if operation.is_for_operators:
+            return self.operator
+        return self.officer if operation.is_for_staff else self.traveller
+
+    def build_inputs(self, operation):
+        """Return a valid request that refers to the records of this tenant."""
+        user = self.traveller.account
+        known_values = {
+            "clientId": str(user.client_id),
+            "email": user.email,
+            "emails": [user.email],
+            "threadId": self.record_ids.get("threads"),
+            "userId": str(user.id),
+            "audience": {"userIds": [str(user.id)], "countryCode": None, "areaId": None},
+        }
+        if not operation.path.endswith("/cancel"):
+            known_values["cancelledAt"] = None
+        inputs = build_inputs(operation, known_values)
+        if "id" in inputs["path"]:
+            inputs["path"]["id"] = self.record_ids[get_resource_name(operation)]
+        return inputs
+
+    async def send_request(self, operation, inputs=None):
+        inputs = inputs or self.build_inputs(operation)
+        return await send_inputs(self.get_caller(operation), operation, inputs)
+
+    def is_mentioned_in(self, text):
+        user = self.traveller.account
+        # Areas belong to the provider.
+        private_ids = [value for name, value in self.record_ids.items() if name != "areas"]
+        return any(value in text for value in [*private_ids, str(user.client_id), user.email])
+
+
+async def create_tenant(factory, operator):
+    client = await factory.create_client(feature_flags=list(FeatureFlag))
+    traveller = await factory.create_traveller(client)
+    tenant = Tenant(traveller, await factory.create_officer(client), operator)
+    tenant.record_ids["travellers"] = str(traveller.account.id)
+    for operation in SETUP_OPERATIONS:
+        response = await tenant.send_request(operation)
+        assert response.is_success, f"{operation}: {response.text}"
+        record = response.json()
+        if "id" in record:
+            tenant.record_ids[get_resource_name(operation)] = record["id"]
+        if "threadId" in record:
+            tenant.record_ids["threads"] = record["threadId"]
+    return tenant
