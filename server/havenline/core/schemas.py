@@ -1,6 +1,6 @@
 """Base model and field types of the API. Each input rule is declared here once."""
 
-from datetime import UTC, datetime
+from datetime import MAXYEAR, MINYEAR, UTC, datetime
 from typing import Annotated
 
 import pycountry
@@ -45,10 +45,10 @@ def reject_nul_character(value: str) -> str:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    try:
-        return value.astimezone(UTC)
-    except OverflowError as error:
-        raise ValueError("must lie between the years 1 and 9999 in UTC") from error
+    # Date arithmetic overflows in the outermost years, and asyncpg stores their ends as infinity.
+    if not MINYEAR < value.year < MAXYEAR:
+        raise ValueError(f"must lie between the years {MINYEAR + 1} and {MAXYEAR - 1}")
+    return value.astimezone(UTC)
 
 
 def normalize_country_code(value: str) -> str:

@@ -35,6 +35,9 @@ def encode_json(document):
 
 
 def encode_file(content):
+    if isinstance(content, dict) and "markdown" in content:
+        front_matter = encode_json(content["frontMatter"])
+        return "upload.md", encode_text(f"---\n{front_matter}\n---\n{content['markdown']}")
     if isinstance(content, dict):
         return "upload.json", encode_json(content).encode()
     if isinstance(content, list):

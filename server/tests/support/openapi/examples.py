@@ -18,6 +18,7 @@ EXAMPLES_BY_NAME = {
     **dict.fromkeys(["cursor", "invitationCode"]),
     **dict.fromkeys(["latColumn", "lngColumn", "nameColumn"]),
     "holes": [],
+    "isWithdrawn": False,
     "oneTimeCode": "123456",
     "polygon": RING,
     "slug": "kenya",
@@ -53,18 +54,19 @@ def build_example(schema, known_values, name=None):
 
 
 def build_example_file(operation):
-    """Return a JSON document as a dict, or a CSV table as a list of rows."""
+    """Return a JSON or Markdown document as a dict, or a CSV table as a list of rows."""
     area = {
         "type": "Feature",
         "properties": {"name": "Eastleigh", "level": 4, "validUntil": "2100-01-01"},
         "geometry": {"type": "Polygon", "coordinates": [RING]},
     }
+    risk_fields = {"country": "KE", "level": 3, "emergencyNumbers": {"Police": "999"}}
     files_by_resource = {
         "advice": build_example(SCHEMAS["AdviceWrite"], {}),
         "areas": {"type": "FeatureCollection", "features": [area]},
         "invitations": [["email"], ["tomas@northwind.example"]],
         "places": [["name", "lat", "lng", "phone"], ["Clinic", -1.3, 36.8, "+254202845000"]],
-        "risk": build_example(SCHEMAS["RiskWrite"], {}),
+        "risk": {"frontMatter": risk_fields, "markdown": "Summary.\n\n## Security\n\nTake care."},
     }
     return files_by_resource[operation.path.split("/")[-2]]
 
