@@ -1,6 +1,6 @@
 """Base model and field types of the API. Each input rule is declared here once."""
 
-from datetime import MAXYEAR, MINYEAR, UTC, datetime
+from datetime import UTC, datetime
 from typing import Annotated
 
 import pycountry
@@ -19,6 +19,9 @@ KOSOVO_COUNTRY_CODE = "XK"
 COUNTRY_CODES = frozenset(
     [KOSOVO_COUNTRY_CODE, *(country.alpha_2 for country in pycountry.countries)]
 )
+# Date arithmetic overflows in the outermost years, and asyncpg stores their ends as infinity.
+MIN_TIMESTAMP = datetime(2, 1, 1, tzinfo=UTC)
+MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 
 
 class ApiModel(BaseModel):
@@ -45,9 +48,8 @@ def reject_nul_character(value: str) -> str:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    # Date arithmetic overflows in the outermost years, and asyncpg stores their ends as infinity.
-    if not MINYEAR < value.year < MAXYEAR:
-        raise ValueError(f"must lie between the years {MINYEAR + 1} and {MAXYEAR - 1}")
+    if not MIN_TIMESTAMP <= value < MAX_TIMESTAMP:
+        raise ValueError("must lie between the years 2 and 9998 in UTC")
     return value.astimezone(UTC)
 
 
