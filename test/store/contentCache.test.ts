@@ -232,6 +232,24 @@ describe('refreshing', () => {
     expect(getRiskCopy().data.level).toBe(5);
   });
 
+  test('a missing assessment keeps the default numbers of the country list', async () => {
+    const summary = {
+      countryCode: 'KE',
+      level: null,
+      emergencyNumbers: [{ label: 'Emergency', number: '112' }],
+    };
+    serveWithEtag(phone, '/countries', { items: [summary] });
+    phone.api.handleRoute(RISK_ROUTE, () =>
+      createErrorResponse(404, 'not_assessed'),
+    );
+    await syncAfter(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(1);
+
+    await refreshRisk();
+
+    expect(selectCountrySummary(phone.state, 'KE')).toEqual(summary);
+  });
+
   test('an assessment updates its level in the country list', async () => {
     serveCountry(phone, 'KE', { risk: buildRisk({ level: 4 }) });
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError
 from havenline.core.schemas import COUNTRY_CODES
+from havenline.destinations.default_numbers import get_default_numbers
 from havenline.destinations.models import CountryRisk, OfficialAdvice
 from havenline.destinations.schemas import (
     AdviceRead,
@@ -22,10 +23,18 @@ async def list_countries(db: AsyncSession) -> list[CountrySummary]:
     rows = await db.execute(
         select(CountryRisk.country_code, CountryRisk.level, CountryRisk.emergency_numbers)
     )
-    assessed = {row.country_code: CountrySummary.model_validate(row) for row in rows}
-    return [
-        assessed.get(code) or CountrySummary(country_code=code) for code in sorted(COUNTRY_CODES)
-    ]
+    risks = {code: (level, numbers) for code, level, numbers in rows}
+    summaries = []
+    for code in sorted(COUNTRY_CODES):
+        level, numbers = risks.get(code, (None, []))
+        summaries.append(
+            CountrySummary(
+                country_code=code,
+                level=level,
+                emergency_numbers=numbers or get_default_numbers(code),
+            )
+        )
+    return summaries
 
 
 async def get_risk(db: AsyncSession, country_code: str) -> RiskRead:

@@ -28,6 +28,15 @@ async def test_country_list_carries_level_and_emergency_numbers(operator, travel
     assert (kenya["level"], kenya["emergencyNumbers"]) == (3, build_risk()["emergencyNumbers"])
 
 
+@pytest.mark.parametrize(
+    ("country_code", "expected"), [("IS", ["112"]), ("PA", ["911"]), ("AQ", [])]
+)
+async def test_country_without_an_assessment_has_default_numbers(traveller, country_code, expected):
+    numbers = (await list_countries(traveller))[country_code]["emergencyNumbers"]
+
+    assert [entry["number"] for entry in numbers] == expected
+
+
 async def test_traveller_reads_the_assessment(operator, traveller):
     await operator.put(STAFF_PATH, build_risk())
 

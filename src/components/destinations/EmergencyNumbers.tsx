@@ -10,11 +10,12 @@ import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-/** Operators write labels as free text. These three are translated and have their own icon. */
+/** Operators write labels as free text. These are translated and have their own icon. */
 const SERVICE_ICONS = {
   police: 'police-badge',
   ambulance: 'ambulance',
   fire: 'fire-truck',
+  emergency: 'phone',
 } satisfies Record<string, IconName>;
 
 function isKnownService(name: string): name is keyof typeof SERVICE_ICONS {

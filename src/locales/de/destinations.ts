@@ -53,6 +53,7 @@ export const destinations = {
     police: 'Polizei',
     ambulance: 'Rettung',
     fire: 'Feuerwehr',
+    emergency: 'Notruf',
     call: '{{name}} anrufen, {{number}}',
     none: 'Für dieses Land liegen uns keine Notrufnummern vor. Rufen Sie im Notfall Ihre Hotline an.',
   },

@@ -50,6 +50,7 @@ export const destinations = {
     police: 'Police',
     ambulance: 'Ambulance',
     fire: 'Fire',
+    emergency: 'Emergency services',
     call: 'Call {{name}}, {{number}}',
     none: 'We have no local emergency numbers for this country. In an emergency, call your hotline.',
   },

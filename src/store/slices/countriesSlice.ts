@@ -26,7 +26,10 @@ function updateSummary(
   const summary = {
     countryCode,
     level: risk?.level ?? null,
-    emergencyNumbers: risk?.emergencyNumbers ?? [],
+    // The list has default numbers where an assessment gives none.
+    emergencyNumbers: risk?.emergencyNumbers.length
+      ? risk.emergencyNumbers
+      : (state.summaries[countryCode]?.emergencyNumbers ?? []),
   };
   if (
     JSON.stringify(summary) !== JSON.stringify(state.summaries[countryCode])

@@ -65,7 +65,7 @@ function refreshCountries(): AppThunk<Promise<void>> {
     const { data, error } = await dispatch(
       callApi('listCountries', { 'If-None-Match': getState().countries.etag }),
     );
-    if (error && error.code !== NOT_MODIFIED_ERROR.code) {
+    if (!data?.items && error?.code !== NOT_MODIFIED_ERROR.code) {
       dispatch(countriesRefreshFailed());
       return;
     }
