@@ -80,7 +80,8 @@ export function CountryPickerSheet({
           keyExtractor={String}
           ListEmptyComponent={NoCountryFound}
           initialNumToRender={12}
-          windowSize={5}
+          maxToRenderPerBatch={5}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />

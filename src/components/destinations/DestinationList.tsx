@@ -80,7 +80,8 @@ function DestinationListView({
       ListEmptyComponent={NoCountryFound}
       refreshControl={refreshControl}
       initialNumToRender={12}
-      windowSize={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}

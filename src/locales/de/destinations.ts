@@ -22,8 +22,8 @@ export const destinations = {
     removed: 'Land nicht mehr gespeichert',
   },
   status: {
-    availableOffline: 'Offline verfügbar · Stand {{time}}',
-    refreshFailed: 'Nicht aktualisiert · Stand {{time}}',
+    availableOffline: 'Offline verfügbar · Stand: {{time}}',
+    refreshFailed: 'Nicht aktualisiert · Stand: {{time}}',
     notDownloaded: 'Nicht heruntergeladen',
   },
   notCached: {
