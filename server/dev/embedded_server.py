@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager, contextmanager
 import uvicorn
 from fastapi import FastAPI
 
+from havenline.core.http_protocol import HttpProtocol
 from havenline.core.request_limits import MAX_FRAME_BYTES
 
 
@@ -24,10 +25,12 @@ async def serve_app(app: FastAPI, port: int = 0, host: str = "127.0.0.1") -> Asy
     config = uvicorn.Config(
         app,
         lifespan="off",
+        http=HttpProtocol,
         log_config=None,
         access_log=False,
         timeout_graceful_shutdown=1,
         ws_max_size=MAX_FRAME_BYTES,
+        ws_per_message_deflate=False,
     )
     server = EmbeddedServer(config)
     async with app.router.lifespan_context(app):

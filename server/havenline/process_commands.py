@@ -17,6 +17,7 @@ from havenline.core.commands import (
 )
 from havenline.core.database import open_database
 from havenline.core.database_errors import is_database_unavailable
+from havenline.core.http_protocol import HttpProtocol
 from havenline.core.logging import configure_logging
 from havenline.core.request_limits import MAX_FRAME_BYTES
 from havenline.core.settings import Settings
@@ -72,6 +73,7 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        http=HttpProtocol,
         log_config=None,
         access_log=False,
         server_header=False,
