@@ -102,7 +102,6 @@ test('the map tab without a Maps key, offline', async ({
 });
 
 test('the nearest hospital as the traveller moves', async ({
-  page,
   phone,
   scenario,
 }) => {
@@ -116,21 +115,13 @@ test('the nearest hospital as the traveller moves', async ({
   await captureHospitalState(phone, 'noneNearby');
 });
 
-test('the nearest hospital across a border', async ({
-  page,
-  phone,
-  scenario,
-}) => {
+test('the nearest hospital across a border', async ({ phone, scenario }) => {
   await phone.openSignedIn(scenario.session, { position: LONGIDO });
   await openNearestHospital(phone);
   await captureHospital(phone, 'hospital-border');
 });
 
-test('the nearest hospital from the stay', async ({
-  page,
-  phone,
-  scenario,
-}) => {
+test('the nearest hospital from the stay', async ({ phone, scenario }) => {
   await phone.openSignedIn(scenario.session, LOCATION_DENIED);
   await openNearestHospital(phone);
   await captureHospital(phone, 'hospital-from-stay');
