@@ -133,3 +133,14 @@ test('stops waiting for a fix after the timeout', async () => {
     screen.getByRole('heading', { name: 'We do not know where you are' }),
   ).toBeOnTheScreen();
 });
+
+test('"Try again" repeats a failed download', async () => {
+  const phone = await openNearestHospital({ countryCodes: [] });
+  phone.api.handleRoute('GET /countries/KE/places', () => ({
+    data: { items: [buildHospital(2)] },
+  }));
+
+  await pressButton('Try again');
+
+  expect(listHospitalNames()).toEqual(['Hospital 2']);
+});
