@@ -12,6 +12,7 @@ import { Preview } from './Preview';
 import './preview.css';
 import { PreviewCodeScanner } from './PreviewCodeScanner';
 import { createPreviewControls } from './previewControls';
+import { startTextScaling } from './textScaling';
 
 const device = createBrowserDevice();
 const services = createFakeServices(device, {
@@ -26,6 +27,7 @@ const runtime = createRuntime(services, {
   appVersion: version,
 });
 
+startTextScaling();
 window.preview = createPreviewControls(device, runtime);
 createRoot(document.getElementById('preview')!).render(
   <Preview controls={window.preview} />,

@@ -1,10 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-/** Saves build/screenshots/<project>/<name>.png and checks the screen with axe. */
-export async function captureScreen(page: Page, name: string) {
+/** Saves build/screenshots/<project>/<name>.png. */
+export async function saveScreenshot(page: Page, name: string) {
   const path = `build/screenshots/${test.info().project.name}/${name}.png`;
   await page.screenshot({ path, animations: 'disabled' });
+}
+
+/** Saves a screenshot and checks the screen with axe, which needs a running clock. */
+export async function captureScreen(page: Page, name: string) {
+  await saveScreenshot(page, name);
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()

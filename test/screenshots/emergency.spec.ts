@@ -1,6 +1,7 @@
 import { replyToLatestAlert, resolveLatestAlert } from '../e2e/support/alerts';
 import { expect, test } from '../e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { causeRenderError } from '../e2e/support/renderError';
+import { captureScreen, saveScreenshot } from './captureScreen';
 
 async function capturePhase(phone, phase) {
   await expect(
@@ -59,4 +60,74 @@ test('an alert cancelled in airplane mode', async ({
 
   await phone.updateDevice({ isAirplaneMode: false });
   await capturePhase(phone, 'cancelled');
+});
+
+test('a hold in progress', async ({ page, phone, scenario }) => {
+  await page.clock.install();
+  await phone.openSignedIn(scenario.session);
+  await phone.getButton(phone.t('emergency.button.label')).hover();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.down();
+  await page.clock.runFor(1_300);
+  await saveScreenshot(page, 'emergency-holding');
+});
+
+test('an alert without location access on a slow connection', async ({
+  page,
+  phone,
+  scenario,
+}) => {
+  // The POST stays pending until the route is removed.
+  await page.route('**/api/alerts', route =>
+    route.request().method() === 'POST' ? undefined : route.fallback(),
+  );
+  await phone.openSignedIn(scenario.session, {
+    permissions: { location: 'blocked', backgroundLocation: 'blocked' },
+  });
+  await phone.holdEmergencyButton();
+  await capturePhase(phone, 'sending');
+
+  await page.unroute('**/api/alerts');
+  await expect(phone.getHeading(phone.t('emergency.title.sent'))).toBeVisible();
+  await captureScreen(page, 'emergency-location-denied');
+});
+
+test('a cancellation that arrives late', async ({
+  phone,
+  scenario,
+  database,
+}) => {
+  await phone.openSignedIn(scenario.session);
+  await phone.holdEmergencyButton();
+  await expect(phone.getHeading(phone.t('emergency.title.sent'))).toBeVisible();
+  await database.query(
+    "UPDATE emergency_alerts SET received_at = received_at - interval '10 minutes' WHERE user_id = $1",
+    [scenario.session.user.id],
+  );
+  await phone.getButton(phone.t('emergency.cancel')).click();
+  await expect(
+    phone.getText(phone.t('emergency.summary.cancellationUnconfirmed')),
+  ).toBeVisible();
+  await capturePhase(phone, 'cancellationUnconfirmed');
+});
+
+test('an alert resolved while another screen is open', async ({
+  page,
+  phone,
+  scenario,
+  officerApi,
+}) => {
+  await phone.openSignedIn(scenario.session);
+  await phone.holdEmergencyButton();
+  await expect(phone.getHeading(phone.t('emergency.title.sent'))).toBeVisible();
+  await phone.getButton(phone.t('emergency.minimise')).click();
+  await resolveLatestAlert(officerApi);
+  await expect(phone.getText(phone.t('emergency.title.resolved')).first()).toBeVisible();
+  await captureScreen(page, 'emergency-banner-resolved');
+});
+
+test('the recovery screen', async ({ page, phone, scenario }) => {
+  await phone.openSignedIn(scenario.session);
+  await causeRenderError(phone);
+  await captureScreen(page, 'recovery');
 });

@@ -143,3 +143,30 @@ test('a test alert', async ({ phone, scenario }) => {
     'self-test-failed',
   );
 });
+
+test('a check-in timer that is due soon, then overdue', async ({
+  page,
+  phone,
+  scenario,
+}) => {
+  await page.clock.install();
+  await phone.openSignedIn(scenario.session);
+  await openTimerForm(phone);
+  await page.getByText(phone.t('extras.duration.minutes', { minutes: 30 }), { exact: true }).click();
+  await submitTimerForm(phone);
+
+  await page.clock.fastForward('26:00');
+  await captureWithText(phone, phone.t('extras.checkIn.phase.dueSoon.title'), 'check-in-due-soon');
+
+  await page.clock.fastForward('10:00');
+  await captureWithText(phone, phone.t('extras.checkIn.phase.overdue.title'), 'check-in-overdue');
+});
+
+test('a test alert that waits for a position', async ({ phone, scenario }) => {
+  await phone.openSignedIn(scenario.session);
+  await waitForCachedAreas(phone);
+  await openSelfTest(phone);
+  await phone.updateDevice({ position: null });
+  await holdTestButton(phone);
+  await captureWithText(phone, phone.t('extras.selfTest.phase.running.summary'), 'self-test-running');
+});

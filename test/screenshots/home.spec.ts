@@ -1,0 +1,23 @@
+import { expect, test } from '../e2e/support/fixtures';
+import { captureScreen } from './captureScreen';
+
+async function createTestSession(request, firstName) {
+  const { travellers } = await (await request.get('/login-api/logins')).json();
+  const { email } = travellers.find(({ name }) => name.startsWith(firstName));
+  return (await request.post(`/login-api/logins/${email}`)).json();
+}
+
+for (const firstName of ['Maya', 'Jonas']) {
+  test(`Home of the test login ${firstName}`, async ({ page, phone, request }) => {
+    const name = `home-${firstName.toLowerCase()}`;
+    await phone.openSignedIn(await createTestSession(request, firstName));
+    await expect(phone.getText(phone.t('common.risk.level3')).first()).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await captureScreen(page, `${name}-top`);
+
+    await phone.getButton(phone.t('emergency.button.label')).hover();
+    await page.mouse.wheel(0, 5_000);
+    await expect(phone.getButton(new RegExp(phone.t('services.title')))).toBeInViewport();
+    await captureScreen(page, `${name}-bottom`);
+  });
+}
