@@ -27,6 +27,11 @@ const runtime = createRuntime(services, {
   appVersion: version,
 });
 
+window.addEventListener('keydown', event => {
+  if (event.key === 'Tab') {
+    document.body.classList.add('keyboard-navigation');
+  }
+});
 startTextScaling();
 window.preview = createPreviewControls(device, runtime);
 createRoot(document.getElementById('preview')!).render(

@@ -95,3 +95,8 @@ body > div:not(#preview):empty {
       0 24px 60px #0f172a59;
   }
 }
+
+/* A Modal focuses its first control on opening. A phone draws no ring for that. */
+body:not(.keyboard-navigation) > div:not(#preview) :focus-visible {
+  outline: none;
+}

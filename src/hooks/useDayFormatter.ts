@@ -9,10 +9,10 @@ export function useDayFormatter(): (time: Date | number) => string {
   const { formatDate, formatDatePattern } = useFormatters();
   return time => {
     if (isToday(time)) {
-      return t('settings.today');
+      return t('common.today');
     }
     return isYesterday(time)
-      ? t('settings.yesterday')
+      ? t('common.yesterday')
       : `${formatDatePattern(time, 'EEE')} ${formatDate(time)}`;
   };
 }

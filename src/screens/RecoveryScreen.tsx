@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { ScreenFooter } from '../components/common/ScreenFooter';
 import { CallHotlineButton } from '../components/emergency/CallHotlineButton';
 import { useAppSelector } from '../store/hooks';
 import { selectClient } from '../store/slices/sessionSlice';
-import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeContext';
 
 interface RecoveryScreenProps {
@@ -19,13 +19,15 @@ export function RecoveryScreen({
   onRestart,
 }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const paddingTop = useSafeAreaInsets().top;
   const client = useAppSelector(selectClient);
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingTop }]}
     >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <EmptyState
         icon="lifebuoy"
         tone="warning"
@@ -45,5 +47,5 @@ export function RecoveryScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingTop: spacing.xxxl },
+  content: { flexGrow: 1 },
 });

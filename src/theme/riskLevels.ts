@@ -14,6 +14,15 @@ export const RISK_COLORS: Record<RiskLevel, { fill: string; text: ColorName }> =
     5: { fill: '#86198F', text: 'onFill' },
   };
 
+/** Lighter tints of RISK_COLORS, each with a contrast of at least 3 on the navy header. */
+export const RISK_SCALE_COLORS: Record<RiskLevel, string> = {
+  1: '#4ADE80',
+  2: '#FACC15',
+  3: '#F97316',
+  4: '#FF6B6B',
+  5: '#E879F9',
+};
+
 export function isRiskLevel(
   level: number | null | undefined,
 ): level is RiskLevel {

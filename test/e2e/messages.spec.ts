@@ -107,7 +107,7 @@ test('a warning is received and answered while WebSockets are blocked', async ({
   const { id } = await sendWarning(officerApi);
 
   await page.clock.fastForward(20_000);
-  await phone.getButton("I'm safe").click();
+  await phone.getButton('I’m safe').click();
 
   await expect
     .poll(
@@ -177,7 +177,7 @@ test('the Officer panel sends a warning, counts the answer and sends the all-cle
   await getMessagesTab(phone).click();
 
   await phone.getButton('Send warning').click();
-  await phone.getButton("I'm safe").click();
+  await phone.getButton('I’m safe').click();
   await expect(phone.getText(/^Safe 1 .* Unanswered 1/)).toBeVisible();
   await phone.getButton('Send the all-clear').click();
 

@@ -47,7 +47,7 @@ test('a period of sharing in airplane mode is stored later, but not shown to off
 }) => {
   await phone.openSignedIn(session, { isAirplaneMode: true });
   await startSharing(phone);
-  await expect(phone.getText('Waiting to upload')).toBeVisible();
+  await expect(phone.getText('Waiting to be sent')).toBeVisible();
   await getTrackingSwitch(phone).click();
 
   await phone.updateDevice({ isAirplaneMode: false });

@@ -95,7 +95,7 @@ describe('the Emergency screen', () => {
     await advanceTime(60_000);
 
     expect(screen.queryByText(/false alarm/)).toBeNull();
-    expect(getButton("I'm safe now")).toBeVisible();
+    expect(getButton('I’m safe now')).toBeVisible();
   });
 
   it('urges a call after 2 minutes without an answer', async () => {
@@ -113,5 +113,5 @@ it('shows the hotline number when no dialler opens', async () => {
   fireEvent.press(getButton('Call hotline'));
   await advanceTime();
 
-  expect(screen.getByText('+442079460000')).toBeVisible();
+  expect(screen.getByText('+44 20 7946 0000')).toBeVisible();
 });

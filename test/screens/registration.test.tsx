@@ -94,7 +94,7 @@ describe('Scanner', () => {
     await openScanner();
     fireEvent(screen.getByTestId('camera'), 'ready', { hasTorch: true });
 
-    await pressButton('Turn the torch on');
+    await pressButton('Switch the torch on');
 
     expect(screen.getByTestId('camera')).toHaveProp('isTorchOn', true);
   });

@@ -40,7 +40,7 @@ it('starts no tracking', async () => {
 it('does not count a captive portal as the server', async () => {
   await runTest({}, () => ({ data: { login: true } }));
 
-  expect(screen.getByText('Server not reached')).toBeVisible();
+  expect(screen.getByText('Havenline not reached')).toBeVisible();
 });
 
 it('reports a position request that never answers', async () => {

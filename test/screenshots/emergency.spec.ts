@@ -122,7 +122,9 @@ test('an alert resolved while another screen is open', async ({
   await expect(phone.getHeading(phone.t('emergency.title.sent'))).toBeVisible();
   await phone.getButton(phone.t('emergency.minimise')).click();
   await resolveLatestAlert(officerApi);
-  await expect(phone.getText(phone.t('emergency.title.resolved')).first()).toBeVisible();
+  await expect(
+    phone.getText(phone.t('emergency.title.resolved')).first(),
+  ).toBeVisible();
   await captureScreen(page, 'emergency-banner-resolved');
 });
 

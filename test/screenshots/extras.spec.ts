@@ -103,7 +103,7 @@ test('area warnings', async ({ phone, scenario }) => {
   await phone.openSignedIn(scenario.session, { position: LEVEL_4_POSITION });
   await captureWithText(
     phone,
-    phone.t('extras.area.showOnMap'),
+    phone.t('common.showOnMap'),
     'area-warning-inside',
   );
 
@@ -152,14 +152,26 @@ test('a check-in timer that is due soon, then overdue', async ({
   await page.clock.install();
   await phone.openSignedIn(scenario.session);
   await openTimerForm(phone);
-  await page.getByText(phone.t('extras.duration.minutes', { minutes: 30 }), { exact: true }).click();
+  await page
+    .getByText(phone.t('extras.duration.minutes', { minutes: 30 }), {
+      exact: true,
+    })
+    .click();
   await submitTimerForm(phone);
 
   await page.clock.fastForward('26:00');
-  await captureWithText(phone, phone.t('extras.checkIn.phase.dueSoon.title'), 'check-in-due-soon');
+  await captureWithText(
+    phone,
+    phone.t('extras.checkIn.phase.dueSoon.title'),
+    'check-in-due-soon',
+  );
 
   await page.clock.fastForward('10:00');
-  await captureWithText(phone, phone.t('extras.checkIn.phase.overdue.title'), 'check-in-overdue');
+  await captureWithText(
+    phone,
+    phone.t('extras.checkIn.phase.overdue.title'),
+    'check-in-overdue',
+  );
 });
 
 test('a test alert that waits for a position', async ({ phone, scenario }) => {
@@ -168,5 +180,9 @@ test('a test alert that waits for a position', async ({ phone, scenario }) => {
   await openSelfTest(phone);
   await phone.updateDevice({ position: null });
   await holdTestButton(phone);
-  await captureWithText(phone, phone.t('extras.selfTest.phase.running.summary'), 'self-test-running');
+  await captureWithText(
+    phone,
+    phone.t('extras.selfTest.phase.running.summary'),
+    'self-test-running',
+  );
 });

@@ -8,16 +8,24 @@ async function createTestSession(request, firstName) {
 }
 
 for (const firstName of ['Maya', 'Jonas']) {
-  test(`Home of the test login ${firstName}`, async ({ page, phone, request }) => {
+  test(`Home of the test login ${firstName}`, async ({
+    page,
+    phone,
+    request,
+  }) => {
     const name = `home-${firstName.toLowerCase()}`;
     await phone.openSignedIn(await createTestSession(request, firstName));
-    await expect(phone.getText(phone.t('common.risk.level3')).first()).toBeVisible();
+    await expect(
+      phone.getText(phone.t('common.risk.level3')).first(),
+    ).toBeVisible();
     await page.waitForLoadState('networkidle');
     await captureScreen(page, `${name}-top`);
 
     await phone.getButton(phone.t('emergency.button.label')).hover();
     await page.mouse.wheel(0, 5_000);
-    await expect(phone.getButton(new RegExp(phone.t('services.title')))).toBeInViewport();
+    await expect(
+      phone.getButton(new RegExp(phone.t('services.title'))),
+    ).toBeInViewport();
     await captureScreen(page, `${name}-bottom`);
   });
 }

@@ -111,7 +111,7 @@ test('an alert raised during the deletion leads to the hotline number', async ()
 
   expect(selectHandOffFallback(phone.state)).toMatchObject({
     title: 'Your alert was not sent',
-    text: '+442079460000',
+    text: '+44 20 7946 0000',
   });
 });
 

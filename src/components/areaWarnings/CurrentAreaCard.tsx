@@ -29,7 +29,7 @@ export function CurrentAreaCard(): ReactElement | null {
       detail={area.label}
       level={area.level}
       action={{
-        label: t('extras.area.showOnMap'),
+        label: t('common.showOnMap'),
         onPress: () =>
           navigation.navigate('Tabs', {
             screen: 'Map',

@@ -42,7 +42,7 @@ export function RegionCard({
         {onDismiss && (
           <IconButton
             icon="close"
-            label={t('extras.arrival.dismiss')}
+            label={t('common.dismiss')}
             color="textSecondary"
             onPress={onDismiss}
             style={styles.dismissButton}

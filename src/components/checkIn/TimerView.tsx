@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTimerStatus } from '../../hooks/useTimerStatus';
 import { spacing } from '../../theme/metrics';
 import type { LocalTimer } from '../../utils/checkInTimer';
@@ -36,9 +37,7 @@ export function TimerView({ timer }: TimerViewProps): ReactElement {
     return () => clearTimeout(timeout);
   }, []);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   const hero = (
     <View style={styles.hero}>

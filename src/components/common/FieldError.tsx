@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -9,8 +10,10 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement {
+  // iOS has no live regions.
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="assertive" style={styles.row}>
+    <View role="alert" style={styles.row}>
       <Icon name="alert-circle" size={18} color="dangerText" />
       <AppText variant="caption" color="dangerText" style={styles.message}>
         {message}

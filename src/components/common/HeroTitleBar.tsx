@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 
 interface HeroTitleBarProps {
   title: string;
@@ -17,16 +15,9 @@ export function HeroTitleBar({
   title,
   color = 'onFill',
 }: HeroTitleBarProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon="arrow-left"
-        label={t('common.back')}
-        color={color}
-        onPress={navigation.goBack}
-      />
+      <BackButton color={color} />
       <AppText
         role="heading"
         variant="headline"

@@ -33,6 +33,7 @@ export function Overlay({
   const layer = (
     <KeyboardAvoidingView
       behavior="padding"
+      onAccessibilityEscape={onClose}
       style={[
         styles.layer,
         { backgroundColor: colors.scrim, justifyContent: alignment },

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { BackButton } from './BackButton';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,19 +20,10 @@ export function ScreenHeader({
   headerAction,
   color,
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const marginTop = useSafeAreaInsets().top;
   return (
     <View style={[styles.header, isTab && styles.tabHeader, { marginTop }]}>
-      {!isTab && (
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          color={color}
-          onPress={navigation.goBack}
-        />
-      )}
+      {!isTab && <BackButton color={color} />}
       <AppText
         role="heading"
         variant={isTab ? 'display' : 'headline'}

@@ -36,7 +36,7 @@ export function CountryLinks({
         <ListRow
           leading={<IconTile icon="map-outline" />}
           title={t('destinations.links.areas')}
-          subtitle={t('destinations.links.areasHint')}
+          subtitle={t('common.showOnMap')}
           onPress={() =>
             navigation.navigate(
               'Tabs',

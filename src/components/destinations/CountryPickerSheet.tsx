@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useCountrySearch } from '../../hooks/useCountrySearch';
 import { useFormatters } from '../../hooks/useFormatters';
-import { radii, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeContext';
-import { AppText } from '../common/AppText';
+import { spacing } from '../../theme/metrics';
+import { BottomSheetFrame } from '../common/BottomSheetFrame';
 import { CountryFlag } from '../common/CountryFlag';
 import { Icon } from '../common/Icon';
-import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
-import { Overlay } from '../common/Overlay';
 import { RowGroupCell } from '../common/RowGroupCell';
 import { SearchField } from '../common/SearchField';
 import { NoCountryFound } from './NoCountryFound';
@@ -30,7 +27,6 @@ export function CountryPickerSheet({
   onClose,
 }: CountryPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatCountryName } = useFormatters();
   const { query, setQuery, countryCodes } = useCountrySearch();
 
@@ -54,56 +50,35 @@ export function CountryPickerSheet({
   );
 
   return (
-    <Overlay label={title} onClose={onClose} alignment="flex-end">
-      <View style={[styles.sheet, { backgroundColor: colors.background }]}>
-        <View style={styles.header}>
-          <AppText role="heading" variant="title" style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color="textSecondary"
-            onPress={onClose}
-          />
-        </View>
-        <View style={styles.search}>
-          <SearchField
-            label={t('destinations.search.label')}
-            value={query}
-            onChangeText={setQuery}
-          />
-        </View>
-        <FlatList
-          data={countryCodes}
-          renderItem={renderRow}
-          keyExtractor={String}
-          ListEmptyComponent={NoCountryFound}
-          initialNumToRender={12}
-          maxToRenderPerBatch={5}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
+    <BottomSheetFrame
+      title={title}
+      background="background"
+      isFullHeight
+      onClose={onClose}
+    >
+      <View style={styles.search}>
+        <SearchField
+          label={t('destinations.search.label')}
+          value={query}
+          onChangeText={setQuery}
         />
       </View>
-    </Overlay>
+      <FlatList
+        data={countryCodes}
+        renderItem={renderRow}
+        keyExtractor={String}
+        ListEmptyComponent={NoCountryFound}
+        initialNumToRender={12}
+        maxToRenderPerBatch={5}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </BottomSheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    height: '88%',
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  title: { flex: 1 },
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   list: {
     flexGrow: 1,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import {
 } from '../../store/slices/countriesSlice';
 import { toastShown } from '../../store/slices/feedbackSlice';
 import { spacing } from '../../theme/metrics';
+import { BackButton } from '../common/BackButton';
 import { IconButton } from '../common/IconButton';
 
 interface DestinationToolbarProps {
@@ -20,7 +20,6 @@ export function DestinationToolbar({
 }: DestinationToolbarProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const isSaved = useAppSelector(selectSavedCountryCodes).includes(countryCode);
 
   function toggleSaved(): void {
@@ -34,12 +33,7 @@ export function DestinationToolbar({
 
   return (
     <View style={styles.toolbar}>
-      <IconButton
-        icon="arrow-left"
-        label={t('common.back')}
-        color="onFill"
-        onPress={navigation.goBack}
-      />
+      <BackButton color="onFill" />
       <IconButton
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}
         label={t(

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
-import { isRiskLevel, RISK_COLORS, RISK_LEVELS } from '../../theme/riskLevels';
+import {
+  isRiskLevel,
+  RISK_LEVELS,
+  RISK_SCALE_COLORS,
+} from '../../theme/riskLevels';
 import { useTheme } from '../../theme/ThemeContext';
 
 interface RiskScaleProps {
@@ -16,18 +20,9 @@ export function RiskScale({ level }: RiskScaleProps): ReactElement {
       {RISK_LEVELS.map(step => {
         const isFilled = isRiskLevel(level) && step <= level;
         const backgroundColor = isFilled
-          ? RISK_COLORS[level].fill
+          ? RISK_SCALE_COLORS[level]
           : colors.onFillOverlay;
-        // The darker levels have too little contrast against the navy header without an outline.
-        const borderColor = isFilled
-          ? colors.onFillOverlay
-          : colors.transparent;
-        return (
-          <View
-            key={step}
-            style={[styles.step, { backgroundColor, borderColor }]}
-          />
-        );
+        return <View key={step} style={[styles.step, { backgroundColor }]} />;
       })}
     </View>
   );
@@ -35,5 +30,5 @@ export function RiskScale({ level }: RiskScaleProps): ReactElement {
 
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', gap: spacing.xs },
-  step: { flex: 1, height: 6, borderRadius: radii.pill, borderWidth: 1 },
+  step: { flex: 1, height: 6, borderRadius: radii.pill },
 });

@@ -2,35 +2,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { usePhaseAnnouncement } from '../../hooks/usePhaseAnnouncement';
 import { sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { getAlertPhase } from '../../utils/alertPhase';
 import type { LocalAlert } from '../../utils/localAlert';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { PHASE_APPEARANCES } from './phaseAppearance';
+
+/** The banner does not scroll, so it must leave room for the screen below it. */
+const MAX_FONT_SCALE = 1.5;
 
 interface AlertBannerProps {
   alert: LocalAlert;
   onPress(): void;
+  /** Offered once the alert is closed. */
+  onDismiss(): void;
   onHeightChange(height: number): void;
 }
 
 export function AlertBanner({
   alert,
   onPress,
+  onDismiss,
   onHeightChange,
 }: AlertBannerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top;
   const phase = getAlertPhase(alert, useCurrentTime(1_000));
-  const { fill, text } = PHASE_APPEARANCES[phase];
+  const { icon, fill, text } = PHASE_APPEARANCES[phase];
   const title = t(`emergency.title.${phase}`);
-  usePhaseAnnouncement(phase);
+  const isClosed = phase === 'cancelled' || phase === 'resolved';
+  const summary = isClosed ? t(`emergency.summary.${phase}`) : null;
+  const description = summary ? `${title}. ${summary}` : `${title}.`;
+  useAnnouncement(description);
   return (
     <View
       onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
@@ -39,28 +49,58 @@ export function AlertBanner({
       <StatusBar
         barStyle={text === 'onFill' ? 'light-content' : 'dark-content'}
       />
-      <Touchable
-        aria-label={`${title}. ${t('emergency.openAlert')}`}
-        onPress={onPress}
-        style={styles.row}
-      >
-        <Icon name="alarm-light" size={20} color={text} />
-        <AppText variant="bodyStrong" color={text} style={styles.title}>
-          {title}
-        </AppText>
-        <Icon name="chevron-right" color={text} />
-      </Touchable>
+      <View style={[styles.bar, { borderColor: colors.onFillOverlay }]}>
+        <Touchable
+          aria-label={`${description} ${t('emergency.openAlert')}`}
+          onPress={onPress}
+          style={styles.row}
+        >
+          <Icon name={isClosed ? icon : 'alarm-light'} size={20} color={text} />
+          <View style={styles.text}>
+            <AppText
+              variant="bodyStrong"
+              color={text}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+            {summary && (
+              <AppText
+                variant="caption"
+                color={text}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {summary}
+              </AppText>
+            )}
+          </View>
+          {!isClosed && <Icon name="chevron-right" color={text} />}
+        </Touchable>
+        {isClosed && (
+          <IconButton
+            icon="close"
+            label={t('common.dismiss')}
+            color={text}
+            onPress={onDismiss}
+            style={styles.dismissButton}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1 },
   row: {
+    flex: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  text: { flex: 1 },
+  dismissButton: { marginRight: spacing.sm },
 });

@@ -4,8 +4,7 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { useAppSelector } from '../../store/hooks';
-import { selectLatestOpenAlert } from '../../store/selectors/alertSelectors';
+import { useBannerAlert } from '../../hooks/useBannerAlert';
 import { BannerHeightContext } from '../common/ScreenFrame';
 import { AlertBanner } from './AlertBanner';
 
@@ -14,16 +13,15 @@ interface AlertBannerLayoutProps {
   children: ReactNode;
 }
 
-/** Shows the open alert's banner above `children`. The banner then takes the top safe area inset. */
+/** Shows the alert banner above `children`. The banner then takes the top safe area inset. */
 export function AlertBannerLayout({
   isBannerAllowed,
   children,
 }: AlertBannerLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const openAlert = useAppSelector(selectLatestOpenAlert);
+  const { alert, dismissClosedAlert } = useBannerAlert(isBannerAllowed);
   const [bannerHeight, setBannerHeight] = useState(0);
-  const alert = isBannerAllowed ? openAlert : undefined;
   return (
     <>
       {alert && (
@@ -36,6 +34,7 @@ export function AlertBannerLayout({
               { pop: true },
             )
           }
+          onDismiss={dismissClosedAlert}
           onHeightChange={setBannerHeight}
         />
       )}

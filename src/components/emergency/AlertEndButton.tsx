@@ -27,7 +27,7 @@ export function AlertEndButton({
   const { t } = useTranslation();
   const secondsLeft = getCancelSecondsLeft(alert, now);
   if (!isAlertOpen(alert)) {
-    return <Button label={t('emergency.done')} onPress={onClose} />;
+    return <Button label={t('common.done')} onPress={onClose} />;
   }
   if (secondsLeft > 0) {
     return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme/metrics';
 import type { AlertPhase } from '../../utils/alertPhase';
 import type { LocalAlert } from '../../utils/localAlert';
@@ -9,10 +10,6 @@ import { AppText } from '../common/AppText';
 import { HaloIcon } from '../common/HaloIcon';
 import { IconButton } from '../common/IconButton';
 import { PHASE_APPEARANCES } from './phaseAppearance';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-
-/** Below this height the icon shrinks, so that "Call hotline" needs no scrolling. */
-const COMPACT_SCREEN_HEIGHT = 700;
 
 interface AlertHeroProps {
   alert: LocalAlert;
@@ -29,7 +26,8 @@ export function AlertHero({
 }: AlertHeroProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
+  // The icon shrinks on a short screen, so that "Call hotline" needs no scrolling.
+  const isCompact = useIsShortScreen();
   const { icon, fill, text } = PHASE_APPEARANCES[phase];
 
   function getSummary(): string {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlertSteps } from '../../hooks/useAlertSteps';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { usePhaseAnnouncement } from '../../hooks/usePhaseAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLatestOfficerMessage } from '../../store/selectors/messageSelectors';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
@@ -41,7 +41,7 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
   const phase = getAlertPhase(alert, now);
   const isCallUrgent =
     phase === 'sending' || phase === 'notDelivered' || phase === 'unanswered';
-  usePhaseAnnouncement(phase);
+  useAnnouncement(t(`emergency.title.${phase}`));
 
   function openThread(): void {
     if (threadId) {

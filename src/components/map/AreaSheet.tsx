@@ -42,7 +42,7 @@ export function AreaSheet({
         onShowOnMap && (
           <Button
             icon="map-outline"
-            label={t('places.showOnMap')}
+            label={t('common.showOnMap')}
             onPress={onShowOnMap}
           />
         )

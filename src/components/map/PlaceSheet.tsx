@@ -7,6 +7,7 @@ import { copyText } from '../../store/thunks/handOffThunks';
 import { formatCoordinates } from '../../utils/coordinates';
 import { calculateDistanceMeters } from '../../utils/distance';
 import type { DistanceOrigin } from '../../utils/distanceOrigin';
+import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
 import { IconButton } from '../common/IconButton';
 import { TextLink } from '../common/TextLink';
 import { ContainingAreaNotice } from './ContainingAreaNotice';
@@ -64,12 +65,12 @@ export function PlaceSheet({
         <DetailRow icon="clock-outline" text={place.notes} />
       ) : null}
       {place.phone ? (
-        <DetailRow icon="phone-outline" text={place.phone} />
+        <DetailRow icon="phone-outline" text={formatPhoneNumber(place.phone)} />
       ) : null}
       {onShowOnMap && (
         <TextLink
           icon="map-outline"
-          label={t('places.showOnMap')}
+          label={t('common.showOnMap')}
           onPress={onShowOnMap}
         />
       )}

@@ -1,13 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import {
-  useCallback,
-  useEffect,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
   Animated,
   BackHandler,
   Platform,
@@ -16,12 +9,13 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useSheetDrag } from '../../hooks/useSheetDrag';
 import { radii, shadows, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
+import { CloseButton } from '../common/CloseButton';
 
 export interface SheetHostProps {
   /** Dims and blocks the screen behind the sheet. */
@@ -50,12 +44,11 @@ export function SheetPanel({
   onHeightChange,
   children,
 }: SheetPanelProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
   const { translateY, panHandlers } = useSheetDrag(onClose);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   useFocusEffect(
     useCallback(() => {
@@ -106,12 +99,7 @@ export function SheetPanel({
               </AppText>
               <AppText color="textSecondary">{subtitle}</AppText>
             </View>
-            <IconButton
-              icon="close"
-              label={t('common.close')}
-              color="textSecondary"
-              onPress={onClose}
-            />
+            <CloseButton onPress={onClose} />
           </View>
         </View>
         <ScrollView

@@ -12,8 +12,8 @@ import { markThreadOpened } from '../../store/thunks/messageThunks';
 import { spacing } from '../../theme/metrics';
 import { getThreadTitle } from '../../utils/messageText';
 import { Button } from '../common/Button';
+import { CloseButton } from '../common/CloseButton';
 import { Dialog } from '../common/Dialog';
-import { IconButton } from '../common/IconButton';
 import { NeedsHelpButton, SafeButton } from './QuickReplyButtons';
 import { TAG_APPEARANCES } from './tagAppearance';
 
@@ -62,13 +62,7 @@ export function CriticalPopUp(): ReactElement | null {
       onClose={dismissPopUp}
     >
       {/* First in the focus order, so that a stray key press sends no answer. */}
-      <IconButton
-        icon="close"
-        label={t('common.close')}
-        color="textSecondary"
-        onPress={dismissPopUp}
-        style={styles.closeButton}
-      />
+      <CloseButton onPress={dismissPopUp} style={styles.closeButton} />
       <SafeButton threadId={threadId} />
       <NeedsHelpButton threadId={threadId} />
       <Button

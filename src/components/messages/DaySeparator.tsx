@@ -15,7 +15,7 @@ export function DaySeparator({ time }: DaySeparatorProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDatePattern } = useFormatters();
   const dayCount = differenceInCalendarDays(useCurrentTime(), time);
-  const recentDayNames = [t('messages.today'), t('messages.yesterday')];
+  const recentDayNames = [t('common.today'), t('common.yesterday')];
   return (
     <AppText
       role="heading"

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
@@ -25,9 +26,7 @@ export function SelfTestHero({
     count: failureCount,
   });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.hero}>

@@ -6,6 +6,12 @@ export const common = {
   save: 'Speichern',
   delete: 'Löschen',
   continue: 'Weiter',
+  done: 'Fertig',
+  dismiss: 'Ausblenden',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  goHome: 'Zur Startseite',
+  showOnMap: 'Auf der Karte zeigen',
   retry: 'Erneut versuchen',
   copy: 'Kopieren',
   copied: 'Kopiert',
@@ -41,12 +47,15 @@ export const common = {
   recovery: {
     title: 'Diese Ansicht funktioniert nicht mehr',
     message:
-      'Ein ausgelöster Notruf wird weiter gesendet, und Sie können Hilfe rufen.',
+      'Ein ausgelöster Alarm wird weiter gesendet, und Sie können Hilfe rufen.',
     restart: 'Zurück zur App',
   },
   handOff: {
-    callTitle: 'Dieses Gerät kann nicht anrufen',
+    callTitle: 'Dieses Telefon kann nicht anrufen',
     callMessage: 'Wählen Sie diese Nummer von einem beliebigen Telefon.',
+    linkTitle: 'Der Link lässt sich nicht öffnen',
+    linkMessage:
+      'Kopieren Sie die Adresse und öffnen Sie sie in einer anderen App.',
   },
   risk: {
     level1: 'Gering',

@@ -6,7 +6,7 @@ export const destinations = {
     emptyMessage:
       'Prüfen Sie die Schreibweise oder versuchen Sie einen anderen Namen.',
   },
-  picker: { placeholder: 'Land auswählen' },
+  picker: { placeholder: 'Land wählen' },
   list: {
     current: 'Sie sind hier',
     pinned: 'Gespeichert und geplant',
@@ -86,18 +86,12 @@ export const destinations = {
   },
   links: {
     title: 'Vor Ort',
-    places: 'Kliniken und Firmenorte',
+    places: 'Kliniken und Firmenstandorte',
     placeCount_zero: 'Noch keine Einträge',
     placeCount_one: '{{count}} Ort',
     placeCount_other: '{{count}} Orte',
-    areas: 'Sicherheitszonen',
-    areasHint: 'Auf der Karte zeigen',
+    areas: 'Risikogebiete',
     addStay: 'Aufenthalt hier planen',
     addStayHint: 'Warnungen für dieses Land erhalten',
-  },
-  linkFallback: {
-    title: 'Der Link lässt sich nicht öffnen',
-    message:
-      'Kopieren Sie die Adresse und öffnen Sie sie in einer anderen App.',
   },
 };

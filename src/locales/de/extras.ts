@@ -29,11 +29,11 @@ export const extras = {
     fact: {
       server: {
         title: 'Läuft ohne Ihr Telefon',
-        detail: 'Der Alarm geht auch raus, wenn es aus oder weg ist.',
+        detail: 'Wir alarmieren auch, wenn es aus ist oder gestohlen wird.',
       },
       reminder: {
         title: 'Erinnerung 5 Minuten vorher',
-        detail: 'Mit einem Tipp einchecken oder verlängern.',
+        detail: 'Mit einem Fingertipp einchecken oder verlängern.',
       },
       noReminder: {
         title: 'Keine Erinnerung',
@@ -63,12 +63,12 @@ export const extras = {
       overdue: {
         title: 'Ihr Check-in ist überfällig',
         summary:
-          'Er war um {{time}} fällig. Checken Sie jetzt ein, damit Ihr Team weiß, dass Sie sicher sind.',
+          'Er war um {{time}} fällig. Checken Sie jetzt ein, damit Ihr Team weiß, dass Sie in Sicherheit sind.',
       },
       missed: {
         title: 'Check-in verpasst',
         summary:
-          'Wir haben Ihr Team alarmiert. Checken Sie jetzt ein, damit es weiß, dass Sie sicher sind.',
+          'Wir haben Ihr Team alarmiert. Checken Sie jetzt ein, damit es weiß, dass Sie in Sicherheit sind.',
       },
       undelivered: {
         title: 'Check-in noch nicht zugestellt',
@@ -115,19 +115,16 @@ export const extras = {
       high: 'Sie sind womöglich in einem Gebiet mit hohem Risiko',
       extreme: 'Sie sind womöglich in einem Gebiet mit extremem Risiko',
     },
-    showOnMap: 'Auf Karte zeigen',
   },
   arrival: {
     title: 'Neues Land: {{country}}',
     readAdvice: 'Sicherheitslage',
-    dismiss: 'Ausblenden',
   },
   selfTest: {
     title: 'Testalarm',
     badge: 'Nur ein Test · niemand wird alarmiert',
     button: 'Test',
-    repeat: 'Nochmal',
-    done: 'Fertig',
+    repeat: 'Erneut testen',
     confirmation: {
       title: 'Testalarm senden?',
       message: 'Dies ist nur ein Test. Niemand wird alarmiert.',
@@ -135,17 +132,17 @@ export const extras = {
     },
     phase: {
       idle: {
-        title: 'Notruf üben',
+        title: 'Alarm üben',
         summary:
           'Halten Sie die Taste wie im Notfall. Der Test teilt Ihren Standort nicht.',
       },
       running: {
         title: 'Test läuft',
-        summary: 'Wir prüfen, was ein echter Notruf braucht.',
+        summary: 'Wir prüfen, was ein echter Alarm braucht.',
       },
       passed: {
         title: 'Test bestanden',
-        summary: 'Dieses Telefon ist bereit für einen echten Notruf.',
+        summary: 'Dieses Telefon ist bereit für einen echten Alarm.',
       },
       failed: {
         title_one: '{{count}} Problem',
@@ -194,7 +191,7 @@ export const extras = {
       testDisabled: {
         title: 'Testalarme sind abgeschaltet',
         detail:
-          'Fragen Sie Ihr Sicherheitsteam danach. Echte Notrufe sind nicht betroffen.',
+          'Fragen Sie Ihr Sicherheitsteam danach. Echte Alarme sind nicht betroffen.',
       },
       positionFound: {
         title: 'Standort gefunden',
@@ -202,12 +199,12 @@ export const extras = {
       },
       positionDenied: {
         title: 'Standort nicht erlaubt',
-        detail: 'Ein echter Notruf würde ohne Ihren Standort gesendet.',
+        detail: 'Ein echter Alarm würde ohne Ihren Standort gesendet.',
       },
       positionServicesOff: {
         title: 'Ortungsdienste sind aus',
         detail:
-          'Schalten Sie sie ein, damit ein echter Notruf Ihren Standort enthält.',
+          'Schalten Sie sie ein, damit ein echter Alarm Ihren Standort enthält.',
       },
       positionApproximate: {
         title: 'Nur ungefährer Standort',
@@ -248,10 +245,9 @@ export const extras = {
     realEmergency: {
       message:
         'Dieser Test ruft nie Hilfe. Halten Sie im echten Notfall die rote Taste auf der Startseite.',
-      action: 'Zur Startseite',
     },
     alertOpen: {
-      title: 'Ein echter Notruf ist offen',
+      title: 'Ein echter Alarm ist offen',
       message: 'Sie können einen Testalarm senden, sobald er beendet ist.',
     },
   },

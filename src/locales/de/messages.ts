@@ -6,7 +6,7 @@ export const messages = {
   seeAllLabel: 'Alle Nachrichten anzeigen',
   compose: 'Dem Sicherheitsteam schreiben',
   teamName: '{{clientName}} Sicherheit',
-  alertThreadTitle: 'Ihr Notruf',
+  alertThreadTitle: 'Ihr Alarm',
   ownPreview: 'Sie: {{text}}',
   unread: 'Ungelesen',
   unreadTab: 'Nachrichten, {{count}} ungelesen',
@@ -14,8 +14,6 @@ export const messages = {
   allClearText: 'Diese Warnung ist aufgehoben.',
   expired: 'Abgelaufen',
   expiredNotice: 'Diese Warnung ist abgelaufen.',
-  today: 'Heute',
-  yesterday: 'Gestern',
   tag: {
     critical: 'Kritisch',
     warning: 'Warnung',
@@ -44,7 +42,7 @@ export const messages = {
     safe: 'In Sicherheit',
     needsHelp: 'Brauche Hilfe',
     alertNote: 'Antwort „Brauche Hilfe“ auf: {{title}}',
-    alertStaysOpen: 'Ihr Notruf bleibt offen, bis Ihr Team ihn beendet.',
+    alertStaysOpen: 'Ihr Alarm bleibt offen, bis Ihr Team ihn beendet.',
   },
   delivery: {
     sending: 'Wird gesendet',

@@ -4,7 +4,6 @@ export const places = {
   chooseCountry: 'Land wählen',
   directions: 'Route',
   directionsTo: 'Route zu {{name}}',
-  showOnMap: 'Auf der Karte zeigen',
   placeCount_zero: 'Keine Orte',
   placeCount_one: '{{count}} Ort',
   placeCount_other: '{{count}} Orte',
@@ -20,8 +19,8 @@ export const places = {
   },
   companyOffice: 'Firmenbüro',
   source: {
-    provider: 'Vom Assistance-Dienst gewählt',
-    company: 'Von Ihrem Arbeitgeber gewählt',
+    provider: 'Vom Assistance-Dienst empfohlen',
+    company: 'Vom Arbeitgeber empfohlen',
   },
   filterLabel: 'Anzeigen',
   filter: {
@@ -84,7 +83,7 @@ export const places = {
   },
   legend: {
     title: 'Legende',
-    cluster: 'Anzahl Orte',
+    cluster: 'Mehrere Orte',
     areas: 'Gebiete nach Risikostufe',
   },
   list: {
@@ -117,7 +116,7 @@ export const places = {
     callAmbulance: 'Rettungsdienst rufen · {{number}}',
     callNumber: '{{number}} anrufen · {{label}}',
     noneNearby: {
-      title: 'Keine gewählte Klinik in der Nähe',
+      title: 'Keine empfohlene Klinik in der Nähe',
       message:
         'Ihr Assistance-Dienst nennt keine im Umkreis von {{distance}}. Rufen Sie im Notfall sofort an.',
     },

@@ -2,7 +2,7 @@ import { common } from './common';
 
 export const registration = {
   step: 'Schritt {{stepNumber}} von {{stepCount}}',
-  needHelp: 'Sofort Hilfe?',
+  needHelp: 'Hilfe nötig?',
   alreadySignedIn: 'Dieses Telefon ist bereits registriert.',
   welcome: {
     title: 'Hilfe, die mit Ihnen reist',
@@ -12,7 +12,7 @@ export const registration = {
     },
     invitation: {
       title: 'Ihre Einladung kam per E-Mail',
-      description: 'Sie brauchen den QR-Code und Ihre Firmenadresse',
+      description: 'Sie brauchen den QR-Code und Ihre Firmen-E-Mail',
     },
     privacy: {
       title: 'Ihr Standort gehört Ihnen',
@@ -35,12 +35,12 @@ export const registration = {
   },
   interruptedAlert: {
     queued: {
-      title: 'Ihr Notruf wurde nicht gesendet',
+      title: 'Ihr Alarm wurde nicht gesendet',
       message:
-        'Rufen Sie jetzt die Hotline an. Der Notruf wird nur gesendet, wenn Sie sich wieder anmelden.',
+        'Rufen Sie jetzt die Hotline an. Der Alarm wird nur gesendet, wenn Sie sich wieder anmelden.',
     },
     open: {
-      title: 'Sie hatten einen offenen Notruf',
+      title: 'Sie hatten einen offenen Alarm',
       message:
         'Er wurde zugestellt, aber Antworten erreichen dieses Telefon nicht mehr. Rufen Sie die Hotline an, wenn Sie noch Hilfe brauchen.',
     },
@@ -203,10 +203,10 @@ export const registration = {
     location: {
       title: 'Standort',
       explanation:
-        'Findet die nächste Klinik und zeigt Helfern, wo Sie sind. Geteilt wird er nur im Notfall oder wenn Sie die Ortung einschalten.',
+        'Findet die nächste Klinik und zeigt Helfern, wo Sie sind. Geteilt wird er nur im Notfall oder auf Ihren Wunsch.',
       request: 'Standort erlauben',
       denied:
-        'Der Standort ist aus. Ein Notruf wird trotzdem gesendet, aber ohne Position.',
+        'Der Standort ist aus. Ein Alarm wird trotzdem gesendet, aber ohne Position.',
     },
     granted: 'Erlaubt',
     changeLater: 'Beides können Sie später in den Einstellungen ändern.',

@@ -8,8 +8,6 @@ export const settings = {
   },
   on: 'An',
   change: 'Ändern',
-  today: 'Heute',
-  yesterday: 'Gestern',
   language: 'Sprache',
   appearance: 'Darstellung',
   system: 'System',
@@ -46,7 +44,6 @@ export const settings = {
     emptyTitle: 'Keine Positionen gespeichert',
     empty:
       'Solange „Standort teilen“ auf der Startseite an ist, erscheinen Ihre Positionen hier, Tag für Tag.',
-    emptyAction: 'Zur Startseite',
     deletion: {
       action: 'Verlauf löschen',
       title: 'Verlauf löschen?',
@@ -61,7 +58,7 @@ export const settings = {
     },
   },
   accessLog: {
-    title: 'Wer meinen Standort sah',
+    title: 'Standortabrufe',
     subtitle: 'Alle Abrufe der letzten 30 Tage',
     neverViewed: 'Niemand in den letzten 30 Tagen',
     lastViewed: 'Zuletzt am {{time}}',
@@ -75,7 +72,7 @@ export const settings = {
     reads_other: '{{time}} · {{count}}-mal',
     role: {
       officer: 'Sicherheitsteam',
-      operator: 'Assistance',
+      operator: 'Assistance-Team',
       webhook: 'Alarmsystem Ihres Unternehmens',
     },
     context: {
@@ -98,8 +95,6 @@ export const settings = {
       icons: 'Von Pictogrammers · Apache-2.0-Lizenz',
     },
     translation: 'Der deutsche Text wurde von einem KI-Modell übersetzt.',
-    linkFailedTitle: 'Dieses Telefon kann den Link nicht öffnen',
-    linkFailed: 'Kopieren Sie die Adresse in einen Browser.',
   },
   unregister: {
     action: 'Abmelden und Konto löschen',
@@ -115,7 +110,7 @@ export const settings = {
     },
     openAlertTitle: 'Ihr Alarm ist noch offen',
     openAlert:
-      'Ihr Team wird informiert und kann Ihnen nicht mehr folgen oder schreiben. Der Alarm mit Position und Nachrichten, Ihr Profil und Ihre Aufenthalte werden erst nach seinem Abschluss gelöscht.',
+      'Ihr Team wird informiert und kann Sie weder orten noch Ihnen schreiben. Der Alarm mit Position und Nachrichten, Ihr Profil und Ihre Aufenthalte werden erst nach seinem Abschluss gelöscht.',
     confirm: 'Endgültig löschen',
     done: 'Ihre Registrierung ist beendet.',
     sessionEnded: 'Es wurde nichts gelöscht, da Sie bereits abgemeldet waren.',

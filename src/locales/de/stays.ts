@@ -27,7 +27,7 @@ export const stays = {
   },
   form: {
     addTitle: 'Neuer Aufenthalt',
-    editTitle: 'Aufenthalt ändern',
+    editTitle: 'Aufenthalt bearbeiten',
     country: 'Land',
     city: 'Stadt',
     cityPlaceholder: 'Stadt oder Einsatzort',

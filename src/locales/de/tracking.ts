@@ -4,7 +4,7 @@ export const tracking = {
   status: {
     sharing: 'Standort wird geteilt',
     locating: 'Keine aktuelle Position',
-    waiting: 'Wartet auf Upload',
+    waiting: 'Noch nicht gesendet',
     foregroundOnly: 'Nur bei offener App',
     approximate: 'Nur ungefähr',
     noPermission: 'Keine Berechtigung',
@@ -34,7 +34,7 @@ export const tracking = {
     },
     foregroundOnly: {
       message:
-        'Ihr Standort wird nur geteilt, solange die App geöffnet ist. Danach kann Ihr Team Ihnen nicht folgen.',
+        'Ihr Standort wird nur geteilt, solange die App geöffnet ist. Danach sieht Ihr Team nicht mehr, wo Sie sind.',
       action: 'Immer erlauben',
     },
     approximate: {

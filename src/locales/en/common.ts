@@ -6,6 +6,12 @@ export const common = {
   save: 'Save',
   delete: 'Delete',
   continue: 'Continue',
+  done: 'Done',
+  dismiss: 'Dismiss',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  goHome: 'Go to Home',
+  showOnMap: 'Show on map',
   retry: 'Try again',
   copy: 'Copy',
   copied: 'Copied',
@@ -47,6 +53,8 @@ export const common = {
   handOff: {
     callTitle: 'This phone cannot place the call',
     callMessage: 'Dial this number from any phone.',
+    linkTitle: 'This phone cannot open the link',
+    linkMessage: 'Copy the address and open it in another app.',
   },
   risk: {
     level1: 'Low',

@@ -88,12 +88,7 @@ export const destinations = {
     placeCount_one: '{{count}} place',
     placeCount_other: '{{count}} places',
     areas: 'Security areas',
-    areasHint: 'Show on the map',
     addStay: 'Add a stay here',
     addStayHint: 'Get warnings for this country',
-  },
-  linkFallback: {
-    title: 'This link cannot be opened',
-    message: 'Copy the address and open it in another app.',
   },
 };

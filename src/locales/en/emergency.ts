@@ -60,7 +60,7 @@ export const emergency = {
     locating: 'Looking for your position',
     locatingDetail: 'We send it as soon as we have it',
     noPermission: 'Your team cannot follow you',
-    noPermissionDetail: 'Havenline may not use your location',
+    noPermissionDetail: 'Havenline is not allowed to use your location',
     allowLocation: 'Allow location',
     waiting: 'Waiting for an officer',
     waitingDetail: 'You will see their reply here',
@@ -87,8 +87,7 @@ export const emergency = {
   textHotline: 'Text my position to the hotline',
   localServices: 'Emergency services, {{country}}',
   cancel: 'Cancel, false alarm',
-  safeNow: "I'm safe now",
-  done: 'Done',
+  safeNow: 'I’m safe now',
   backgroundNotice: {
     title: 'Contacting your security team',
     body: 'Havenline tries again every 10 seconds.',

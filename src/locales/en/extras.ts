@@ -114,19 +114,16 @@ export const extras = {
       high: 'You may be in a high-risk area',
       extreme: 'You may be in an extreme-risk area',
     },
-    showOnMap: 'Show on map',
   },
   arrival: {
     title: 'New country: {{country}}',
     readAdvice: 'Safety information',
-    dismiss: 'Dismiss',
   },
   selfTest: {
     title: 'Test alert',
     badge: 'Only a test · nobody is alerted',
     button: 'Test',
     repeat: 'Test again',
-    done: 'Done',
     confirmation: {
       title: 'Send a test alert?',
       message: 'This is only a test. Nobody is alerted.',
@@ -153,7 +150,7 @@ export const extras = {
       },
     },
     upcoming: {
-      server: 'Reach the server',
+      server: 'Reach Havenline',
       position: 'Find your position',
       notification: 'Show a notification',
       countries: 'Check your downloaded countries',
@@ -177,16 +174,16 @@ export const extras = {
     },
     outcome: {
       serverReached: {
-        title: 'Server reached',
+        title: 'Havenline reached',
         detail: 'The test alert arrived in {{value}} s',
       },
       serverUnreachable: {
-        title: 'Server not reached',
+        title: 'Havenline not reached',
         detail:
           'Switch on mobile data, roaming or Wi-Fi. Without data, call or text the hotline in an emergency.',
       },
       serverFailed: {
-        title: 'The server did not take the test',
+        title: 'The test did not go through',
         detail:
           'Try again in a moment. If it keeps failing, tell your safety officer.',
       },
@@ -244,7 +241,6 @@ export const extras = {
     realEmergency: {
       message:
         'This screen never calls for help. In a real emergency, hold the red button on Home.',
-      action: 'Go to Home',
     },
     alertOpen: {
       title: 'A real alert is open',

@@ -10,6 +10,7 @@ export const home = {
     position: 'From your location',
     stay: 'From your stay in {{city}}',
   },
+  section: { trips: 'Your trips', support: 'Travel support' },
   unknownCountry: 'Where are you?',
   noPermission: 'See your local risk level and emergency numbers.',
   noPosition: 'Your phone has not found your country yet.',

@@ -14,8 +14,6 @@ export const messages = {
   allClearText: 'This warning has ended.',
   expired: 'Expired',
   expiredNotice: 'This warning has expired.',
-  today: 'Today',
-  yesterday: 'Yesterday',
   tag: {
     critical: 'Critical',
     warning: 'Warning',
@@ -37,11 +35,11 @@ export const messages = {
   notificationsOff: {
     title: 'Notifications are off',
     message: 'You will not hear a warning while the app is closed.',
-    action: 'Turn on notifications',
+    action: 'Allow notifications',
   },
   composer: { label: 'Write a message', send: 'Send' },
   reply: {
-    safe: "I'm safe",
+    safe: 'I’m safe',
     needsHelp: 'I need help',
     alertNote: 'Answered “I need help” to: {{title}}',
     alertStaysOpen: 'Your alert stays open until an officer closes it.',

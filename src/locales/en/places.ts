@@ -4,7 +4,6 @@ export const places = {
   chooseCountry: 'Choose a country',
   directions: 'Directions',
   directionsTo: 'Directions to {{name}}',
-  showOnMap: 'Show on map',
   placeCount_zero: 'No places',
   placeCount_one: '{{count}} place',
   placeCount_other: '{{count}} places',

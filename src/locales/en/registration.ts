@@ -53,8 +53,8 @@ export const registration = {
       'Havenline uses the camera only to read the code in your invitation e-mail. No picture is saved or sent.',
     useCamera: 'Use the camera',
     enterByHand: 'Enter the code by hand',
-    torchOn: 'Turn the torch on',
-    torchOff: 'Turn the torch off',
+    torchOn: 'Switch the torch on',
+    torchOff: 'Switch the torch off',
     status: {
       scanning: 'Point the camera at the QR code in your invitation e-mail.',
       foreignCode:
@@ -199,7 +199,7 @@ export const registration = {
     location: {
       title: 'Location',
       explanation:
-        'Finds the nearest hospital and tells help where you are. It is shared only in an emergency or when you turn tracking on.',
+        'Finds the nearest hospital and tells help where you are. It is shared only in an emergency or when you switch sharing on.',
       request: 'Allow location',
       denied:
         'Location is off. An alert is still sent, but without your position.',

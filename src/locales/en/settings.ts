@@ -4,8 +4,6 @@ export const settings = {
   section: { reachability: 'Can we reach you?', data: 'Your data', app: 'App' },
   on: 'On',
   change: 'Change',
-  today: 'Today',
-  yesterday: 'Yesterday',
   language: 'Language',
   appearance: 'Appearance',
   system: 'System',
@@ -24,7 +22,7 @@ export const settings = {
     foregroundOnly: 'Only while the app is open',
     approximate: 'Only an approximate position',
   },
-  selfTest: { title: 'Send a test alert', subtitle: 'Nobody is called out' },
+  selfTest: { title: 'Send a test alert', subtitle: 'Nobody is alerted' },
   history: {
     title: 'Tracking history',
     subtitle: 'Deleted after 30 days',
@@ -42,7 +40,6 @@ export const settings = {
     emptyTitle: 'No positions stored',
     empty:
       'While “Share my location” on Home is on, your positions appear here, day by day.',
-    emptyAction: 'Go to Home',
     deletion: {
       action: 'Delete history',
       title: 'Delete your history?',
@@ -93,8 +90,6 @@ export const settings = {
       icons: 'By Pictogrammers · Apache 2.0 licence',
     },
     translation: 'The German text is translated by an AI model.',
-    linkFailedTitle: 'This phone cannot open the link',
-    linkFailed: 'Copy the address into a browser.',
   },
   unregister: {
     action: 'Sign out and unregister',

@@ -4,7 +4,7 @@ export const tracking = {
   status: {
     sharing: 'Sharing location',
     locating: 'No recent position',
-    waiting: 'Waiting to upload',
+    waiting: 'Waiting to be sent',
     foregroundOnly: 'Only while open',
     approximate: 'Approximate only',
     noPermission: 'No permission',
@@ -27,8 +27,9 @@ export const tracking = {
       action: 'Switch on location',
     },
     noPermission: {
-      message: 'Havenline may not use your location, so nothing is shared.',
-      action: 'Allow access',
+      message:
+        'Havenline is not allowed to use your location, so nothing is shared.',
+      action: 'Allow location',
     },
     foregroundOnly: {
       message:

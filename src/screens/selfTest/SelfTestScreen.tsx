@@ -58,7 +58,7 @@ export function SelfTestScreen({
         variant="secondary"
         onPress={resetTest}
       />
-      <Button label={t('extras.selfTest.done')} onPress={navigation.goBack} />
+      <Button label={t('common.done')} onPress={navigation.goBack} />
     </ButtonRow>
   );
 
@@ -92,7 +92,7 @@ export function SelfTestScreen({
         icon="information-outline"
         message={t('extras.selfTest.realEmergency.message')}
         action={{
-          label: t('extras.selfTest.realEmergency.action'),
+          label: t('common.goHome'),
           onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
         }}
       />

@@ -55,7 +55,7 @@ export function ServicesScreen({
           title={t('services.empty.title')}
           message={t('services.empty.message')}
           action={{
-            label: t('services.empty.action'),
+            label: t('common.goHome'),
             onPress: navigation.goBack,
           }}
         />

@@ -11,7 +11,7 @@ import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch } from '../../store/hooks';
-import { openHandOff } from '../../store/thunks/handOffThunks';
+import { openContentLink } from '../../store/thunks/contentLinkThunks';
 import { spacing } from '../../theme/metrics';
 
 const CREDITS = [
@@ -52,16 +52,6 @@ export function AboutScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const version = useRuntime().config.appVersion;
 
-  function openWebsite(url: string): void {
-    dispatch(
-      openHandOff([url], {
-        title: t('settings.about.linkFailedTitle'),
-        message: t('settings.about.linkFailed'),
-        text: url,
-      }),
-    );
-  }
-
   return (
     <Screen title={t('settings.about.title')}>
       <View style={styles.identity}>
@@ -87,7 +77,7 @@ export function AboutScreen(): ReactElement {
             trailing={
               <Icon name="open-in-new" size={18} color="controlBorder" />
             }
-            onPress={() => openWebsite(url)}
+            onPress={() => dispatch(openContentLink(url))}
           />
         ))}
       </RowGroup>

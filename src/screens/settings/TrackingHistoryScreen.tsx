@@ -53,7 +53,7 @@ export function TrackingHistoryScreen({
         title={t('settings.history.emptyTitle')}
         message={t('settings.history.empty')}
         action={{
-          label: t('settings.history.emptyAction'),
+          label: t('common.goHome'),
           onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
         }}
       />

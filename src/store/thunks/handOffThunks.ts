@@ -1,5 +1,6 @@
 /** Opens other apps. These need no connection and no session. */
 import { buildAlertSmsBody } from '../../utils/alertSms';
+import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
 import type { LocalAlert } from '../../utils/localAlert';
 import { buildCallUrl, buildSmsUrl } from '../../utils/phoneUrls';
 import {
@@ -28,13 +29,28 @@ export function openHandOff(
   };
 }
 
+/** A `url` that is not allowed is only shown, for copying. */
+export function openLink(
+  url: string,
+  { isAllowed }: { isAllowed: boolean },
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { i18n }) =>
+    dispatch(
+      openHandOff(isAllowed ? [url] : [], {
+        title: i18n.t('common.handOff.linkTitle'),
+        message: i18n.t('common.handOff.linkMessage'),
+        text: url,
+      }),
+    );
+}
+
 export function callNumber(phoneNumber: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, { i18n }) =>
     dispatch(
       openHandOff([buildCallUrl(phoneNumber)], {
         title: i18n.t('common.handOff.callTitle'),
         message: i18n.t('common.handOff.callMessage'),
-        text: phoneNumber,
+        text: formatPhoneNumber(phoneNumber),
       }),
     );
 }
@@ -68,7 +84,9 @@ export function composeAlertSms(alert: LocalAlert): AppThunk {
         [buildSmsUrl(services.links.getPlatform(), phoneNumber, body)],
         {
           title: i18n.t('emergency.sms.fallbackTitle'),
-          message: i18n.t('emergency.sms.fallbackMessage', { phoneNumber }),
+          message: i18n.t('emergency.sms.fallbackMessage', {
+            phoneNumber: formatPhoneNumber(phoneNumber),
+          }),
           text: body,
         },
       ),

@@ -5,7 +5,7 @@ import {
   serviceItemsRevalidated,
 } from '../slices/serviceItemsSlice';
 import type { AppThunk } from '../types';
-import { openHandOff } from './handOffThunks';
+import { openLink } from './handOffThunks';
 
 const WEB_URL_PATTERN = /^https?:\/\//i;
 
@@ -25,12 +25,5 @@ export function refreshServiceItems(): AppThunk<Promise<void>> {
 
 /** A console can write rows without the API's validation, so the scheme is checked here too. */
 export function openServiceLink(url: string): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { i18n }) =>
-    dispatch(
-      openHandOff(WEB_URL_PATTERN.test(url) ? [url] : [], {
-        title: i18n.t('services.linkFallback.title'),
-        message: i18n.t('services.linkFallback.message'),
-        text: url,
-      }),
-    );
+  return openLink(url, { isAllowed: WEB_URL_PATTERN.test(url) });
 }

@@ -1,5 +1,6 @@
 import { isPermanentError } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
+import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
 import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
 import { handOffFailed, toastShown } from '../slices/feedbackSlice';
 import {
@@ -35,7 +36,7 @@ export function eraseLocalData(): AppThunk<Promise<void>> {
         handOffFailed({
           title: i18n.t('settings.unregister.alertNotSentTitle'),
           message: i18n.t('settings.unregister.alertNotSent'),
-          text: client.hotlineNumber,
+          text: formatPhoneNumber(client.hotlineNumber),
         }),
       );
     } else {

@@ -13,6 +13,8 @@ export async function causeRenderError(phone: PhoneDriver) {
       throw renderError;
     };
   });
-  await phone.page.getByRole('tab', { name: phone.t('common.tabs.map') }).click();
+  await phone.page
+    .getByRole('tab', { name: phone.t('common.tabs.map') })
+    .click();
   await expect(phone.getText(phone.t('common.recovery.title'))).toBeVisible();
 }

@@ -5,7 +5,7 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 
 /** Home's link to the list of places. */
-export function PlacesHomeRow(): ReactElement {
+export function HomePlacesRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

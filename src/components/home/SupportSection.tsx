@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../store/hooks';
 import { selectCheckInTimer } from '../../store/slices/checkInSlice';
 import { selectServiceItems } from '../../store/slices/serviceItemsSlice';
 import { selectHasFeature } from '../../store/slices/sessionSlice';
 import { CheckInRow } from '../checkIn/CheckInRow';
 import { RowGroup } from '../common/RowGroup';
+import { SectionTitle } from '../common/SectionTitle';
+import { HomePlacesRow } from '../map/HomePlacesRow';
 import { ServicesRow } from '../services/ServicesRow';
 
-/** The rows that exist only if the employer has contracted something for them. */
-export function EmployerRows(): ReactElement | null {
+/** Places, and the rows for what the employer has contracted. */
+export function SupportSection(): ReactElement {
+  const { t } = useTranslation();
   const hasServices = useAppSelector(selectServiceItems).length > 0;
   const canStartTimer = useAppSelector(
     state =>
       selectHasFeature(state, 'check_in_timer') && !selectCheckInTimer(state),
   );
-  if (!hasServices && !canStartTimer) {
-    return null;
-  }
   return (
-    <RowGroup>
-      {canStartTimer && <CheckInRow />}
-      {hasServices && <ServicesRow />}
-    </RowGroup>
+    <>
+      <SectionTitle isProminent title={t('home.section.support')} />
+      <RowGroup>
+        <HomePlacesRow />
+        {canStartTimer && <CheckInRow />}
+        {hasServices && <ServicesRow />}
+      </RowGroup>
+    </>
   );
 }

@@ -7,25 +7,25 @@ import { formatCalendarDate } from '../../utils/calendarDate';
 import { groupStays } from '../../utils/stays';
 import { RowGroup } from '../common/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
-import { StaySummary } from './StaySummary';
+import { HomeStaysRow } from '../stays/HomeStaysRow';
+import { StaySummary } from '../stays/StaySummary';
 
-/** The current stay, or else the next one. */
-export function HomeStayCard(): ReactElement | null {
+/** The current stay, or else the next one, above the link to all stays. */
+export function StaysSection(): ReactElement {
   const { t } = useTranslation();
   const today = formatCalendarDate(useCurrentTime());
   const { now, upcoming } = groupStays(useAppSelector(selectStays), today);
   const stay = now[0] ?? upcoming[0];
-  if (!stay) {
-    return null;
-  }
+  const stayTitle = t(now[0] ? 'stays.home.current' : 'stays.home.next');
   return (
     <>
       <SectionTitle
         isProminent
-        title={t(now[0] ? 'stays.home.current' : 'stays.home.next')}
+        title={stay ? stayTitle : t('home.section.trips')}
       />
       <RowGroup>
-        <StaySummary stay={stay} today={today} />
+        {stay && <StaySummary stay={stay} today={today} />}
+        <HomeStaysRow />
       </RowGroup>
     </>
   );
