@@ -37,7 +37,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         open_engine(
             app.state.settings, ALERT_POOL_SIZE, "AUTOCOMMIT", ALERT_STATEMENT_TIMEOUT_SECONDS
         ) as alert_engine,
-        run_change_listener(app.state.settings, session_factory) as change_listener,
+        run_change_listener(app.state.settings) as change_listener,
     ):
         app.state.session_factory = session_factory
         app.state.alert_engine = alert_engine

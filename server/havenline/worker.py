@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
 from datetime import UTC, timedelta
 from functools import partial
@@ -74,6 +75,9 @@ class JobRunner:
 
 @asynccontextmanager
 async def start_worker(settings: Settings) -> AsyncIterator[None]:
+    # smtplib blocks one thread per consumer. The default executor has only cpu_count + 4 threads,
+    # so alert mail would wait for a thread while the other queues are sending.
+    asyncio.get_running_loop().set_default_executor(ThreadPoolExecutor(POOL_SIZE))
     async with (
         open_database(settings, POOL_SIZE) as session_factory,
         httpx2.AsyncClient() as http_client,

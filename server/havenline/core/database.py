@@ -23,6 +23,7 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from havenline.core.clock import get_current_time
 from havenline.core.settings import DatabaseSettings
 
+REQUEST_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
 # Bounds the wait on a connection that the network dropped without closing it.
 STATEMENT_TIMEOUT_SECONDS = 120
@@ -112,7 +113,7 @@ async def open_engine(
 @asynccontextmanager
 async def open_database(
     settings: DatabaseSettings,
-    pool_size: int = 10,
+    pool_size: int = REQUEST_POOL_SIZE,
     timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS,
 ) -> AsyncIterator[SessionFactory]:
     async with open_engine(settings, pool_size, timeout_seconds=timeout_seconds) as engine:

@@ -52,7 +52,13 @@ async def send_traveller_message(
         await threads.create_missing_conversation(db, thread_id)
     await threads.get_thread(db, threads.select_user_threads(user_id), thread_id)
     message, is_new = await store_message(
-        db, sender_role=SenderRole.TRAVELLER, **dict(values, thread_id=thread_id)
+        db,
+        values.id,
+        thread_id,
+        SenderRole.TRAVELLER,
+        body=values.body,
+        kind=values.kind,
+        answered_sequence=values.answered_sequence,
     )
     if is_new:
         await record_reply(db, message)

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
+from functools import partial
 
 from asyncpg import PostgresError
 from fastapi import WebSocket, WebSocketDisconnect, status
@@ -13,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.sessions import Traveller
 from havenline.core.error_handlers import convert_error
 from havenline.core.errors import ApiError, UnauthorizedError, describe_validation_errors
-from havenline.messages.schemas import MessageCreate, StaffMessageCreate
+from havenline.messages.schemas import StaffMessageCreate
 from havenline.messages.service import send_staff_message, send_traveller_message
 from havenline.realtime.hub import Principal, Subscriber
 from havenline.realtime.listener import ChangeListener
@@ -25,6 +26,7 @@ from havenline.realtime.schemas import (
     PingFrame,
     PongFrame,
     ReadyFrame,
+    SocketMessageCreate,
 )
 
 AUTHENTICATION_TIMEOUT_SECONDS = 5.0
@@ -47,24 +49,32 @@ async def receive_frame(websocket: WebSocket) -> ClientFrame:
         raise ApiError(422, "validation_error", cause) from error
 
 
-async def authenticate_socket(websocket: WebSocket, authenticator: Authenticator) -> Principal:
+async def receive_token(websocket: WebSocket) -> str:
     frame = (await receive_frame(websocket)).root
     if not isinstance(frame, AuthenticateFrame):
         raise UnauthorizedError
-    # `ready` promises every later change, which requires an active LISTEN.
+    return frame.data.token
+
+
+async def authenticate_socket(
+    websocket: WebSocket, authenticator: Authenticator, token: str
+) -> Principal:
+    # `ready` guarantees delivery of every later change, which requires an active LISTEN.
     await websocket.app.state.change_listener.is_listening.wait()
     async with websocket.app.state.session_factory.begin() as db:
-        return await authenticator(db, frame.data.token)
+        return await authenticator(db, token)
 
 
-async def store_sent_message(db: AsyncSession, sender: Principal, values: MessageCreate) -> None:
+async def store_sent_message(
+    db: AsyncSession, sender: Principal, values: SocketMessageCreate
+) -> None:
     """The sender's confirmation is the `message:new` frame that the insert trigger causes."""
     if isinstance(sender, Traveller):
         await send_traveller_message(db, sender.user_id, values)
     elif values.thread_id is None:
         raise ApiError(422, "validation_error", "threadId is required on a staff socket.")
     else:
-        reply = StaffMessageCreate(id=values.id, body=values.body)
+        reply = StaffMessageCreate(id=values.id, body=values.body, severity=values.severity)
         await send_staff_message(db, sender, values.thread_id, reply)
 
 
@@ -88,13 +98,19 @@ async def write_frames(websocket: WebSocket, subscriber: Subscriber) -> None:
             await websocket.send_text(frame)
 
 
-async def exchange_frames(websocket: WebSocket, principal: Principal) -> None:
+async def exchange_frames(
+    websocket: WebSocket,
+    principal: Principal,
+    authenticate_token: Callable[[], Awaitable[Principal]],
+) -> None:
     """Return when the hub asks for the socket to close. Raise what the reader or writer raises."""
     listener: ChangeListener = websocket.app.state.change_listener
     with listener.hub.register_subscriber(principal) as subscriber:
         if not listener.is_listening.is_set():
             return
         subscriber.enqueue_frame(ReadyFrame().model_dump_json())
+        # The hub misses a revocation between the first authentication and the registration.
+        await authenticate_token()
         futures = [
             asyncio.create_task(read_frames(websocket, subscriber)),
             asyncio.create_task(write_frames(websocket, subscriber)),
@@ -118,8 +134,10 @@ async def serve_socket(websocket: WebSocket, authenticator: Authenticator) -> No
     await websocket.accept()
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-            principal = await authenticate_socket(websocket, authenticator)
-        await exchange_frames(websocket, principal)
+            token = await receive_token(websocket)
+            authenticate_token = partial(authenticate_socket, websocket, authenticator, token)
+            principal = await authenticate_token()
+        await exchange_frames(websocket, principal, authenticate_token)
     except WebSocketDisconnect:
         return
     except TimeoutError:

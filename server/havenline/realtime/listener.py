@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager, suppress
 import asyncpg
 import structlog
 
-from havenline.core.database import SessionFactory, open_connection
+from havenline.core.database import SessionFactory, open_connection, open_database
 from havenline.core.settings import Settings
 from havenline.realtime.hub import Hub
 from havenline.realtime.publishers import PUBLISHERS
@@ -74,14 +74,14 @@ async def monitor_connection(connection: asyncpg.Connection) -> None:
 
 
 @asynccontextmanager
-async def run_change_listener(
-    settings: Settings, session_factory: SessionFactory
-) -> AsyncIterator[ChangeListener]:
-    listener = ChangeListener(settings, session_factory)
-    task = asyncio.create_task(listener.listen_forever())
-    try:
-        yield listener
-    finally:
-        task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task
+async def run_change_listener(settings: Settings) -> AsyncIterator[ChangeListener]:
+    # The publishers have their own connection pool, so that slow requests delay no frame.
+    async with open_database(settings, pool_size=len(PUBLISHERS)) as session_factory:
+        listener = ChangeListener(settings, session_factory)
+        task = asyncio.create_task(listener.listen_forever())
+        try:
+            yield listener
+        finally:
+            task.cancel()
+            with suppress(asyncio.CancelledError):
+                await task

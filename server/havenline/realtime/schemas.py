@@ -6,6 +6,7 @@ from pydantic import Field, RootModel
 
 from havenline.alerts.schemas import AlertRead
 from havenline.core.schemas import ApiModel, ErrorResponse, LongText
+from havenline.messages.models import Severity
 from havenline.messages.schemas import MessageCreate, MessageRead
 from havenline.warnings.schemas import WarningRead
 
@@ -27,9 +28,13 @@ class PingFrame(ApiModel):
     event: Literal["ping"]
 
 
+class SocketMessageCreate(MessageCreate):
+    severity: Severity = Field(default=Severity.INFO, description="Applies on a staff socket only.")
+
+
 class MessageSendFrame(ApiModel):
     event: Literal["message:send"]
-    data: MessageCreate
+    data: SocketMessageCreate
 
 
 class ClientFrame(RootModel[AuthenticateFrame | PingFrame | MessageSendFrame]):

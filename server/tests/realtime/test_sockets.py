@@ -1,5 +1,11 @@
-from havenline.realtime import connection
+import asyncio
+
+from benchmarks.support.waiting import wait_until
+from havenline.core.database import REQUEST_POOL_SIZE
+from havenline.realtime import connection, router
+from havenline.staff.service import authenticate_staff
 from tests.support.alerts import raise_alert, reply_to_alert
+from tests.support.locks import count_blocked_sessions, lock_table
 
 
 async def test_officer_socket_announces_a_new_alert(traveller, officer):
@@ -37,6 +43,43 @@ async def test_message_sent_over_the_socket_reaches_the_officer(traveller, offic
         assert (await officer_socket.receive_event("message:new"))["body"] == "Room 4"
 
 
+async def test_message_sent_over_the_staff_socket_keeps_its_severity(traveller, officer):
+    thread_id = str(traveller.account.id)
+    message = {"id": "m1", "threadId": thread_id, "body": "Leave now.", "severity": "critical"}
+    async with officer.open_authenticated_socket("/staff/realtime") as socket:
+        await socket.send_event("message:send", message)
+
+        assert (await socket.receive_event("message:new"))["severity"] == "critical"
+
+
+async def test_traveller_cannot_set_a_severity(traveller):
+    message = {"id": "m1", "body": "Room 4", "severity": "critical"}
+    async with traveller.open_authenticated_socket("/realtime") as socket:
+        await socket.send_event("message:send", message)
+
+        assert (await socket.receive_event("message:new"))["severity"] == "info"
+
+
+async def test_alert_is_announced_while_the_request_pool_is_exhausted(
+    traveller, officer, settings, database
+):
+    async def is_pool_exhausted():
+        return await count_blocked_sessions(database) == REQUEST_POOL_SIZE
+
+    async with (
+        officer.open_authenticated_socket("/staff/realtime") as socket,
+        asyncio.TaskGroup() as requests,
+        lock_table(settings, "stays"),
+    ):
+        for _ in range(REQUEST_POOL_SIZE):
+            requests.create_task(traveller.get("/stays"))
+        await wait_until(is_pool_exhausted)
+
+        alert = await raise_alert(traveller)
+
+        assert (await socket.receive_event("alert:state"))["id"] == alert["id"]
+
+
 async def test_invalid_frame_gets_an_error_frame(traveller):
     async with traveller.open_authenticated_socket("/realtime") as socket:
         await socket.connection.send("{not json")
@@ -62,6 +105,19 @@ async def test_revoked_session_closes_its_socket(traveller, database):
         await database.execute_sql("DELETE FROM user_sessions")
 
         assert await socket.receive_close_code() == 1013
+
+
+async def test_revocation_during_authentication_closes_the_socket(officer, database, monkeypatch):
+    async def authenticate_then_revoke(db, token):
+        staff = await authenticate_staff(db, token)
+        await database.execute_sql("UPDATE staff_members SET revoked_at = now()")
+        return staff
+
+    monkeypatch.setattr(router, "authenticate_staff", authenticate_then_revoke)
+    async with officer.connect_socket("/staff/realtime") as socket:
+        await socket.send_event("authenticate", {"token": officer.token})
+
+        assert await socket.receive_close_code() == 4401
 
 
 async def test_delivery_resumes_after_the_database_connections_are_cut(

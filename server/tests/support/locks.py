@@ -17,3 +17,11 @@ async def lock_table(settings, table_name):
         yield lambda: connection.fetchval(WAITER_QUERY)
     finally:
         connection.terminate()
+
+
+async def count_blocked_sessions(database):
+    result = await database.execute_sql(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    return result.scalar()
