@@ -10,7 +10,7 @@ from havenline.accounts.sessions import revoke_sessions
 from havenline.clients.schemas import ClientRead
 from havenline.clients.service import get_client
 from havenline.core.errors import NotFoundError
-from havenline.locations.consent import set_tracking_opt_in
+from havenline.locations.consent import lock_registered_user, set_tracking_opt_in
 from havenline.staff.models import StaffMember
 from havenline.staff.service import build_client_filter
 
@@ -22,12 +22,12 @@ async def get_account(db: AsyncSession, user_id: UUID) -> AccountRead:
 
 
 async def update_account(db: AsyncSession, user_id: UUID, changes: UserUpdate) -> AccountRead:
-    user = await db.get_one(User, user_id)
+    user = await lock_registered_user(db, user_id)
     profile = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"tracking_enabled"})
     for name, value in profile.items():
         setattr(user, name, value)
     if changes.tracking_enabled is not None:
-        await set_tracking_opt_in(db, user_id, changes.tracking_enabled)
+        set_tracking_opt_in(db, user, changes.tracking_enabled)
     return await get_account(db, user_id)
 
 
@@ -48,7 +48,8 @@ async def lock_address(db: AsyncSession, email: str) -> None:
 async def deactivate_user(db: AsyncSession, user: User) -> None:
     """End the access of `user` until they accept a new invitation. Open alerts stay open."""
     await lock_address(db, user.email)
+    await db.refresh(user, with_for_update={"key_share": True, "of": User})
     await expire_invitations(db, user.client_id, [user.email])
     await revoke_sessions(db, user)
-    await set_tracking_opt_in(db, user.id, False)
+    set_tracking_opt_in(db, user, False)
     user.active = False

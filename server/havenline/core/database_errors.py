@@ -25,6 +25,7 @@ MISSING_SCHEMA_SQLSTATES = (
     "42703",  # undefined column
     "42704",  # undefined type
 )
+FOREIGN_KEY_VIOLATION_SQLSTATE = "23503"
 CONNECTION_ERROR_CLASSES = (
     OSError,
     DisconnectionError,
@@ -61,3 +62,7 @@ def is_value_invalid(error: BaseException) -> bool:
 
 def is_schema_missing(error: BaseException) -> bool:
     return get_sqlstate(error) in MISSING_SCHEMA_SQLSTATES
+
+
+def is_referenced_row_missing(error: BaseException) -> bool:
+    return get_sqlstate(error) == FOREIGN_KEY_VIOLATION_SQLSTATE

@@ -9,7 +9,12 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from havenline.core.database_errors import get_sqlstate, is_database_unavailable, is_value_invalid
+from havenline.core.database_errors import (
+    get_sqlstate,
+    is_database_unavailable,
+    is_referenced_row_missing,
+    is_value_invalid,
+)
 from havenline.core.errors import ApiError, describe_validation_errors
 
 logger = structlog.get_logger()
@@ -30,6 +35,9 @@ def convert_error(error: Exception) -> ApiError:
         logger.warning("database_refused_value", exc_info=error)
         message = "A value is out of range or contains a NUL character."
         return ApiError(422, "validation_error", message)
+    if is_referenced_row_missing(error):
+        logger.warning("referenced_row_missing", exc_info=error)
+        return ApiError(409, "conflict", "A concurrent request deleted a referenced record.")
     if is_database_unavailable(error):
         logger.error(
             "database_unavailable", error_type=type(error).__name__, sqlstate=get_sqlstate(error)

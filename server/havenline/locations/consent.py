@@ -17,11 +17,11 @@ from havenline.locations.schemas import TrackingChangeBatch
 async def lock_registered_user(db: AsyncSession, user_id: UUID) -> User:
     """Order a traveller's uploads, switch changes and deletions, without blocking a new alert.
 
-    A request that authenticated just before the traveller unregistered fails here.
+    A request that authenticated just before the traveller lost access raises a 401 error.
     """
     user = await db.scalar(
         select(User)
-        .where(User.id == user_id, User.unregistered_at.is_(None))
+        .where(User.id == user_id, User.active, User.unregistered_at.is_(None))
         .with_for_update(key_share=True, of=User)
         .execution_options(populate_existing=True)
     )
@@ -30,14 +30,13 @@ async def lock_registered_user(db: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def set_tracking_opt_in(db: AsyncSession, user_id: UUID, is_enabled: bool) -> None:
-    """Apply a switch change that has no device time."""
-    user = await lock_registered_user(db, user_id)
+def set_tracking_opt_in(db: AsyncSession, user: User, is_enabled: bool) -> None:
+    """Apply a switch change that has no device time. The caller holds the row lock of `user`."""
     if user.tracking_opt_in != is_enabled:
         user.tracking_opt_in = is_enabled
         db.add(
             TrackingChange(
-                user_id=user_id,
+                user_id=user.id,
                 is_enabled=is_enabled,
                 changed_at=get_current_time(),
                 has_device_time=False,

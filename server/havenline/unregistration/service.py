@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User, UserSession
 from havenline.accounts.retention import erase_address_records
+from havenline.accounts.service import lock_address
 from havenline.alerts.models import IS_OPEN_ALERT, AlertEvent, AlertEventType, EmergencyAlert
 from havenline.alerts.notices import announce_event
 from havenline.alerts.position import EMPTY_POSITION
@@ -63,6 +64,11 @@ async def defer_erasure(db: AsyncSession, user: User, open_alerts: list[Emergenc
 
 
 async def unregister_user(db: AsyncSession, user_id: UUID) -> None:
+    email = await db.scalar(select(User.email).filter_by(id=user_id))
+    if email is None:
+        return
+    # A sign-in locks the address before the user; the same order here prevents a deadlock.
+    await lock_address(db, email)
     await lock_user_timers(db, user_id)
     # FOR UPDATE waits for uploads and alerts that are being stored, so the next query sees them.
     user = await db.scalar(

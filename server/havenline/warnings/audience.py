@@ -5,6 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import shapely
+import structlog
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,6 +23,8 @@ from havenline.warnings.models import ThreatWarning
 MAX_POSITION_AGE = timedelta(hours=24)
 MIN_UTC_OFFSET = timedelta(hours=-12)
 MAX_UTC_OFFSET = timedelta(hours=14)
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -72,6 +75,15 @@ def select_sharing_users(warning: ThreatWarning) -> Select[UUID]:
     )
 
 
+def build_stored_geometry(area: SecurityArea) -> shapely.Geometry:
+    """An invalid polygon, which a console can insert with SQL, gives an empty geometry."""
+    try:
+        return build_area_geometry(area)
+    except (LookupError, TypeError, ValueError):
+        logger.warning("area_polygon_invalid", area_id=area.id)
+        return shapely.Polygon()
+
+
 async def find_users_in_areas(
     db: AsyncSession,
     users: Select[UUID],
@@ -89,7 +101,7 @@ async def find_users_in_areas(
     return {
         rows[index].user_id
         for area in await db.scalars(select(SecurityArea).where(area_filter))
-        for index in points.query(build_area_geometry(area), predicate="intersects")
+        for index in points.query(build_stored_geometry(area), predicate="intersects")
     }
 
 

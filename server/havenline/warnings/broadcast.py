@@ -1,13 +1,14 @@
 """Inserts a warning's threads and messages, in one statement each for any number of recipients."""
 
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Row,
+    Select,
     SQLColumnExpression,
     Uuid,
     any_,
@@ -24,10 +25,19 @@ from havenline.core.database import Base
 from havenline.messages.models import Message, MessageKind, SenderRole, Thread, ThreadKind
 from havenline.warnings.models import ThreatWarning
 
+Columns = TypeVarTuple("Columns")
+
 
 def bind_values(model: type[Base], **values: object) -> dict[str, ColumnElement[Any]]:
     columns = model.__table__.columns
     return {name: literal(value, columns[name].type) for name, value in values.items()}
+
+
+def lock_registered_users(query: Select[*Columns]) -> Select[*Columns]:
+    """Skip a traveller who unregisters concurrently, instead of violating a foreign key."""
+    return query.where(User.unregistered_at.is_(None)).with_for_update(
+        read=True, key_share=True, of=User
+    )
 
 
 async def insert_messages(
@@ -49,11 +59,14 @@ async def insert_messages(
     values = bind_values(Message, **defaults | overrides)
     rows = (
         select(Thread.id, *values.values())
+        .join_from(Thread, User)
         .where(*thread_filters)
         # The trigger locks each traveller's counter. One order prevents deadlocks of broadcasts.
         .order_by(Thread.user_id)
     )
-    await db.execute(insert(Message).from_select(["thread_id", *values], rows))
+    await db.execute(
+        insert(Message).from_select(["thread_id", *values], lock_registered_users(rows))
+    )
 
 
 def build_id_filter(column: SQLColumnExpression[UUID], ids: list[UUID]) -> ColumnElement[bool]:
@@ -76,7 +89,7 @@ async def open_threads(
     )
     result = await db.execute(
         insert(Thread)
-        .from_select(["id", "user_id", "client_id", *values], rows)
+        .from_select(["id", "user_id", "client_id", *values], lock_registered_users(rows))
         .on_conflict_do_nothing(index_elements=["warning_id", "user_id"])
         .returning(Thread.id, Thread.user_id, Thread.client_id)
     )

@@ -2,6 +2,7 @@ from starlette.status import WS_1013_TRY_AGAIN_LATER
 
 from havenline.accounts.models import User
 from tests.support.accounts import invite_address
+from tests.support.alerts import raise_alert
 from tests.support.api import get_error
 
 
@@ -39,3 +40,10 @@ async def test_another_clients_officer_cannot_deactivate(factory, traveller):
     other_officer = await factory.create_officer(await factory.create_client())
 
     assert get_error(await deactivate_traveller(other_officer, traveller)) == (404, "not_found")
+
+
+async def test_traveller_who_unregistered_during_an_alert_can_be_deactivated(officer, traveller):
+    await raise_alert(traveller)
+    await traveller.delete("/me")
+
+    assert (await deactivate_traveller(officer, traveller)).status_code == 204

@@ -62,6 +62,15 @@ async def test_deactivated_traveller_shares_nothing(traveller, officer, database
     assert [item["position"] for item in await list_travellers(officer)] == [None]
 
 
+async def test_traveller_of_an_inactive_client_shares_nothing(traveller, officer, database):
+    await share_point(traveller)
+
+    await database.execute_sql("UPDATE client_companies SET active = false")
+
+    assert [item["position"] for item in await list_travellers(officer)] == [None]
+    assert (await request_locations(officer, traveller)).json()["items"] == []
+
+
 async def test_open_alert_shares_only_its_own_traveller(
     traveller, officer, factory, client_company
 ):

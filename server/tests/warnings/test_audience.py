@@ -149,3 +149,14 @@ async def test_closed_warning_reaches_nobody_new(traveller, officer, factory, wo
     await worker.run_jobs()
 
     assert await list_messages(traveller) == []
+
+
+@pytest.mark.parametrize("polygon", [[], [[0, 36], [1, 37]], [{"lat": 0, "lng": 36}] * 3])
+async def test_invalid_stored_area_does_not_stop_a_country_warning(
+    traveller, officer, factory, database, polygon
+):
+    await database.insert_row(SecurityArea(country_code="KE", level=4, label="A", polygon=polygon))
+    await factory.create_stay(traveller)
+    await share_point(traveller)
+
+    assert (await send_warning(officer))["recipientCount"] == 1
