@@ -1,3 +1,5 @@
+import pytest
+
 from havenline.clients.models import ClientCompany
 from tests.support.api import ApiClient
 
@@ -9,6 +11,15 @@ async def test_create_client_prints_the_id_of_the_stored_client(cli, database):
 
     [client] = await database.list_rows(ClientCompany)
     assert (result.stdout.strip(), client.email_domains) == (str(client.id), ["acme.example"])
+
+
+@pytest.mark.parametrize("domain", ["acme.local", "acme.test"])
+async def test_create_client_accepts_an_intranet_or_staging_domain(cli, domain):
+    result = await cli.run_command(
+        "create-client", "--name=Acme", "--domain", domain, "--hotline=+442079460000"
+    )
+
+    assert result.exit_code == 0
 
 
 async def test_create_client_names_an_invalid_option(cli):

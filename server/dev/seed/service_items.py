@@ -4,10 +4,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.clients.models import ClientCompany
 from havenline.service_items.models import ServiceActionType, ServiceCategory, ServiceItem
-from havenline.service_items.schemas import ServiceItemUpdate
+from havenline.service_items.schemas import ServiceItemWrite
 
 SAMPLE_SERVICES = [
-    ServiceItemUpdate(
+    ServiceItemWrite(
         title="Doctor by phone",
         description="Speak to a doctor in English or German, day and night.",
         action_type=ServiceActionType.CALL,
@@ -15,7 +15,7 @@ SAMPLE_SERVICES = [
         category=ServiceCategory.MEDICAL,
         sort_order=1,
     ),
-    ServiceItemUpdate(
+    ServiceItemWrite(
         title="Vetted drivers",
         description="Book an airport transfer or a driver for the day.",
         action_type=ServiceActionType.LINK,
@@ -23,7 +23,7 @@ SAMPLE_SERVICES = [
         category=ServiceCategory.TRANSPORT,
         sort_order=2,
     ),
-    ServiceItemUpdate(
+    ServiceItemWrite(
         title="Travel insurance",
         description="Your policy number and what to show at a hospital.",
         action_type=ServiceActionType.INFO,

@@ -43,10 +43,6 @@ class User(Base):
     def tracking_enabled(self) -> bool:
         return self.tracking_opt_in or self.has_open_alert
 
-    @property
-    def display_name(self) -> str:
-        return self.name or self.email
-
 
 class UserSession(Base):
     """A signed-in phone. Deleting the row revokes its tokens and closes its sockets."""

@@ -12,21 +12,11 @@ from havenline.accounts.schemas import (
     InvitationsCreate,
 )
 from havenline.core.dependencies import Database
-from havenline.core.errors import ApiError, NotFoundError
 from havenline.imports.files import read_upload
 from havenline.staff.dependencies import CurrentStaff
-from havenline.staff.models import StaffMember
+from havenline.staff.service import require_client_id
 
 router = APIRouter(prefix="/staff", tags=["staff"])
-
-
-def resolve_inviting_client_id(staff: StaffMember, requested_id: UUID | None) -> UUID:
-    client_id = staff.client_id or requested_id
-    if client_id is None:
-        raise ApiError(422, "validation_error", "clientId is required for the operator role.")
-    if requested_id not in (None, client_id):
-        raise NotFoundError("Client", requested_id)
-    return client_id
 
 
 @router.post("/invitations")
@@ -34,7 +24,7 @@ async def create_invitations(
     request: InvitationsCreate, staff: CurrentStaff, db: Database
 ) -> InvitationResultList:
     """Mail an invitation to each acceptable address. The results are in the order of `emails`."""
-    client_id = resolve_inviting_client_id(staff, request.client_id)
+    client_id = await require_client_id(db, staff, request.client_id)
     parser = await create_invitee_parser(db, client_id)
     results = await asyncio.to_thread(lambda: list(map(parser.evaluate_address, request.emails)))
     await invitations.create_invitations(db, client_id, parser.accepted_emails)
@@ -49,7 +39,7 @@ async def import_invitations(
     requested_id: Annotated[UUID | None, Form(alias="clientId")] = None,
 ) -> InvitationImportReport:
     """Mail an invitation to each acceptable address in a CSV or XLSX file."""
-    client_id = resolve_inviting_client_id(staff, requested_id)
+    client_id = await require_client_id(db, staff, requested_id)
     parser = await create_invitee_parser(db, client_id)
     parsed = await asyncio.to_thread(parser.parse_file, await read_upload(file))
     await invitations.create_invitations(db, client_id, parser.accepted_emails)

@@ -23,6 +23,8 @@ def get_position_time(values: AlertCreate, received_at: datetime) -> datetime | 
     """Clamp an implausible age instead of rejecting it, because a clock change can cause one."""
     if values.lat is None:
         return None
+    if values.position_age_seconds is None:
+        return min(values.created_at, received_at)
     age_seconds = min(abs(values.position_age_seconds), MAX_POSITION_AGE_SECONDS)
     return received_at - timedelta(seconds=age_seconds)
 

@@ -1,13 +1,12 @@
 """The wording of the mail that staff get about an alert."""
 
-from datetime import datetime
 from email.message import EmailMessage
 from typing import NamedTuple
 
 from havenline.accounts.schemas import TravellerRead
 from havenline.alerts.models import OPEN_STATES, AlertEventType, AlertKind
 from havenline.alerts.schemas import StaffAlertRead
-from havenline.outbox.mail import render_mail
+from havenline.outbox.mail import format_time, render_mail
 
 
 class Wording(NamedTuple):
@@ -60,10 +59,6 @@ WORDING_BY_EVENT_TYPE = {
         "the phone. The alert stays open.",
     ),
 }
-
-
-def format_time(value: datetime | None) -> str | None:
-    return value.strftime("%d %b %Y, %H:%M:%S UTC") if value else None
 
 
 def list_traveller_facts(traveller: TravellerRead) -> dict[str, str | None]:

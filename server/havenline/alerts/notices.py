@@ -20,7 +20,7 @@ from havenline.outbox.channels import Channels, PermanentDeliveryError, WebhookR
 from havenline.outbox.models import OutboxEntry, OutboxQueue
 from havenline.outbox.service import OutboxTask, build_entry, enqueue_task
 from havenline.staff.models import StaffMember
-from havenline.staff.service import list_officers, list_operators
+from havenline.staff.service import find_active_staff, list_officers, list_operators
 
 ESCALATION_EVENT_TYPES = {AlertEventType.REMINDED, AlertEventType.ESCALATED}
 
@@ -65,9 +65,9 @@ async def fan_out_notice(db: AsyncSession, _channels: Channels, notice: Notice) 
 
 async def send_notice_mail(db: AsyncSession, channels: Channels, notice: StaffNotice) -> None:
     alert = await db.get_one(EmergencyAlert, notice.alert_id)
-    staff = await db.get_one(StaffMember, notice.staff_id)
+    staff = await find_active_staff(db, notice.staff_id)
     is_obsolete = notice.event_type in ESCALATION_EVENT_TYPES and alert.state != AlertState.SENT
-    if is_obsolete or staff.revoked_at is not None:
+    if is_obsolete or staff is None:
         return
     client = await get_client(db, alert.client_id)
     [content] = await attach_travellers(db, [alert])

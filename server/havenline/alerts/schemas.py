@@ -24,8 +24,10 @@ class AlertCreate(ApiModel):
     lat: Latitude | None = None
     lng: Longitude | None = None
     accuracy_m: AccuracyMeters | None = None
-    position_age_seconds: float = Field(
-        default=0, description="Age of the position when the request left the phone."
+    position_age_seconds: float | None = Field(
+        default=None,
+        description="Age of the position when the request left the phone. Without it, the "
+        "position dates from createdAt.",
     )
     stay_city: ShortText | None = None
     stay_country_code: CountryCode | None = None

@@ -9,15 +9,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.accounts.schemas import TravellerRead
-from havenline.alerts.mail import format_time, list_traveller_facts
+from havenline.alerts.mail import list_traveller_facts
 from havenline.check_in_timers.models import CheckInTimer, CheckInTimerState
 from havenline.clients.service import get_client
 from havenline.outbox.channels import Channels
-from havenline.outbox.mail import render_mail
+from havenline.outbox.mail import format_time, render_mail
 from havenline.outbox.models import OutboxQueue
 from havenline.outbox.service import OutboxTask, enqueue_task
-from havenline.staff.models import StaffMember
-from havenline.staff.service import list_officers, list_operators
+from havenline.staff.service import find_active_staff, list_officers, list_operators
 
 
 class UnregistrationNotice(BaseModel):
@@ -59,8 +58,8 @@ async def enqueue_notices(db: AsyncSession, user: User, timer: CheckInTimer) -> 
 async def send_notice_mail(
     db: AsyncSession, channels: Channels, notice: UnregistrationNotice
 ) -> None:
-    staff = await db.get_one(StaffMember, notice.staff_id)
-    if staff.revoked_at is not None:
+    staff = await find_active_staff(db, notice.staff_id)
+    if staff is None:
         return
     name = notice.traveller.name or notice.traveller.email
     context = {

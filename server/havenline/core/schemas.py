@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from typing import Annotated
 
 import pycountry
+from email_validator import SPECIAL_USE_DOMAIN_NAMES
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -11,6 +12,7 @@ from pydantic import (
     ConfigDict,
     EmailStr,
     Field,
+    NameEmail,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
@@ -22,6 +24,11 @@ COUNTRY_CODES = frozenset(
 # Date arithmetic overflows in the outermost years, and asyncpg stores their ends as infinity.
 MIN_TIMESTAMP = datetime(2, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
+
+# Intranet and staging mail servers use these top-level domains. email-validator refuses them by
+# default, and documents this list as the setting that changes it.
+for domain_name in ("local", "test"):
+    SPECIAL_USE_DOMAIN_NAMES.remove(domain_name)
 
 
 class ApiModel(BaseModel):
@@ -67,6 +74,7 @@ RequiredShortText = Annotated[str, StringConstraints(min_length=1, max_length=20
 LongText = Annotated[str, StringConstraints(max_length=4000), WITHOUT_NUL]
 RequiredLongText = Annotated[str, StringConstraints(min_length=1, max_length=4000), WITHOUT_NUL]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+SenderAddress = NameEmail
 PhoneNumber = Annotated[str, StringConstraints(pattern=r"^\+?[0-9(][0-9 ()./-]{0,28}[0-9]$")]
 CountryCode = Annotated[str, AfterValidator(normalize_country_code)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]

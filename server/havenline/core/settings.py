@@ -9,12 +9,13 @@ from pydantic import (
     BeforeValidator,
     Field,
     IPvAnyNetwork,
-    NameEmail,
     PostgresDsn,
     SecretStr,
     UrlConstraints,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+from havenline.core.schemas import SenderAddress
 
 
 def split_comma_separated(value: object) -> object:
@@ -40,7 +41,7 @@ class Settings(DatabaseSettings):
 
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     smtp_url: SmtpUrl
-    mail_from: NameEmail
+    mail_from: SenderAddress
     # X-Forwarded-For gives the client address only on a connection from one of these networks.
     trusted_proxies: NetworkList = (ip_network("127.0.0.1"), ip_network("::1"))
     official_advice_base_url: AnyHttpUrl | None = None

@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import ConfigDict, Field, StringConstraints
 
 from havenline.core.schemas import (
     WITHOUT_NUL,
@@ -24,6 +24,14 @@ AdviceSlug = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$
 
 
 class EmergencyNumber(ApiModel):
+    # A console can write any value with SQL, and one country must not fail the list of all.
+    model_config = ConfigDict(coerce_numbers_to_str=True)
+
+    label: str
+    number: str
+
+
+class EmergencyNumberWrite(ApiModel):
     label: RequiredShortText
     number: PhoneNumber
 
@@ -71,7 +79,7 @@ class RiskWrite(ApiModel):
     level: RiskLevel
     summary: RequiredLongText
     sections: SectionList
-    emergency_numbers: Annotated[list[EmergencyNumber], Field(max_length=12)]
+    emergency_numbers: Annotated[list[EmergencyNumberWrite], Field(max_length=12)]
     updated_at: Timestamp | None = None
 
 

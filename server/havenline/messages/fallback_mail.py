@@ -7,14 +7,13 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
-from havenline.alerts.mail import format_time
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
 from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.messages.receipts import build_overdue_filter
 from havenline.outbox.channels import Channels
-from havenline.outbox.mail import render_mail
+from havenline.outbox.mail import format_time, render_mail
 from havenline.outbox.models import OutboxQueue
 from havenline.outbox.service import OutboxTask, enqueue_task
 from havenline.warnings.models import build_active_filter

@@ -1,6 +1,7 @@
 """Builds mail from the templates in `havenline/templates`."""
 
 from collections.abc import Mapping
+from datetime import datetime
 from email.message import EmailMessage
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
@@ -12,6 +13,10 @@ TEMPLATES = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+
+
+def format_time(value: datetime | None) -> str | None:
+    return value.strftime("%d %b %Y, %H:%M:%S UTC") if value else None
 
 
 def render_mail(

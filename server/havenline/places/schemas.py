@@ -45,9 +45,13 @@ class PlaceWrite(ApiModel):
 
 
 class PlaceCreate(PlaceWrite):
-    """`clientId` defaults to an officer's client. A place without one is a provider place."""
+    """`clientId` defaults to an officer's client. A place without one is visible to every client.
+
+    `source` defaults to company for a place with a client. An officer's value is ignored.
+    """
 
     client_id: UUID | None = None
+    source: PlaceSource | None = None
 
 
 class PlaceUpdate(ApiModel):

@@ -4,13 +4,12 @@ from uuid import UUID
 from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from havenline.clients.service import get_client
 from havenline.core.clock import get_current_time
-from havenline.core.errors import NotFoundError
+from havenline.core.errors import ApiError, NotFoundError
 from havenline.places.models import Place, PlaceSource, SecurityArea
 from havenline.places.schemas import AreaWrite, PlaceCreate
-from havenline.staff.models import StaffMember
-from havenline.staff.service import build_client_filter
+from havenline.staff.models import StaffMember, StaffRole
+from havenline.staff.service import resolve_client_id
 
 
 async def list_places(db: AsyncSession, client_id: UUID, country_code: str) -> Sequence[Place]:
@@ -31,19 +30,10 @@ def get_place_source(client_id: UUID | None) -> PlaceSource:
     return PlaceSource.PROVIDER if client_id is None else PlaceSource.COMPANY
 
 
-async def resolve_owner_client_id(
-    db: AsyncSession, staff: StaffMember, requested_id: UUID | None
-) -> UUID | None:
-    """An officer writes their client's places; an operator, any client's or the provider's."""
-    if requested_id is None:
-        return staff.client_id
-    if staff.client_id not in (None, requested_id):
-        raise NotFoundError("Client", requested_id)
-    return (await get_client(db, requested_id)).id
-
-
 def select_staff_places(staff: StaffMember) -> Select[Place]:
-    return select(Place).where(build_client_filter(staff, Place.client_id))
+    if staff.role is StaffRole.OPERATOR:
+        return select(Place)
+    return select(Place).filter_by(client_id=staff.client_id, source=PlaceSource.COMPANY)
 
 
 async def get_place(
@@ -57,12 +47,12 @@ async def get_place(
 
 
 async def create_place(db: AsyncSession, staff: StaffMember, values: PlaceCreate) -> Place:
-    client_id = await resolve_owner_client_id(db, staff, values.client_id)
-    place = Place(
-        **values.model_dump(by_alias=False, exclude={"client_id"}),
-        client_id=client_id,
-        source=get_place_source(client_id),
-    )
+    client_id = await resolve_client_id(db, staff, values.client_id)
+    requested_source = values.source if staff.role is StaffRole.OPERATOR else None
+    source = requested_source or get_place_source(client_id)
+    if source is PlaceSource.COMPANY and client_id is None:
+        raise ApiError(422, "validation_error", "source company requires clientId.")
+    place = Place(**dict(values, client_id=client_id, source=source))
     db.add(place)
     await db.flush()
     return place

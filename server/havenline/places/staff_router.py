@@ -18,6 +18,7 @@ from havenline.places.importing.storage import store_places
 from havenline.places.models import Place, PlaceType
 from havenline.places.schemas import PlaceCreate, PlaceRead, PlaceUpdate, PlaceWrite, StaffPlaceList
 from havenline.staff.dependencies import CurrentStaff
+from havenline.staff.service import resolve_client_id
 
 router = APIRouter(prefix="/staff/places", tags=["staff"])
 
@@ -58,7 +59,7 @@ async def import_places(
     db: Database,
 ) -> ImportReport:
     """Store the valid rows of a CSV, XLSX or GeoJSON file and list the rejected ones."""
-    upload.client_id = await service.resolve_owner_client_id(db, staff, upload.client_id)
+    upload.client_id = await resolve_client_id(db, staff, upload.client_id)
     parsed = await asyncio.to_thread(parse_places, await read_upload(upload.file), upload)
     counts = await store_places(db, upload.client_id, parsed.records)
     return ImportReport(**counts._asdict(), rejections=parsed.rejections)

@@ -22,7 +22,7 @@ def parse_web_url(value: str) -> str:
         raise ValueError("must be an https:// or http:// URL when actionType is link") from error
 
 
-class ServiceItemUpdate(ApiModel):
+class ServiceItemWrite(ApiModel):
     title: RequiredShortText
     description: LongText = ""
     action_type: ServiceActionType
@@ -43,8 +43,17 @@ class ServiceItemUpdate(ApiModel):
         return value
 
 
-class ServiceItemCreate(ServiceItemUpdate):
+class ServiceItemCreate(ServiceItemWrite):
     client_id: UUID | None = Field(default=None, description="Required from an operator.")
+
+
+class ServiceItemUpdate(ApiModel):
+    title: RequiredShortText | None = None
+    description: LongText | None = None
+    action_type: ServiceActionType | None = None
+    action_value: LongText | None = None
+    category: ServiceCategory | None = None
+    sort_order: int | None = None
 
 
 class ServiceItemRead(ApiModel):

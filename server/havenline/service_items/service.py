@@ -4,35 +4,24 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from havenline.clients.service import get_client
 from havenline.core.errors import ApiError, NotFoundError
 from havenline.service_items.models import ServiceItem
-from havenline.service_items.schemas import ServiceItemCreate, ServiceItemUpdate
+from havenline.service_items.schemas import ServiceItemCreate
 from havenline.staff.models import StaffMember
-from havenline.staff.service import build_client_filter
+from havenline.staff.service import build_client_filter, require_client_id
 
 # The app stores the whole list and loads it before its first screen.
 MAX_ITEMS_PER_CLIENT = 50
 
 
-async def list_items(db: AsyncSession, client_id: UUID) -> Sequence[ServiceItem]:
-    items = await db.scalars(
-        select(ServiceItem)
-        .where(ServiceItem.client_id == client_id)
-        .order_by(ServiceItem.sort_order, ServiceItem.created_at, ServiceItem.id)
+async def list_items(db: AsyncSession, client_id: UUID | None) -> Sequence[ServiceItem]:
+    """With `client_id` None, return the items of every client."""
+    query = select(ServiceItem).order_by(
+        ServiceItem.client_id, ServiceItem.sort_order, ServiceItem.created_at, ServiceItem.id
     )
-    return items.all()
-
-
-async def resolve_client_id(db: AsyncSession, staff: StaffMember, client_id: UUID | None) -> UUID:
-    """Return the client that `staff` acts for: an officer's own, or the one an operator names."""
-    if staff.client_id is not None:
-        if client_id not in (None, staff.client_id):
-            raise NotFoundError("Client", client_id)
-        return staff.client_id
-    if client_id is None:
-        raise ApiError(422, "validation_error", "clientId is required from an operator.")
-    return (await get_client(db, client_id)).id
+    if client_id is not None:
+        query = query.where(ServiceItem.client_id == client_id)
+    return (await db.scalars(query)).all()
 
 
 async def get_item(db: AsyncSession, staff: StaffMember, item_id: UUID) -> ServiceItem:
@@ -49,7 +38,7 @@ async def get_item(db: AsyncSession, staff: StaffMember, item_id: UUID) -> Servi
 async def create_item(
     db: AsyncSession, staff: StaffMember, values: ServiceItemCreate
 ) -> ServiceItem:
-    client_id = await resolve_client_id(db, staff, values.client_id)
+    client_id = await require_client_id(db, staff, values.client_id)
     item_count = await db.scalar(select(func.count()).where(ServiceItem.client_id == client_id))
     if (item_count or 0) >= MAX_ITEMS_PER_CLIENT:
         raise ApiError(
@@ -59,8 +48,3 @@ async def create_item(
     db.add(item)
     await db.flush()
     return item
-
-
-def update_item(item: ServiceItem, values: ServiceItemUpdate) -> None:
-    for name, value in values:
-        setattr(item, name, value)

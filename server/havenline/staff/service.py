@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.clients.service import get_client
 from havenline.core.clock import get_current_time
-from havenline.core.errors import NotFoundError, UnauthorizedError
+from havenline.core.errors import ApiError, NotFoundError, UnauthorizedError
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.schemas import StaffCreate
 
@@ -29,6 +29,26 @@ def build_client_filter(
 ) -> ColumnElement[bool]:
     """Limit an officer's query to their client. An operator's query is not limited."""
     return true() if staff.role is StaffRole.OPERATOR else client_id_column == staff.client_id
+
+
+async def resolve_client_id(
+    db: AsyncSession, staff: StaffMember, requested_id: UUID | None
+) -> UUID | None:
+    """Return the client that `staff` acts for: an officer's own, or the one an operator names."""
+    if requested_id is None:
+        return staff.client_id
+    if staff.client_id not in (None, requested_id):
+        raise NotFoundError("Client", requested_id)
+    return (await get_client(db, requested_id)).id
+
+
+async def require_client_id(
+    db: AsyncSession, staff: StaffMember, requested_id: UUID | None
+) -> UUID:
+    client_id = await resolve_client_id(db, staff, requested_id)
+    if client_id is None:
+        raise ApiError(422, "validation_error", "clientId is required for the operator role.")
+    return client_id
 
 
 async def create_staff(db: AsyncSession, values: StaffCreate, token: str) -> StaffMember:
@@ -58,6 +78,10 @@ async def authenticate_staff(db: AsyncSession, token: str) -> StaffMember:
     if staff is None:
         raise UnauthorizedError
     return staff
+
+
+async def find_active_staff(db: AsyncSession, staff_id: UUID) -> StaffMember | None:
+    return await db.scalar(ACTIVE_STAFF_QUERY.where(StaffMember.id == staff_id))
 
 
 async def list_officers(db: AsyncSession, client_id: UUID) -> Sequence[StaffMember]:

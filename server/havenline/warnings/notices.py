@@ -6,14 +6,13 @@ from pydantic import BaseModel
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from havenline.alerts.mail import format_time
 from havenline.messages.models import Severity
 from havenline.outbox.channels import Channels
-from havenline.outbox.mail import render_mail
+from havenline.outbox.mail import format_time, render_mail
 from havenline.outbox.models import OutboxQueue
 from havenline.outbox.service import OutboxTask, enqueue_task
 from havenline.staff.models import StaffMember
-from havenline.staff.service import ACTIVE_STAFF_QUERY
+from havenline.staff.service import ACTIVE_STAFF_QUERY, find_active_staff
 from havenline.warnings.models import ThreatWarning, WarningClient
 from havenline.warnings.responses import count_recipients
 
@@ -41,7 +40,7 @@ async def add_affected_clients(
 
 
 async def send_officer_notice(db: AsyncSession, channels: Channels, notice: OfficerNotice) -> None:
-    officer = await db.scalar(ACTIVE_STAFF_QUERY.where(StaffMember.id == notice.staff_id))
+    officer = await find_active_staff(db, notice.staff_id)
     if officer is None:
         return
     warning = await db.get_one(ThreatWarning, notice.warning_id)

@@ -113,3 +113,11 @@ async def test_alert_does_not_wait_for_the_message_sequence_lock(traveller, sess
         alert = await asyncio.wait_for(raise_alert(traveller), timeout=10)
 
     assert alert["state"] == "sent"
+
+
+async def test_position_without_an_age_dates_from_created_at(traveller):
+    created_at = get_current_time() - timedelta(hours=1)
+
+    alert = await raise_alert(traveller, createdAt=created_at.isoformat())
+
+    assert datetime.fromisoformat(alert["positionRecordedAt"]) == created_at

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from havenline.destinations.models import CountryRisk
 from tests.support.api import get_error
 from tests.support.destinations import RISK_MARKDOWN, build_risk
 
@@ -114,3 +115,15 @@ async def test_upload_for_another_country_is_refused(operator):
     response = await operator.post(f"{STAFF_PATH}/import", files={"file": RISK_MARKDOWN.encode()})
 
     assert get_error(response) == (422, "country_mismatch")
+
+
+@pytest.mark.parametrize("number", ["999 or 112", 999])
+async def test_country_list_accepts_any_stored_emergency_number(traveller, database, number):
+    numbers = [{"label": "Police", "number": number}]
+    await database.insert_row(
+        CountryRisk(country_code="KE", level=3, summary="Summary", emergency_numbers=numbers)
+    )
+
+    countries = await list_countries(traveller)
+
+    assert countries["KE"]["emergencyNumbers"] == [{"label": "Police", "number": str(number)}]

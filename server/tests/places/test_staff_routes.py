@@ -42,6 +42,27 @@ async def test_officer_cannot_create_a_provider_place(officer):
     assert (place["source"], place["clientId"]) == ("company", str(officer.account.client_id))
 
 
+async def test_company_place_without_a_client_is_refused(operator):
+    response = await operator.post("/staff/places", PLACE | {"source": "company"})
+
+    assert get_error(response) == (422, "validation_error")
+
+
+async def test_operator_creates_a_provider_place_for_one_client(operator, client_company):
+    client_id = str(client_company.id)
+
+    place = await create_record(operator, "places", source="provider", clientId=client_id)
+
+    assert (place["source"], place["clientId"]) == ("provider", client_id)
+
+
+async def test_officer_cannot_delete_a_provider_place_of_their_client(operator, officer):
+    client_id = str(officer.account.client_id)
+    place = await create_record(operator, "places", source="provider", clientId=client_id)
+
+    assert get_error(await officer.delete(f"/staff/places/{place['id']}")) == (404, "not_found")
+
+
 async def test_officer_lists_only_their_company_places(operator, officer, other_officer):
     place = await create_record(operator, "places", clientId=str(officer.account.client_id))
     await create_record(operator, "places")

@@ -97,6 +97,21 @@ async def test_operator_creates_for_the_named_client(traveller, operator, client
     assert await list_titles(traveller) == ["Doctor by phone"]
 
 
+async def test_operator_lists_the_services_of_every_client(operator, officer, other_officer):
+    await create_service(officer, title="A")
+    await create_service(other_officer, title="B")
+
+    assert sorted(await list_titles(operator, "/staff/services")) == ["A", "B"]
+
+
+async def test_patch_keeps_omitted_fields(officer):
+    item = await create_service(officer)
+
+    response = await officer.patch(f"/staff/services/{item['id']}", {"title": "Nurse"})
+
+    assert response.json() == item | {"title": "Nurse"}
+
+
 async def test_operator_must_name_a_client(operator):
     response = await operator.post("/staff/services", build_service())
 

@@ -25,6 +25,7 @@ from havenline.places.importing.matching import AREA_MATCHER, PLACE_MATCHER
 from havenline.places.importing.place_parser import ImportedPlace
 from havenline.places.models import Place, SecurityArea
 from havenline.places.schemas import AreaWrite
+from havenline.places.service import get_place_source
 
 Row = TypeVar("Row", Place, SecurityArea)
 
@@ -89,6 +90,7 @@ async def store_places(
         await get_client(db, client_id)
     query = select(Place).where(
         Place.client_id == client_id,
+        Place.source == get_place_source(client_id),
         Place.country_code.in_({place.country_code for place in places}),
         build_name_filter(Place.name, [place.name for place in places]),
     )
