@@ -344,13 +344,23 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/staff/services/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
+    replaceService: build.mutation<
+      ReplaceServiceApiResponse,
+      ReplaceServiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/staff/services/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.serviceItemWrite,
+      }),
+    }),
     updateService: build.mutation<
       UpdateServiceApiResponse,
       UpdateServiceApiArg
     >({
       query: (queryArg) => ({
         url: `/staff/services/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
+        method: "PATCH",
         body: queryArg.serviceItemUpdate,
       }),
     }),
@@ -623,6 +633,12 @@ export type GetServiceApiResponse =
 export type GetServiceApiArg = {
   id: string;
 };
+export type ReplaceServiceApiResponse =
+  /** status 200 Successful Response */ ServiceItemRead;
+export type ReplaceServiceApiArg = {
+  id: string;
+  serviceItemWrite: ServiceItemWrite;
+};
 export type UpdateServiceApiResponse =
   /** status 200 Successful Response */ ServiceItemRead;
 export type UpdateServiceApiArg = {
@@ -811,12 +827,16 @@ export type SectionWrite = {
   title: string;
   body: string;
 };
+export type EmergencyNumberWrite = {
+  label: string;
+  number: string;
+};
 export type RiskWrite = {
   countryCode?: string | null;
   level: number;
   summary: string;
   sections: SectionWrite[];
-  emergencyNumbers: EmergencyNumber[];
+  emergencyNumbers: EmergencyNumberWrite[];
   updatedAt?: string | null;
 };
 export type BodyImportRisk = {
@@ -1058,6 +1078,7 @@ export type PlaceCreate = {
   phone?: string | null;
   notes?: string | null;
   clientId?: string | null;
+  source?: PlaceSource | null;
 };
 export type PlaceUpload = {
   type?: PlaceType | null;
@@ -1123,7 +1144,7 @@ export type ServiceItemCreate = {
   /** Required from an operator. */
   clientId?: string | null;
 };
-export type ServiceItemUpdate = {
+export type ServiceItemWrite = {
   title: string;
   description?: string;
   actionType: ServiceActionType;
@@ -1132,6 +1153,14 @@ export type ServiceItemUpdate = {
   category?: ServiceCategory;
   /** Lower values come first. */
   sortOrder?: number;
+};
+export type ServiceItemUpdate = {
+  title?: string | null;
+  description?: string | null;
+  actionType?: ServiceActionType | null;
+  actionValue?: string | null;
+  category?: ServiceCategory | null;
+  sortOrder?: number | null;
 };
 export type SentWarning = {
   id: string;

@@ -555,8 +555,8 @@ export type AlertCreate = {
   lat?: number | null;
   lng?: number | null;
   accuracyM?: number | null;
-  /** Age of the position when the request left the phone. */
-  positionAgeSeconds?: number;
+  /** Age of the position when the request left the phone. Without it, the position dates from createdAt. */
+  positionAgeSeconds?: number | null;
   stayCity?: string | null;
   stayCountryCode?: string | null;
   note?: string | null;
@@ -983,9 +983,18 @@ export type AuthenticateFrame = {
   event: "authenticate";
   data: Credentials;
 };
+export type SocketMessageCreate = {
+  id: string;
+  threadId?: string | null;
+  body: string;
+  kind?: "text" | "safe" | "needs_help";
+  answeredSequence?: number | null;
+  /** Applies on a staff socket only. */
+  severity?: Severity;
+};
 export type MessageSendFrame = {
   event: "message:send";
-  data: MessageCreate;
+  data: SocketMessageCreate;
 };
 export type PingFrame = {
   event: "ping";
