@@ -1,11 +1,11 @@
 import {
-  deleteAllStays,
   getCountryRow,
   openAdviceTab,
   openCountry,
   openDestinations,
 } from './support/destinations';
 import { expect, test } from './support/fixtures';
+import { deleteAllStays } from './support/stays';
 
 async function waitUntilStored(phone, countryCode) {
   await phone.page.waitForFunction(code => {

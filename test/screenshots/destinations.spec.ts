@@ -1,11 +1,11 @@
 import { getCountryName } from '../../src/utils/countryNames';
 import {
-  deleteAllStays,
   openAdviceTab,
   openCountry,
   openDestinations,
 } from '../e2e/support/destinations';
 import { expect, test } from '../e2e/support/fixtures';
+import { deleteAllStays } from '../e2e/support/stays';
 import { captureScreen } from './captureScreen';
 
 function openCountryByCode(phone, countryCode) {

@@ -158,8 +158,10 @@ test('a check-in timer that is due soon, then overdue', async ({
     })
     .click();
   await submitTimerForm(phone);
+  // A sync would restore the remaining time from the server's clock.
+  await phone.updateDevice({ isAirplaneMode: true });
 
-  await page.clock.fastForward('26:00');
+  await page.clock.fastForward('27:00');
   await captureWithText(
     phone,
     phone.t('extras.checkIn.phase.dueSoon.title'),

@@ -79,6 +79,9 @@ test('the list of places', async ({ page, phone, scenario }) => {
   await captureScreen(page, 'places-areas');
 
   await page.getByRole('searchbox').fill('airport');
+  await expect(
+    phone.getHeading(phone.t('places.list.noMatch.title')),
+  ).toBeVisible();
   await captureScreen(page, 'places-no-match');
   await phone.getButton(phone.t('places.list.noMatch.action')).click();
 

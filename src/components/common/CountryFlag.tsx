@@ -17,7 +17,7 @@ function CountryFlagView({ countryCode }: CountryFlagProps): ReactElement {
       aria-hidden
       style={[
         styles.flag,
-        { backgroundColor: border, boxShadow: `0 0 0 0.5px ${border}` },
+        { backgroundColor: border, boxShadow: `0 0 0 1px ${border}` },
       ]}
     >
       <SvgXml xml={FLAGS[countryCode] ?? null} width="100%" height="100%" />

@@ -99,7 +99,10 @@ function buildDeliveryStep(input: AlertStepInput): Step {
 function buildSharingStep(input: AlertStepInput): Step | null {
   const { alert, now, isLocationDenied, lastSharedAt, onAllowLocation, t } =
     input;
-  if (!isAlertOpen(alert) || alert.cancelledAt !== null) {
+  // After a late cancellation the alert stays open, and so sharing continues.
+  const isEnding =
+    alert.cancelledAt !== null && !alert.server?.cancelRequestedAt;
+  if (!isAlertOpen(alert) || isEnding) {
     return null;
   }
   if (isLocationDenied) {

@@ -10,7 +10,7 @@ export function HomePlacesRow(): ReactElement {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<IconTile icon="office-building-marker" />}
+      leading={<IconTile icon="office-building-marker-outline" />}
       title={t('places.title')}
       subtitle={t('places.homeSubtitle')}
       onPress={() => navigation.navigate('Places')}

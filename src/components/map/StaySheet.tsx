@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useStayFormatters } from '../../hooks/useStayFormatters';
 import { getStayName, type LocatedStay } from '../../utils/distanceOrigin';
 import { Button } from '../common/Button';
 import { ContainingAreaNotice } from './ContainingAreaNotice';
@@ -19,7 +18,7 @@ export function StaySheet({
   ...hostProps
 }: StaySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCountryName, formatDate } = useFormatters();
+  const { formatStayTitle, formatDateRange } = useStayFormatters();
   const navigation = useNavigation();
   return (
     <SheetPanel
@@ -36,14 +35,8 @@ export function StaySheet({
       {...hostProps}
     >
       <ContainingAreaNotice point={stay} />
-      <DetailRow
-        icon="map-marker-outline"
-        text={`${stay.city}, ${formatCountryName(stay.countryCode)}`}
-      />
-      <DetailRow
-        icon="calendar-outline"
-        text={`${formatDate(parseISO(stay.startDate))} – ${formatDate(parseISO(stay.endDate))}`}
-      />
+      <DetailRow icon="map-marker-outline" text={formatStayTitle(stay)} />
+      <DetailRow icon="calendar-outline" text={formatDateRange(stay)} />
     </SheetPanel>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectIsOnline,
@@ -12,12 +11,12 @@ import {
 } from '../../store/slices/messagesSlice';
 import { requestPermissionOrOpenSettings } from '../../store/thunks/permissionThunks';
 import { Notice } from '../common/Notice';
+import { OfflineNotice } from '../common/OfflineNotice';
 
 /** The reasons why a warning might not reach the traveller now. */
 export function MessageNotices(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { formatDateTime } = useFormatters();
   const isOnline = useAppSelector(selectIsOnline);
   const syncError = useAppSelector(selectMessageSyncError);
   const syncedAt = useAppSelector(selectMessagesSyncedAt);
@@ -27,11 +26,7 @@ export function MessageNotices(): ReactElement {
   return (
     <>
       {(!isOnline || syncError) && syncedAt !== null && (
-        <Notice
-          icon="cloud-off-outline"
-          tone="neutral"
-          message={t('common.offlineAsOf', { time: formatDateTime(syncedAt) })}
-        />
+        <OfflineNotice fetchedAt={syncedAt} />
       )}
       {permission && permission !== 'granted' && (
         <Notice

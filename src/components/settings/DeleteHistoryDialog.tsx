@@ -52,7 +52,7 @@ export function DeleteHistoryDialog({
   }
   return (
     <ConfirmDialog
-      icon="delete-outline"
+      icon="trash-can-outline"
       tone="danger"
       title={t('settings.history.deletion.title')}
       message={t('settings.history.deletion.message')}

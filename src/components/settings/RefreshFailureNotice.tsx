@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
-import { Notice } from '../common/Notice';
+import { OfflineNotice } from '../common/OfflineNotice';
 
 interface RefreshFailureNoticeProps {
   query: { error?: unknown; fulfilledTimeStamp?: number };
@@ -11,18 +9,8 @@ interface RefreshFailureNoticeProps {
 export function RefreshFailureNotice({
   query: { error, fulfilledTimeStamp },
 }: RefreshFailureNoticeProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   if (!error || !fulfilledTimeStamp) {
     return null;
   }
-  return (
-    <Notice
-      icon="cloud-off-outline"
-      tone="warning"
-      message={t('common.offlineAsOf', {
-        time: formatDateTime(fulfilledTimeStamp),
-      })}
-    />
-  );
+  return <OfflineNotice fetchedAt={fulfilledTimeStamp} />;
 }

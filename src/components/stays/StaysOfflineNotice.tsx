@@ -24,6 +24,7 @@ export function StaysOfflineNotice(): ReactElement | null {
     <View style={styles.container}>
       <Notice
         icon="cloud-off-outline"
+        tone="neutral"
         title={t(isOnline ? 'common.asOf' : 'common.offlineAsOf', {
           time: formatDateTime(fetchedAt),
         })}

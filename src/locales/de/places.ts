@@ -1,6 +1,6 @@
 export const places = {
   title: 'Orte',
-  homeSubtitle: 'Routen zu Büros, Hotels und Botschaften',
+  homeSubtitle: 'Büros, Hotels und Botschaften',
   chooseCountry: 'Land wählen',
   directions: 'Route',
   directionsTo: 'Route zu {{name}}',

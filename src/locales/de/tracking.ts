@@ -11,7 +11,7 @@ export const tracking = {
     servicesOff: 'Ortung ist aus',
   },
   summary: {
-    off: 'Aus, bis Sie es einschalten oder Alarm auslösen',
+    off: 'Aus, außer bei einem Alarm',
     offUnsent:
       'Aus. Ihr Team sieht frühere Positionen, bis Sie wieder online sind.',
     offAfterAlert: 'Wieder aus, da Ihr Alarm beendet ist',

@@ -47,7 +47,7 @@ export const common = {
   recovery: {
     title: 'This screen stopped working',
     message:
-      'An alert you raised is still being sent, and you can still call for help.',
+      'You can still call for help. If you raised an alert, we keep sending it.',
     restart: 'Back to the app',
   },
   handOff: {

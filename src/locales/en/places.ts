@@ -1,6 +1,6 @@
 export const places = {
   title: 'Places',
-  homeSubtitle: 'Directions to offices, hotels and embassies',
+  homeSubtitle: 'Offices, hotels and embassies',
   chooseCountry: 'Choose a country',
   directions: 'Directions',
   directionsTo: 'Directions to {{name}}',

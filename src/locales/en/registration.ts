@@ -90,7 +90,7 @@ export const registration = {
     unknown: {
       title: 'We do not know this code',
       message:
-        'Compare it with your newest invitation e-mail, or request a new invitation from your employer.',
+        'Compare it with your newest invitation, or request a new invitation from your employer.',
     },
     expired: {
       title: 'This invitation has expired',

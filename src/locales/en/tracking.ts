@@ -11,7 +11,7 @@ export const tracking = {
     servicesOff: 'Location is off',
   },
   summary: {
-    off: 'Off until you or an alert switch it on',
+    off: 'Off, except during an alert',
     offUnsent:
       'Off. Your team sees your earlier positions until you are back online.',
     offAfterAlert: 'Off again, now that your alert has ended',

@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { ServiceItemRead } from '../../api/generatedApi';
 import { AppText } from '../../components/common/AppText';
 import { EmptyState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { Screen } from '../../components/common/Screen';
 import { ServiceCard } from '../../components/services/ServiceCard';
 import { ServiceInfoSheet } from '../../components/services/ServiceInfoSheet';
-import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
@@ -28,7 +27,6 @@ export function ServicesScreen({
   navigation,
 }: RootScreenProps<'Services'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectServiceItems);
   const fetchedAt = useAppSelector(selectServiceItemsFetchedAt);
@@ -71,11 +69,7 @@ export function ServicesScreen({
         {t('services.introduction', { clientName: client?.name })}
       </AppText>
       {!isOnline && fetchedAt !== null && (
-        <Notice
-          icon="cloud-off-outline"
-          tone="neutral"
-          message={t('common.offlineAsOf', { time: formatDateTime(fetchedAt) })}
-        />
+        <OfflineNotice fetchedAt={fetchedAt} />
       )}
       {items.map(item => (
         <ServiceCard

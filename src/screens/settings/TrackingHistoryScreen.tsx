@@ -68,7 +68,8 @@ export function TrackingHistoryScreen({
       headerAction={
         day && (
           <IconButton
-            icon="delete-outline"
+            icon="trash-can-outline"
+            color="dangerText"
             label={t('settings.history.deletion.action')}
             onPress={() => setIsDialogOpen(true)}
           />

@@ -21,10 +21,3 @@ export async function openAdviceTab(phone: PhoneDriver) {
     .getByRole('tab', { name: phone.t('destinations.advice.title') })
     .click();
 }
-
-export async function deleteAllStays(travellerApi) {
-  const { data } = await travellerApi.get('/stays');
-  for (const stay of data.items) {
-    await travellerApi.delete(`/stays/${stay.id}`);
-  }
-}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Notice } from './Notice';
+
+interface OfflineNoticeProps {
+  fetchedAt: number;
+}
+
+/** Dates the cached data on screen. */
+export function OfflineNotice({ fetchedAt }: OfflineNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const time = useFormatters().formatDateTime(fetchedAt);
+  return (
+    <Notice
+      icon="cloud-off-outline"
+      tone="neutral"
+      message={t('common.offlineAsOf', { time })}
+    />
+  );
+}
