@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.openapi.document import OPERATIONS, PROTECTED_OPERATIONS
-from tests.support.openapi.encoding import send_inputs
+from benchmarks.support.openapi.document import OPERATIONS, PROTECTED_OPERATIONS
+from tests.support.openapi.tenant import send_inputs
 
 STAFF_OPERATIONS = [operation for operation in PROTECTED_OPERATIONS if operation.is_for_staff]
 OPERATOR_OPERATIONS = [operation for operation in STAFF_OPERATIONS if operation.is_for_operators]

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.openapi.document import PROTECTED_OPERATIONS, READ_OPERATIONS
+from benchmarks.support.openapi.document import PROTECTED_OPERATIONS, READ_OPERATIONS
 from tests.support.openapi.tenant import create_tenant
 
 

@@ -3,11 +3,11 @@ from uuid import uuid4
 
 import pytest
 
+from benchmarks.support.openapi.document import OPERATIONS, READ_OPERATIONS, SCHEMAS
+from benchmarks.support.openapi.encoding import encode_json
+from benchmarks.support.openapi.examples import build_example
 from havenline.core.request_limits import MAX_BODY_BYTES
 from havenline.outbox.models import OutboxEntry
-from tests.support.openapi.document import OPERATIONS, READ_OPERATIONS, SCHEMAS
-from tests.support.openapi.encoding import encode_json
-from tests.support.openapi.examples import build_example
 from tests.support.openapi.mutations import DEEP_ARRAY, generate_input_mutations, generate_mutations
 
 BODY_OPERATIONS = [operation for operation in OPERATIONS if "requestBody" in operation.definition]

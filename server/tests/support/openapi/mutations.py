@@ -2,7 +2,7 @@
 
 import re
 
-from tests.support.openapi.encoding import RawJson
+from benchmarks.support.openapi.encoding import RawJson
 
 DEEP_ARRAY = RawJson("[" * 5000 + "]" * 5000)
 STRINGS = ["a\x00b", "a\ud800b", "", "a\r\nb\u2028c", "\U0001f6a8" * 200, "a" * 140_000]

@@ -2,35 +2,26 @@
 
 from dataclasses import dataclass, field
 
+from benchmarks.support.openapi.document import CREATE_OPERATIONS, Operation
+from benchmarks.support.openapi.encoding import build_body_options, build_url
+from benchmarks.support.openapi.examples import build_inputs
 from havenline.clients.models import FeatureFlag
 from tests.support.api import ApiClient
-from tests.support.openapi.document import OPERATIONS, Operation
-from tests.support.openapi.encoding import send_inputs
-from tests.support.openapi.examples import build_inputs
 
-
-def get_resource_name(operation):
-    """Return "alerts" for /alerts, /alerts/{id}/cancel and /staff/alerts/{id}."""
-    return operation.path.removeprefix("/staff").split("/")[1]
-
-
-RESOURCE_NAMES = {
-    get_resource_name(operation) for operation in OPERATIONS if "{id}" in operation.path
-}
-CREATE_OPERATIONS = [
-    operation
-    for operation in OPERATIONS
-    if operation.method == "POST" and operation.path.removeprefix("/staff")[1:] in RESOURCE_NAMES
-]
 SETUP_OPERATIONS = [
     Operation("PATCH", "/me"),
-    *CREATE_OPERATIONS,
+    *CREATE_OPERATIONS.values(),
     Operation("POST", "/messages"),
     Operation("POST", "/locations"),
     Operation("PUT", "/staff/countries/{code}/risk"),
     Operation("PUT", "/staff/countries/{code}/advice"),
     Operation("PUT", "/staff/advice-sources/{code}"),
 ]
+
+
+async def send_inputs(caller, operation, inputs):
+    url = build_url(operation, inputs)
+    return await caller.request(operation.method, url, **build_body_options(inputs))
 
 
 @dataclass
@@ -56,11 +47,9 @@ class Tenant:
             "userId": str(user.id),
             "audience": {"userIds": [str(user.id)], "countryCode": None, "areaId": None},
         }
-        if not operation.path.endswith("/cancel"):
-            known_values["cancelledAt"] = None
         inputs = build_inputs(operation, known_values)
         if "id" in inputs["path"]:
-            inputs["path"]["id"] = self.record_ids[get_resource_name(operation)]
+            inputs["path"]["id"] = self.record_ids[operation.resource_name]
         return inputs
 
     async def send_request(self, operation, inputs=None):
@@ -84,7 +73,7 @@ async def create_tenant(factory, operator):
         assert response.is_success, f"{operation}: {response.text}"
         record = response.json()
         if "id" in record:
-            tenant.record_ids[get_resource_name(operation)] = record["id"]
+            tenant.record_ids[operation.resource_name] = record["id"]
         if "threadId" in record:
             tenant.record_ids["threads"] = record["threadId"]
     return tenant
