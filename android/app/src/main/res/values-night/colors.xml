@@ -1,0 +1,5 @@
+<!-- link and background of the dark theme in src/theme/colors.ts. -->
+<resources>
+    <color name="accent">#60A5FA</color>
+    <color name="window_background">#0F172A</color>
+</resources>
