@@ -1,10 +1,6 @@
 import './src/services/native/polyfills';
 
 import { AppRegistry } from 'react-native';
-import {
-  initialWindowMetrics,
-  SafeAreaProvider,
-} from 'react-native-safe-area-context';
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createRuntime } from './src/runtime';
@@ -13,16 +9,17 @@ import { createNativeServices } from './src/services/native/createNativeServices
 import { registerForegroundService } from './src/services/native/foregroundService';
 import { registerHeadlessWakeTask } from './src/services/native/nativeBackground';
 import { registerHeadlessLocationTask } from './src/services/native/nativeLocation';
+import { NativeRoot } from './src/services/native/NativeRoot';
 
 // The runtime exists outside React, because background tasks run with no screen mounted.
 const config = readAppConfig();
 const runtime = createRuntime(createNativeServices(config), config);
 
-function PhoneApp() {
+function PhoneApp({ launchUrl }) {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <NativeRoot store={runtime.store} launchUrl={launchUrl}>
       <App runtime={runtime} />
-    </SafeAreaProvider>
+    </NativeRoot>
   );
 }
 

@@ -1,5 +1,10 @@
-/** `npm run dev`: the server, the mail sink, Metro and the browser preview, all on loopback. */
+/**
+ * `npm run dev`: the server, the mail sink, Metro and the browser preview, all on loopback.
+ * `-- --phone-host=ADDRESS` also serves the traveller routes on that address of this computer.
+ */
 import concurrently from 'concurrently';
+import { isIPv4 } from 'node:net';
+import { parseArgs } from 'node:util';
 import { createServer } from 'vite';
 import { startMailSink } from '../mail/mailSink';
 import type { TestLogins } from '../preview/testLogins';
@@ -18,7 +23,21 @@ import {
 } from './ports';
 import { createViteConfig } from './viteConfig';
 
-async function printAddresses(ports: Ports): Promise<void> {
+function parsePhoneHost(): string | undefined {
+  const { values } = parseArgs({
+    options: { 'phone-host': { type: 'string' } },
+  });
+  const phoneHost = values['phone-host'];
+  if (phoneHost !== undefined && !isIPv4(phoneHost)) {
+    console.error(
+      `--phone-host must be an IPv4 address, but is '${phoneHost}'.`,
+    );
+    process.exit(1);
+  }
+  return phoneHost;
+}
+
+async function printAddresses(ports: Ports, phoneHost?: string): Promise<void> {
   const response = await fetch(`${formatLocalUrl(ports.loginApi)}/logins`);
   const { travellers, staff }: TestLogins = await response.json();
   const lines = [
@@ -26,6 +45,11 @@ async function printAddresses(ports: Ports): Promise<void> {
     'Havenline is running. Ctrl-C stops it.',
     `  App preview  ${formatLocalUrl(ports.preview)}`,
     `  API          ${formatLocalUrl(ports.api)}`,
+    ...(phoneHost
+      ? [
+          `  Phone API    http://${phoneHost}:${ports.api} (set API_URL in .env to this)`,
+        ]
+      : []),
     `  Metro        ${formatLocalUrl(ports.metro)}`,
     `  Mail sink    smtp://${LOOPBACK_HOST}:${ports.smtp} (read it in the preview's Mail panel)`,
     '',
@@ -42,6 +66,7 @@ async function printAddresses(ports: Ports): Promise<void> {
 }
 
 async function main(): Promise<void> {
+  const phoneHost = parsePhoneHost();
   requireVirtualEnvironment();
   const ports = await findFreePorts(DEFAULT_PORTS);
   await startMailSink(ports);
@@ -51,6 +76,7 @@ async function main(): Promise<void> {
     'exec',
     PYTHON_PATH,
     ...buildServerArguments(ports),
+    ...(phoneHost ? [`--phone-host=${phoneHost}`] : []),
   ].join(' ');
   const server = concurrently([{ command: serverCommand, cwd: 'server' }], {
     raw: true,
@@ -71,7 +97,7 @@ async function main(): Promise<void> {
   const metro = concurrently([metroCommand], { raw: true });
   const metroExit = Promise.allSettled([metro.result]);
   await (await createServer(createViteConfig(ports))).listen();
-  await printAddresses(ports);
+  await printAddresses(ports, phoneHost);
 
   const exitCode = await serverExitCode;
   metro.commands.forEach(command => command.kill());

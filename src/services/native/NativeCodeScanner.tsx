@@ -5,14 +5,8 @@ import {
   VisionCamera,
   type CameraDevice,
 } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type { CodeScannerProps } from '../CodeScanner';
-
-/** A constant, because a new array would make the library recreate its output. */
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useQrCodeOutput } from './useQrCodeOutput';
 
 /** `useCameraDevice` returns undefined both while it loads and when there is no camera. */
 async function findBackCamera(): Promise<CameraDevice> {
@@ -33,13 +27,7 @@ export function NativeCodeScanner({
 }: CodeScannerProps): ReactElement | null {
   const [device, setDevice] = useState<CameraDevice | null>(null);
   const [isStarted, setIsStarted] = useState(false);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: barcodes =>
-      barcodes.forEach(({ rawValue }) => rawValue && onScan(rawValue)),
-    // The error concerns one frame, and the next frame is scanned regardless.
-    onError: () => undefined,
-  });
+  const output = useQrCodeOutput(onScan);
   const openCamera = useEffectEvent(() =>
     findBackCamera().then(camera => {
       setDevice(camera);

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppConfig } from '../../AppConfig';
 import type { Services } from '../Services';
 import { nativeBackground } from './nativeBackground';
@@ -15,6 +14,7 @@ import { createNativeNetwork } from './nativeNetwork';
 import { createNativeNotifications } from './nativeNotifications';
 import { nativePermissions } from './nativePermissions';
 import { createNativePush } from './nativePush';
+import { createNativeStorage } from './nativeStorage';
 import { nativeTokenStorage } from './nativeTokenStorage';
 
 export function createNativeServices(config: AppConfig): Services {
@@ -33,7 +33,7 @@ export function createNativeServices(config: AppConfig): Services {
     notifications: createNativeNotifications(),
     permissions: nativePermissions,
     push: createNativePush(),
-    storage: createAsyncStorage('havenline'),
+    storage: createNativeStorage(),
     tokenStorage: nativeTokenStorage,
   };
 }

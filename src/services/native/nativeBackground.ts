@@ -1,23 +1,12 @@
 import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
-import BackgroundGeolocation from 'react-native-background-geolocation';
 import type { BackgroundService } from '../BackgroundService';
+import { beginBackgroundTask } from './backgroundTask';
 import { acquireForegroundService } from './foregroundService';
 
 const WAKE_INTERVAL_MINUTES = 15;
 
 let wakeTask: (() => Promise<void>) | undefined;
-
-/** iOS grants about 30 seconds. During an alert, location tracking keeps the app running after that. */
-function beginIosBackgroundTask(): () => void {
-  const taskId = BackgroundGeolocation.startBackgroundTask().catch(() => null);
-  return async () => {
-    const id = await taskId;
-    if (id !== null) {
-      await BackgroundGeolocation.stopBackgroundTask(id);
-    }
-  };
-}
 
 async function runWakeTask(taskId: string): Promise<void> {
   try {
@@ -28,10 +17,11 @@ async function runWakeTask(taskId: string): Promise<void> {
 }
 
 export const nativeBackground: BackgroundService = {
+  // On iOS, location tracking keeps the app running during an alert once the task has expired.
   keepRunning: notice =>
     Platform.OS === 'android'
       ? acquireForegroundService(notice)
-      : beginIosBackgroundTask(),
+      : beginBackgroundTask(),
 
   onWake(task) {
     wakeTask = task;

@@ -15,6 +15,7 @@ import type {
   Position,
   TrackedPositionListener,
 } from '../LocationService';
+import { beginBackgroundTask } from './backgroundTask';
 import { buildTrackingConfig } from './trackingConfig';
 
 const FIX_TIMEOUT_MS = 15_000;
@@ -73,16 +74,8 @@ async function reportStationaryPosition(): Promise<void> {
 
 /** Keeps the system from suspending the app before `task` has uploaded its point. */
 async function runBackgroundTask(task: () => Promise<void>): Promise<void> {
-  const taskId = await BackgroundGeolocation.startBackgroundTask().catch(
-    () => null,
-  );
-  try {
-    await task();
-  } finally {
-    if (taskId !== null) {
-      await BackgroundGeolocation.stopBackgroundTask(taskId);
-    }
-  }
+  const endBackgroundTask = beginBackgroundTask();
+  await task().finally(endBackgroundTask);
 }
 
 /** Runs operations in call order, so that a slow start cannot complete after a later stop. */

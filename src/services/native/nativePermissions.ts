@@ -15,6 +15,9 @@ import type {
   PermissionStatus,
 } from '../PermissionService';
 
+/** Before Android 10, the foreground permission also covers the background. */
+const BACKGROUND_LOCATION_API_LEVEL = 29;
+
 function getPlatformPermissions(
   name: Exclude<PermissionName, 'notifications'>,
 ): Permission[] {
@@ -24,10 +27,17 @@ function getPlatformPermissions(
     location: [IOS.LOCATION_WHEN_IN_USE],
     backgroundLocation: [IOS.LOCATION_ALWAYS],
   };
+  const androidLocation = [
+    ANDROID.ACCESS_FINE_LOCATION,
+    ANDROID.ACCESS_COARSE_LOCATION,
+  ];
   const android = {
     camera: [ANDROID.CAMERA],
-    location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
-    backgroundLocation: [ANDROID.ACCESS_BACKGROUND_LOCATION],
+    location: androidLocation,
+    backgroundLocation:
+      Number(Platform.Version) < BACKGROUND_LOCATION_API_LEVEL
+        ? androidLocation
+        : [ANDROID.ACCESS_BACKGROUND_LOCATION],
   };
   return (Platform.OS === 'ios' ? ios : android)[name];
 }

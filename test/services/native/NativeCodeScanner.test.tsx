@@ -5,9 +5,8 @@ import { NativeCodeScanner } from '../../../src/services/native/NativeCodeScanne
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   VisionCamera: { createDeviceFactory: jest.fn() },
-}));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: options => options,
+  useObjectOutput: options => options,
+  isScannedCode: object => 'value' in object,
 }));
 
 async function renderScanner(camera) {
@@ -30,10 +29,14 @@ test('reports a phone without a back camera', async () => {
   expect(onUnavailable).toHaveBeenCalledTimes(1);
 });
 
-test('reports only the barcodes that hold text', async () => {
+test('reports only the codes that hold text on iOS', async () => {
   const { onScan } = await renderScanner({ hasTorch: true });
 
-  screen.root.props.outputs[0].onBarcodeScanned([{}, { rawValue: 'text' }]);
+  screen.root.props.outputs[0].onObjectsScanned([
+    {},
+    { value: undefined },
+    { value: 'text' },
+  ]);
 
   expect(onScan.mock.calls).toEqual([['text']]);
 });
