@@ -15,6 +15,7 @@ from havenline.core.schemas import (
     LongText,
     ShortText,
     Timestamp,
+    validate_coordinate_pair,
 )
 
 
@@ -38,8 +39,7 @@ class AlertCreate(ApiModel):
 
     @model_validator(mode="after")
     def check_coordinate_pair(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
+        validate_coordinate_pair(self.lat, self.lng)
         return self
 
 

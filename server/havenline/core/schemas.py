@@ -82,3 +82,8 @@ Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 AccuracyMeters = Annotated[float, Field(ge=0)]
 RiskLevel = Annotated[int, Field(ge=1, le=5)]
+
+
+def validate_coordinate_pair(lat: float | None, lng: float | None) -> None:
+    if (lat is None) != (lng is None):
+        raise ValueError("lat and lng must be given together")

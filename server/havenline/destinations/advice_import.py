@@ -6,10 +6,11 @@ from typing import Annotated
 from pydantic import Discriminator, Tag, TypeAdapter, ValidationError
 
 from havenline.core.errors import ApiError
-from havenline.destinations.countries import find_country_code, reject_other_country
+from havenline.destinations.countries import reject_other_country
 from havenline.destinations.govuk import GovUkAdvice, convert_govuk_advice
 from havenline.destinations.html_to_markdown import convert_html_to_markdown
 from havenline.destinations.schemas import AdviceRecord, AdviceWrite, SectionWrite
+from havenline.imports.countries import find_country_code
 from havenline.imports.files import FileTooLargeError, ImportFile, InvalidFileError
 from havenline.imports.results import describe_value_error
 

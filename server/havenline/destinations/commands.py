@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.core.commands import run_in_transaction, validate_options
 from havenline.destinations import advice_sources, service
 from havenline.destinations.advice_import import parse_advice_file
-from havenline.destinations.countries import find_country_code
 from havenline.destinations.risk_import import parse_risk_files
 from havenline.destinations.schemas import AdviceRecord, AdviceSourceWrite, RiskRecord
 from havenline.imports.commands import DryRunOption, FileArgument, run_import
+from havenline.imports.countries import find_country_code
 from havenline.imports.files import read_file
 from havenline.imports.results import ParsedImport
 

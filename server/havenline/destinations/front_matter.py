@@ -2,10 +2,11 @@
 
 import re
 from collections.abc import Iterator
-from contextlib import suppress
-from datetime import UTC, datetime
+from datetime import time
 
 import yaml
+
+from havenline.imports.values import parse_risk_level, parse_timestamp
 
 MAX_FRONT_MATTER_LENGTH = 10_000
 
@@ -22,16 +23,6 @@ FIELDS_BY_KEY = {
     "updated": "updated_at",
     "updatedat": "updated_at",
 }
-LEVEL_NAMES = ["low", "moderate", "medium", "high", "extreme"]
-UNAMBIGUOUS_DATE_FORMATS = [
-    "%Y-%m-%d",
-    "%Y/%m/%d",
-    "%d.%m.%Y",
-    "%d %B %Y",
-    "%d %b %Y",
-    "%B %d, %Y",
-    "%b %d, %Y",
-]
 
 
 def normalize_key(key: str) -> str:
@@ -51,26 +42,6 @@ def read_pairs(node: yaml.Node) -> list[tuple[str, yaml.Node]]:
     return [(read_scalar(key), value) for key, value in node.value]
 
 
-def parse_level(text: str) -> int:
-    """Accept the number, the name or both: "3", "Medium" or "3 (medium)"."""
-    words = re.findall(r"[^\s()]+", text.casefold().replace(" - ", " "))
-    for level, name in enumerate(LEVEL_NAMES, start=1):
-        if words in ([str(level)], [name], [str(level), name]):
-            return level
-    raise ValueError(f"level {text!r} must be 1 to 5 or its name: {', '.join(LEVEL_NAMES)}")
-
-
-def parse_update_time(text: str) -> datetime:
-    for date_format in UNAMBIGUOUS_DATE_FORMATS:
-        with suppress(ValueError):
-            # Noon UTC is the same calendar day in nearly every time zone.
-            return datetime.strptime(text, date_format).replace(hour=12, tzinfo=UTC)
-    try:
-        return datetime.fromisoformat(text)
-    except ValueError:
-        raise ValueError(f"updated {text!r} is not an unambiguous date; write YYYY-MM-DD") from None
-
-
 def iterate_emergency_numbers(node: yaml.Node) -> Iterator[dict[str, str]]:
     """Accept `Police: 999` lines, as a mapping or a list, or a list of `label` and `number`."""
     for item in node.value if isinstance(node, yaml.SequenceNode) else [node]:
@@ -86,9 +57,10 @@ def parse_field(field: str, node: yaml.Node) -> object:
     if field == "emergency_numbers":
         return list(iterate_emergency_numbers(node))
     if field == "level":
-        return parse_level(read_scalar(node))
+        return parse_risk_level(read_scalar(node))
     if field == "updated_at":
-        return parse_update_time(read_scalar(node))
+        # 12:00 UTC has the same calendar date in nearly every time zone.
+        return parse_timestamp(read_scalar(node), "updated", default_time=time(12))
     return read_scalar(node)
 
 

@@ -8,9 +8,9 @@ from pathlib import Path, PurePath
 from markdown_it import MarkdownIt
 
 from havenline.core.errors import ApiError
-from havenline.destinations.countries import find_country_code
 from havenline.destinations.front_matter import normalize_key, split_front_matter
 from havenline.destinations.schemas import RiskRecord
+from havenline.imports.countries import find_country_code
 from havenline.imports.files import FileTooLargeError, ImportFile, InvalidFileError, read_file
 from havenline.imports.results import ParsedImport, Rejection, describe_value_error
 

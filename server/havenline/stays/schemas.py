@@ -11,6 +11,7 @@ from havenline.core.schemas import (
     Longitude,
     RequiredShortText,
     ShortText,
+    validate_coordinate_pair,
 )
 
 
@@ -29,8 +30,7 @@ class StayWrite(ApiModel):
     def validate_related_fields(self) -> Self:
         if self.end_date < self.start_date:
             raise ValueError("endDate must be on or after startDate")
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
+        validate_coordinate_pair(self.lat, self.lng)
         return self
 
 

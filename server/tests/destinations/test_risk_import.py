@@ -13,6 +13,7 @@ EQUIVALENT_EDITS = {
     "CRLF": ("\n", "\r\n"),
     "byte order mark and blank lines": ("---\ncountry", "\ufeff\n\n---\ncountry"),
     "country name": ("AU", "australia"),
+    "German country name": ("AU", "Australien"),
     "key spelling": ("emergencyNumbers", "Emergency numbers"),
     "level name": ("level: 1", "Level: Low"),
     "level number and name": ("level: 1", "risk_level: 1 (low)"),
@@ -68,7 +69,9 @@ def test_country_defaults_to_the_file_name():
     assert parse_text(RISK_MARKDOWN.replace("country: AU\n", ""), "kenya.md").country_code == "KE"
 
 
-@pytest.mark.parametrize("date", ["2026-02-01", "1 February 2026", "01.02.2026", "Feb 1, 2026"])
+@pytest.mark.parametrize(
+    "date", ["2026-02-01", "1 February 2026", "01.02.2026", "Feb 1, 2026", "2026-02-01 09:30"]
+)
 def test_unambiguous_update_date_is_read(date):
     record = parse_text(RISK_MARKDOWN.replace("level: 1", f"level: 1\nupdated: {date}"))
 

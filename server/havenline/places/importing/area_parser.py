@@ -2,10 +2,10 @@ from havenline.core.schemas import ApiModel, RiskLevel, ShortText
 from havenline.imports.files import FileTooLargeError, ImportFile, InvalidFileError
 from havenline.imports.results import ParsedImport, ProgressCallback, ignore_progress
 from havenline.imports.table import RowValues, Table, describe_missing_column, parse_rows
+from havenline.imports.values import parse_risk_level
 from havenline.places.geometry import MAX_AREA_VERTEX_COUNT, count_vertices
 from havenline.places.importing.cells import (
     collapse_whitespace,
-    parse_risk_level,
     parse_valid_until,
 )
 from havenline.places.importing.countries import (

@@ -1,10 +1,10 @@
 """Parsers for cell text. Each raises ValueError with the cause of the row's rejection."""
 
 import re
-from contextlib import suppress
-from datetime import UTC, date, datetime, time
+from datetime import datetime, time
 from typing import Literal
 
+from havenline.imports.values import parse_timestamp
 from havenline.places.models import PlaceType
 
 NUMBER = r"\d+(?:\.\d+)?"
@@ -32,12 +32,7 @@ PLACE_TYPE_PATTERNS = {
 }
 PLACE_TYPES = {place_type.value: place_type for place_type in PlaceType}
 
-RISK_LEVEL_NAMES = ("low", "moderate", "medium", "high", "extreme")
 EMPTY_VALUE_MARKERS = frozenset(["", "-", "--", "n/a", "#n/a", "na", "none", "null", "unknown"])
-DATE_FORMATS = (
-    *("%Y-%m-%d", "%Y/%m/%d", "%Y%m%d", "%d.%m.%Y", "%d/%m/%Y", "%m/%d/%Y", "%d-%m-%Y", "%m-%d-%Y"),
-    *("%d %b %Y", "%d %B %Y", "%d-%b-%Y", "%b %d, %Y", "%B %d, %Y"),
-)
 
 
 def parse_coordinate(text: str, axis: Literal["latitude", "longitude"]) -> float:
@@ -80,34 +75,7 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
-def parse_risk_level(text: str) -> int:
-    for level, name in enumerate(RISK_LEVEL_NAMES, start=1):
-        if re.fullmatch(rf"{level}([.,]0+)?(e\+?0+)?|({level}\W+)?{name}", text, re.IGNORECASE):
-            return level
-    raise ValueError(f"level {text[:60]!r} is not 1 to 5 or one of {', '.join(RISK_LEVEL_NAMES)}")
-
-
-def list_date_interpretations(text: str) -> set[date]:
-    dates = set()
-    for date_format in DATE_FORMATS:
-        with suppress(ValueError):
-            dates.add(datetime.strptime(text, date_format).replace(tzinfo=UTC).date())
-    return dates
-
-
 def parse_valid_until(text: str) -> datetime | None:
-    """A date means the end of that day. A value without an offset is in UTC."""
     if text.casefold() in EMPTY_VALUE_MARKERS:
         return None
-    dates = list_date_interpretations(text)
-    if len(dates) > 1:
-        raise ValueError(f"validUntil {text!r} is ambiguous; write it as YYYY-MM-DD")
-    if dates:
-        return datetime.combine(dates.pop(), time(23, 59, 59), UTC)
-    try:
-        timestamp = datetime.fromisoformat(text.upper())
-    except ValueError:
-        raise ValueError(
-            f"validUntil {text[:60]!r} is not a date; write it as YYYY-MM-DD"
-        ) from None
-    return timestamp if timestamp.tzinfo else timestamp.replace(tzinfo=UTC)
+    return parse_timestamp(text, "validUntil", default_time=time(23, 59, 59))

@@ -16,7 +16,7 @@ from havenline.places.importing.cells import (
 from havenline.places.importing.countries import (
     COUNTRY_COLUMNS,
     CountryCodeOrName,
-    find_country_code,
+    find_cell_country_code,
     resolve_country,
 )
 from havenline.places.importing.feature_table import read_spatial_table
@@ -114,7 +114,7 @@ def parse_position(values: RowValues) -> tuple[float, float]:
 def fill_missing_countries(table: Table) -> None:
     """In a single-country file, a row within the other rows' convex hull is in that country."""
     country_texts = {row.values["country"] for row in table.rows}
-    country_codes = {find_country_code(text) for text in country_texts if text}
+    country_codes = {find_cell_country_code(text) for text in country_texts if text}
     if "" not in country_texts or len(country_codes) != 1:
         return
     located_rows = []
