@@ -9,6 +9,7 @@ from havenline.accounts.sessions import delete_ended_sessions
 from havenline.alerts.acknowledgement import acknowledge_answered_alerts
 from havenline.alerts.escalation import escalate_overdue_alerts
 from havenline.alerts.notices import ALERT_TASKS
+from havenline.alerts.sql_intake import complete_inserted_alerts
 from havenline.check_in_timers.expiry import delete_old_timers, expire_overdue_timers
 from havenline.check_in_timers.unregistration import TIMER_UNREGISTRATION_TASK
 from havenline.core.scheduling import PeriodicJob, create_transactional_job
@@ -33,6 +34,7 @@ PERIODIC_JOBS: list[PeriodicJob] = [
     DEFERRED_ERASURE_JOB,
     LOCATION_RETENTION_JOB,
     create_transactional_job(acknowledge_answered_alerts, timedelta(seconds=2)),
+    create_transactional_job(complete_inserted_alerts, timedelta(seconds=2)),
     create_transactional_job(delete_ended_sessions, timedelta(seconds=2)),
     create_transactional_job(delete_expired_auth_records, timedelta(minutes=10)),
     create_transactional_job(escalate_overdue_alerts, timedelta(seconds=1)),

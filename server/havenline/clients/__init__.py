@@ -1,1 +1,1 @@
-"""Client companies and the services they offer their travellers."""
+"""Client companies and their feature flags."""

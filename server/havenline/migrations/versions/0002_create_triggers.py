@@ -1,4 +1,4 @@
-"""Create the triggers that number messages, copy latest positions and publish changes.
+"""Create the triggers that fill derived columns, copy latest positions and publish changes.
 
 They are triggers so that a row that a console writes with SQL is delivered like any other.
 """
@@ -7,6 +7,14 @@ from alembic import op
 
 revision = "0002"
 down_revision = "0001"
+
+ASSIGN_CLIENT_ID = """
+CREATE FUNCTION assign_client_id() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    SELECT client_id INTO NEW.client_id FROM users WHERE id = NEW.user_id;
+    RETURN NEW;
+END $$
+"""
 
 ASSIGN_MESSAGE_SEQUENCE = """
 CREATE FUNCTION assign_message_sequence() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -92,6 +100,8 @@ END $$
 """
 
 TRIGGERS = [
+    """assign_client BEFORE INSERT ON emergency_alerts
+       FOR EACH ROW WHEN (NEW.client_id IS NULL) EXECUTE FUNCTION assign_client_id()""",
     """copy_latest AFTER INSERT ON location_points REFERENCING NEW TABLE AS changed_rows
        FOR EACH STATEMENT EXECUTE FUNCTION copy_latest_positions()""",
     """assign_sequence BEFORE INSERT ON messages
@@ -125,6 +135,7 @@ TRIGGERS = [
 def upgrade() -> None:
     for function in (
         COPY_LATEST_POSITIONS,
+        ASSIGN_CLIENT_ID,
         ASSIGN_MESSAGE_SEQUENCE,
         UPDATE_LAST_MESSAGE_TIME,
         NOTIFY_CHANGED_ROWS,
