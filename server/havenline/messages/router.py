@@ -11,7 +11,7 @@ from havenline.messages.schemas import (
     MessageList,
     MessageRead,
     MessageReceipt,
-    SequenceNumber,
+    SinceCursor,
 )
 
 router = APIRouter(tags=["messages"])
@@ -19,7 +19,7 @@ router = APIRouter(tags=["messages"])
 
 @router.get("/messages")
 async def list_messages(
-    traveller: CurrentTraveller, db: Database, since: SequenceNumber = 0
+    traveller: CurrentTraveller, db: Database, since: SinceCursor = 0
 ) -> MessageList:
     return await queries.list_messages(db, Message.user_id == traveller.user_id, since)
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import BeforeValidator, Field, StringConstraints
 
 from havenline.core.schemas import ApiModel, RequiredLongText
 from havenline.messages.models import (
@@ -19,6 +19,8 @@ MessageId = Annotated[
     str, StringConstraints(pattern=MESSAGE_ID_PATTERN, max_length=MAX_MESSAGE_ID_LENGTH)
 ]
 SequenceNumber = Annotated[int, Field(ge=0, le=2**53)]
+# A client that has no cursor yet can send an empty `since`.
+SinceCursor = Annotated[SequenceNumber, BeforeValidator(lambda value: value or 0)]
 
 
 class MessageCreate(ApiModel):

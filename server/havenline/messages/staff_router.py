@@ -10,7 +10,7 @@ from havenline.messages.models import Message, Thread, ThreadKind
 from havenline.messages.schemas import (
     MessageList,
     MessageRead,
-    SequenceNumber,
+    SinceCursor,
     StaffMessageCreate,
     StaffThreadList,
 )
@@ -41,7 +41,7 @@ async def list_staff_threads(
 
 @router.get("/{id}/messages")
 async def list_thread_messages(
-    id: UUID, staff: CurrentStaff, db: Database, since: SequenceNumber = 0
+    id: UUID, staff: CurrentStaff, db: Database, since: SinceCursor = 0
 ) -> MessageList:
     await threads.get_thread(db, threads.select_staff_threads(staff), id)
     return await queries.list_messages(db, Message.thread_id == id, since)

@@ -39,7 +39,9 @@ async def list_staff_areas(
     if country_code:
         query = query.where(SecurityArea.country_code == country_code)
     areas = await fetch_page(db, query, SecurityArea.created_at, SecurityArea.id, page)
-    return StaffAreaList(items=areas.items, next_cursor=areas.next_cursor)
+    return StaffAreaList(
+        items=service.convert_readable_areas(areas.items), next_cursor=areas.next_cursor
+    )
 
 
 @router.post("", status_code=201)

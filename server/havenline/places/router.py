@@ -22,6 +22,5 @@ async def list_places(
 async def list_areas(
     code: CountryCode, _traveller: CurrentTraveller, db: Database, if_none_match: IfNoneMatch = ""
 ) -> Response:
-    return create_conditional_response(
-        if_none_match, AreaList(items=await service.list_areas(db, code))
-    )
+    areas = service.convert_readable_areas(await service.list_areas(db, code))
+    return create_conditional_response(if_none_match, AreaList(items=areas))

@@ -1,15 +1,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+import structlog
+from pydantic import ValidationError
 from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
 from havenline.places.models import Place, PlaceSource, SecurityArea
-from havenline.places.schemas import AreaWrite, PlaceCreate
+from havenline.places.schemas import AreaRead, AreaWrite, PlaceCreate
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.service import resolve_client_id
+
+logger = structlog.get_logger()
 
 
 async def list_places(db: AsyncSession, client_id: UUID, country_code: str) -> Sequence[Place]:
@@ -24,6 +28,17 @@ async def list_areas(db: AsyncSession, country_code: str) -> Sequence[SecurityAr
     )
     query = select(SecurityArea).where(SecurityArea.country_code == country_code, is_valid)
     return (await db.scalars(query.order_by(SecurityArea.id))).all()
+
+
+def convert_readable_areas(areas: Sequence[SecurityArea]) -> list[AreaRead]:
+    """Omit an area whose rings, inserted with SQL, are not lists of numeric vertices."""
+    results = []
+    for area in areas:
+        try:
+            results.append(AreaRead.model_validate(area))
+        except ValidationError:
+            logger.warning("area_polygon_invalid", area_id=area.id)
+    return results
 
 
 def get_place_source(client_id: UUID | None) -> PlaceSource:

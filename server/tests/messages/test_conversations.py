@@ -93,3 +93,9 @@ async def test_deleting_the_user_erases_threads_and_messages(traveller, officer,
     await database.execute_sql("DELETE FROM users")
 
     assert await database.list_rows(Thread) == await database.list_rows(Message) == []
+
+
+async def test_empty_since_lists_from_the_first_message(traveller):
+    await send_message(traveller, body="First")
+
+    assert [message["body"] for message in await list_messages(traveller, since="")] == ["First"]

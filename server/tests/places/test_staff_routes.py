@@ -1,5 +1,6 @@
 import pytest
 
+from havenline.places.models import SecurityArea
 from tests.support.api import get_error
 
 PLACE = {"countryCode": "KE", "type": "hospital", "name": "Parkside", "lat": -1.26, "lng": 36.81}
@@ -149,3 +150,12 @@ async def test_expired_area_is_listed_for_staff_only(operator, officer, travelle
 
     assert await list_items(officer, "/staff/areas") == [area]
     assert await list_items(traveller, "/countries/KE/areas") == []
+
+
+async def test_unreadable_stored_area_does_not_hide_the_others(traveller, operator, database):
+    area = await create_record(operator, "areas")
+    await database.insert_row(
+        SecurityArea(country_code="KE", level=4, label="Nested", polygon=[AREA["polygon"]])
+    )
+
+    assert await list_items(traveller, "/countries/KE/areas") == [area]
