@@ -13,7 +13,7 @@ from havenline.alerts.notices import build_notice_entry
 from havenline.alerts.schemas import AlertCreate, AlertRead
 from havenline.alerts.transitions import is_within_cancel_window
 from havenline.core.clock import get_current_time
-from havenline.core.errors import ApiError
+from havenline.core.errors import ApiError, IdConflictError
 from havenline.stays.service import select_current_stay
 
 MAX_POSITION_AGE_SECONDS = timedelta(days=365).total_seconds()
@@ -73,7 +73,7 @@ async def create_conflict_error(
     )
     if owner_id == user_id:
         return ApiError(409, "duplicate_alert", f"Alert {alert_id} is already stored.")
-    return ApiError(409, "id_conflict", f"id {alert_id} is unavailable; send a new id.")
+    return IdConflictError(alert_id)
 
 
 async def raise_alert(

@@ -16,7 +16,7 @@ from havenline.check_in_timers.expiry import raise_missed_check_in_alerts
 from havenline.check_in_timers.models import IS_RUNNING_TIMER, CheckInTimer, CheckInTimerState
 from havenline.check_in_timers.schemas import CheckInTimerCreate
 from havenline.core.clock import get_current_time
-from havenline.core.errors import ApiError, NotFoundError
+from havenline.core.errors import ApiError, IdConflictError, NotFoundError
 
 MAX_REMAINING_TIME = timedelta(hours=24)
 
@@ -77,7 +77,7 @@ async def start_timer(
     if timer := await db.scalar(same_timer_query):
         return timer
     if await db.get(CheckInTimer, values.id):
-        raise ApiError(409, "id_conflict", f"id {values.id} is unavailable; send a new id.")
+        raise IdConflictError(values.id)
     raise ApiError(409, "timer_running", "The traveller already has a running check-in timer.")
 
 

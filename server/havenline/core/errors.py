@@ -25,6 +25,11 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", f"{entity_name} {entity_id} does not exist.")
 
 
+class IdConflictError(ApiError):
+    def __init__(self, record_id: object) -> None:
+        super().__init__(409, "id_conflict", f"id {record_id} is unavailable; send a new id.")
+
+
 class UnauthorizedError(ApiError):
     def __init__(self) -> None:
         super().__init__(

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.alerts.acknowledgement import acknowledge_answered_alerts
-from havenline.core.errors import ApiError
+from havenline.core.errors import IdConflictError
 from havenline.messages import threads
 from havenline.messages.models import Message, MessageKind, SenderRole, Thread
 from havenline.messages.queries import MESSAGE_QUERY
@@ -31,7 +31,7 @@ async def store_message(
     )
     row = (await db.execute(query)).first()
     if row is None:
-        raise ApiError(409, "id_conflict", f"id {id} is unavailable; send a new id.")
+        raise IdConflictError(id)
     return MessageRead.model_validate(row), inserted_id is not None
 
 

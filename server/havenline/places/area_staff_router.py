@@ -17,7 +17,7 @@ from havenline.places import service
 from havenline.places.importing.area_parser import AreaImportOptions, parse_areas
 from havenline.places.importing.storage import store_areas
 from havenline.places.models import SecurityArea
-from havenline.places.schemas import AreaRead, AreaUpdate, AreaWrite, StaffAreaList
+from havenline.places.schemas import AreaCreate, AreaRead, AreaUpdate, AreaWrite, StaffAreaList
 from havenline.staff.dependencies import CurrentOperator, CurrentStaff
 
 router = APIRouter(prefix="/staff/areas", tags=["staff"])
@@ -45,7 +45,7 @@ async def list_staff_areas(
 
 
 @router.post("", status_code=201)
-async def create_area(values: AreaWrite, _operator: CurrentOperator, db: Database) -> AreaRead:
+async def create_area(values: AreaCreate, _operator: CurrentOperator, db: Database) -> AreaRead:
     return AreaRead.model_validate(await service.create_area(db, values))
 
 

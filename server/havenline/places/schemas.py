@@ -50,6 +50,7 @@ class PlaceCreate(PlaceWrite):
     `source` defaults to company for a place with a client. An officer's value is ignored.
     """
 
+    id: UUID | None = None
     client_id: UUID | None = None
     source: PlaceSource | None = None
 
@@ -101,6 +102,10 @@ class AreaWrite(ApiModel):
     def validate_shape(self) -> Self:
         validate_area_shape(self)
         return self
+
+
+class AreaCreate(AreaWrite):
+    id: UUID | None = None
 
 
 class AreaUpdate(ApiModel):

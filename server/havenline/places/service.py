@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
+from havenline.core.records import insert_record
 from havenline.places.models import Place, PlaceSource, SecurityArea
-from havenline.places.schemas import AreaRead, AreaWrite, PlaceCreate
+from havenline.places.schemas import AreaCreate, AreaRead, PlaceCreate
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.service import resolve_client_id
 
@@ -67,10 +68,7 @@ async def create_place(db: AsyncSession, staff: StaffMember, values: PlaceCreate
     source = requested_source or get_place_source(client_id)
     if source is PlaceSource.COMPANY and client_id is None:
         raise ApiError(422, "validation_error", "source company requires clientId.")
-    place = Place(**dict(values, client_id=client_id, source=source))
-    db.add(place)
-    await db.flush()
-    return place
+    return await insert_record(db, Place, dict(values, client_id=client_id, source=source))
 
 
 async def get_area(db: AsyncSession, area_id: UUID, *, for_update: bool = False) -> SecurityArea:
@@ -80,8 +78,5 @@ async def get_area(db: AsyncSession, area_id: UUID, *, for_update: bool = False)
     return area
 
 
-async def create_area(db: AsyncSession, values: AreaWrite) -> SecurityArea:
-    area = SecurityArea(**values.model_dump(by_alias=False))
-    db.add(area)
-    await db.flush()
-    return area
+async def create_area(db: AsyncSession, values: AreaCreate) -> SecurityArea:
+    return await insert_record(db, SecurityArea, dict(values))

@@ -44,6 +44,7 @@ class ServiceItemWrite(ApiModel):
 
 
 class ServiceItemCreate(ServiceItemWrite):
+    id: UUID | None = None
     client_id: UUID | None = Field(default=None, description="Required from an operator.")
 
 

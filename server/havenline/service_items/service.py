@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.errors import ApiError, NotFoundError
+from havenline.core.records import insert_record
 from havenline.service_items.models import ServiceItem
 from havenline.service_items.schemas import ServiceItemCreate
 from havenline.staff.models import StaffMember
@@ -44,7 +45,4 @@ async def create_item(
         raise ApiError(
             409, "limit_exceeded", f"A client has at most {MAX_ITEMS_PER_CLIENT} services."
         )
-    item = ServiceItem(**dict(values) | {"client_id": client_id})
-    db.add(item)
-    await db.flush()
-    return item
+    return await insert_record(db, ServiceItem, dict(values, client_id=client_id))

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from havenline.places.models import SecurityArea
@@ -159,3 +161,17 @@ async def test_unreadable_stored_area_does_not_hide_the_others(traveller, operat
     )
 
     assert await list_items(traveller, "/countries/KE/areas") == [area]
+
+
+@pytest.mark.parametrize("resource", BODIES)
+async def test_record_keeps_the_requested_id(operator, resource):
+    record_id = str(uuid4())
+
+    assert (await create_record(operator, resource, id=record_id))["id"] == record_id
+
+
+@pytest.mark.parametrize("resource", BODIES)
+async def test_repeated_id_is_a_conflict(operator, resource):
+    record = await create_record(operator, resource)
+
+    assert get_error(await operator.post(f"/staff/{resource}", record)) == (409, "id_conflict")

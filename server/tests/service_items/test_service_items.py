@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from havenline.service_items.service import MAX_ITEMS_PER_CLIENT
@@ -147,3 +149,9 @@ async def test_service_past_the_limit_is_refused(officer):
     response = await officer.post("/staff/services", build_service())
 
     assert get_error(response) == (409, "limit_exceeded")
+
+
+async def test_service_keeps_the_requested_id(officer):
+    item_id = str(uuid4())
+
+    assert (await create_service(officer, id=item_id))["id"] == item_id

@@ -22,7 +22,7 @@ from havenline.places.importing.countries import (
 from havenline.places.importing.feature_table import read_spatial_table
 from havenline.places.importing.geometry_cells import Point, parse_geometry
 from havenline.places.models import PlaceSource, PlaceType
-from havenline.places.schemas import PlaceCreate
+from havenline.places.schemas import PlaceWrite
 from havenline.places.service import get_place_source
 
 PLACE_COLUMNS = {
@@ -67,7 +67,8 @@ class PlaceImportOptions(ApiModel):
     lng_column: ShortText | None = None
 
 
-class ImportedPlace(PlaceCreate):
+class ImportedPlace(PlaceWrite):
+    client_id: UUID | None
     source: PlaceSource
 
 
