@@ -229,7 +229,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/staff/areas`,
         method: "POST",
-        body: queryArg.areaWrite,
+        body: queryArg.areaCreate,
       }),
     }),
     importAreas: build.mutation<ImportAreasApiResponse, ImportAreasApiArg>({
@@ -551,7 +551,7 @@ export type ListStaffAreasApiArg = {
 export type CreateAreaApiResponse =
   /** status 201 Successful Response */ AreaRead;
 export type CreateAreaApiArg = {
-  areaWrite: AreaWrite;
+  areaCreate: AreaCreate;
 };
 export type ImportAreasApiResponse =
   /** status 200 Successful Response */ ImportReport;
@@ -1021,13 +1021,14 @@ export type StaffAreaList = {
   items: AreaRead[];
   nextCursor: string | null;
 };
-export type AreaWrite = {
+export type AreaCreate = {
   countryCode: string;
   level: number;
   label: string;
   polygon: number[][];
   holes?: number[][][];
   validUntil?: string | null;
+  id?: string | null;
 };
 export type ImportReport = {
   createdCount: number;
@@ -1040,6 +1041,14 @@ export type AreaUpload = {
   nameColumn?: string | null;
   label?: string | null;
   file: string;
+};
+export type AreaWrite = {
+  countryCode: string;
+  level: number;
+  label: string;
+  polygon: number[][];
+  holes?: number[][][];
+  validUntil?: string | null;
 };
 export type AreaUpdate = {
   countryCode?: string | null;
@@ -1077,6 +1086,7 @@ export type PlaceCreate = {
   addressText?: string;
   phone?: string | null;
   notes?: string | null;
+  id?: string | null;
   clientId?: string | null;
   source?: PlaceSource | null;
 };
@@ -1141,6 +1151,7 @@ export type ServiceItemCreate = {
   category?: ServiceCategory;
   /** Lower values come first. */
   sortOrder?: number;
+  id?: string | null;
   /** Required from an operator. */
   clientId?: string | null;
 };

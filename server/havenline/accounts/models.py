@@ -30,8 +30,8 @@ class User(Base):
     unregistered_at: Mapped[datetime | None] = mapped_column(index=True)
 
     # The traveller's own switch. An open alert enables tracking without changing it, so tracking
-    # returns to this value when the last alert closes.
-    tracking_opt_in: Mapped[bool] = mapped_column(server_default=false())
+    # returns to this value when the last alert closes. Consoles depend on the column name.
+    tracking_opt_in: Mapped[bool] = mapped_column("tracking_enabled", server_default=false())
     has_open_alert: Mapped[bool] = column_property(
         exists()
         .where(EmergencyAlert.user_id == id, IS_OPEN_ALERT)

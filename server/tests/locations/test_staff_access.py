@@ -169,3 +169,9 @@ async def test_mail_about_a_closed_alert_has_no_position(traveller, officer, wor
 
     [mail] = worker.mails
     assert "no longer shared" in get_mail_part(mail)
+
+
+async def test_console_reads_the_switch_from_the_tracking_enabled_column(traveller, database):
+    await set_tracking(traveller, True)
+
+    assert (await database.execute_sql("SELECT tracking_enabled FROM users")).scalar() is True

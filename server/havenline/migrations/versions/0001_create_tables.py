@@ -318,7 +318,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("unregistered_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("tracking_opt_in", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "tracking_enabled", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["client_id"], ["client_companies.id"], name=op.f("fk_users_client_id")
         ),
