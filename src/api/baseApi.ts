@@ -1,13 +1,14 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import axios from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import type { Dependencies } from '../store/Dependencies';
+import { clockOffsetMeasured } from '../store/slices/deviceSlice';
 import { sessionEnded } from '../store/slices/sessionSlice';
 import {
   SESSION_CHANGED_ERROR,
   UNREACHABLE_ERROR,
   type ApiError,
 } from './apiError';
-import { parseResponse, type ApiResult } from './parseResponse';
+import { parseResponse, readServerTime } from './parseResponse';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -19,17 +20,18 @@ interface ApiRequest {
   headers?: Record<string, string | undefined>;
 }
 
+/** Resolves to null if the keychain is locked, the session ends first, or no response arrives. */
 async function sendRequest(
   { body, headers, ...request }: ApiRequest,
   { config, services, sessionToken }: Dependencies,
-): Promise<ApiResult<object>> {
+): Promise<AxiosResponse<unknown> | null> {
   const { generation } = sessionToken;
   try {
     const token = await sessionToken.readToken();
     if (generation !== sessionToken.generation) {
-      return { error: SESSION_CHANGED_ERROR };
+      return null;
     }
-    const response = await axios.request({
+    return await axios.request({
       ...request,
       baseURL: config.apiUrl,
       data: body,
@@ -41,11 +43,8 @@ async function sendRequest(
       timeout: REQUEST_TIMEOUT_MS,
       validateStatus: () => true,
     });
-    return generation === sessionToken.generation
-      ? parseResponse(response)
-      : { error: SESSION_CHANGED_ERROR };
   } catch {
-    return { error: UNREACHABLE_ERROR };
+    return null;
   }
 }
 
@@ -53,7 +52,20 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   request,
   { dispatch, extra },
 ) => {
-  const result = await sendRequest(request, extra as Dependencies);
+  const dependencies = extra as Dependencies;
+  const { generation } = dependencies.sessionToken;
+  const response = await sendRequest(request, dependencies);
+  if (generation !== dependencies.sessionToken.generation) {
+    return { error: SESSION_CHANGED_ERROR };
+  }
+  if (!response) {
+    return { error: UNREACHABLE_ERROR };
+  }
+  const serverTime = readServerTime(response);
+  if (serverTime !== null) {
+    dispatch(clockOffsetMeasured(serverTime - Date.now()));
+  }
+  const result = parseResponse(response);
   const code = result.error?.code;
   if (code === 'unauthorized' || code === 'client_inactive') {
     dispatch(sessionEnded(code));

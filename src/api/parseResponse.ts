@@ -12,20 +12,28 @@ function isJsonObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/**
- * Our API answers with a JSON object, or with 204 or 304 and no body. Anything else comes from a
- * captive portal or a proxy and counts as no answer, whatever its status.
- */
-export function parseResponse({
-  status,
-  data,
-  headers,
-}: AxiosResponse<unknown>): ApiResult<object> {
-  if (status === 204) {
-    return { data: {} };
-  }
+/** The server sets it on every response. A captive portal or a proxy's error page lacks it. */
+export const SERVER_TIME_HEADER = 'x-havenline-time';
+
+/** In milliseconds since the epoch, or null if `response` is not from our API. */
+export function readServerTime({ headers }: AxiosResponse): number | null {
+  return Date.parse(headers[SERVER_TIME_HEADER]) || null;
+}
+
+/** A response that is not from our API counts as no answer, whatever its status and body. */
+export function parseResponse(
+  response: AxiosResponse<unknown>,
+): ApiResult<object> {
+  const { status, data, headers } = response;
+  // Some reverse proxies remove custom headers from a 304.
   if (status === 304) {
     return { error: NOT_MODIFIED_ERROR };
+  }
+  if (readServerTime(response) === null) {
+    return { error: UNREACHABLE_ERROR };
+  }
+  if (status === 204) {
+    return { data: {} };
   }
   if (!isJsonObject(data)) {
     return { error: UNREACHABLE_ERROR };

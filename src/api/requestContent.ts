@@ -1,6 +1,5 @@
 import type { AppThunk } from '../store/types';
 import type { ContentData, ContentId } from '../utils/countryContent';
-import { UNREACHABLE_ERROR } from './apiError';
 import { callApi } from './callApi';
 import type { ApiResult } from './parseResponse';
 
@@ -10,13 +9,6 @@ const ENDPOINT_NAMES = {
   places: 'listPlaces',
   areas: 'listAreas',
 } as const;
-
-const REQUIRED_FIELDS = {
-  risk: 'sections',
-  advice: 'parts',
-  places: 'items',
-  areas: 'items',
-};
 
 /** These answers say that the country has no such document, which is worth caching too. */
 const NO_DOCUMENT_ERROR_CODES = ['not_assessed', 'no_advice'];
@@ -39,10 +31,6 @@ export function requestContent(
         : result;
     }
     const { etag, ...body } = result.data;
-    // JSON from a captive portal must not replace the cached copy.
-    if (!(REQUIRED_FIELDS[resource] in body)) {
-      return { error: UNREACHABLE_ERROR };
-    }
     return { data: { data: 'items' in body ? body.items : body, etag } };
   };
 }

@@ -6,6 +6,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../services/KeyValueStorage';
 import type { ContentData, ContentId } from '../utils/countryContent';
+import { removeStorageKeys } from './removeStorageKeys';
 
 const KEY_PREFIX = 'content:';
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so this stays under the 2 MB entry limit. */
@@ -31,16 +32,14 @@ function splitIntoChunks(text: string): string[] {
   return chunks;
 }
 
-async function removeKeys(
+function removeKeys(
   storage: KeyValueStorage,
   prefix: string,
   retainedKeys: string[] = [],
 ): Promise<void> {
-  const keys = await storage.getAllKeys();
-  await Promise.all(
-    keys
-      .filter(key => key.startsWith(prefix) && !retainedKeys.includes(key))
-      .map(key => storage.removeItem(key)),
+  return removeStorageKeys(
+    storage,
+    key => key.startsWith(prefix) && !retainedKeys.includes(key),
   );
 }
 

@@ -7,7 +7,7 @@ import { unsavedKeysChanged } from './slices/deviceSlice';
 import type { AppStore } from './types';
 
 export function createStore(dependencies: Dependencies): AppStore {
-  const storage = createMonitoredStorage(dependencies.services.storage, keys =>
+  const storage = createMonitoredStorage(dependencies.services, keys =>
     store.dispatch(unsavedKeysChanged(keys)),
   );
   const store: AppStore = configureStore({

@@ -1,27 +1,53 @@
-import type { KeyValueStorage } from '../services/KeyValueStorage';
+import type { Storage } from 'redux-persist';
+import type { Services } from '../services/Services';
+import { waitForDelay } from '../utils/promises';
+
+const READ_RETRY_DELAY_MS = 1_000;
+const WRITE_RETRY_DELAY_MS = 10_000;
 
 /**
- * Wraps `storage` for redux-persist, which ignores failed writes and treats a failed read as an
- * empty entry. `onUnsavedKeysChange` gets the keys whose latest write failed.
+ * Wraps the storage for redux-persist, which ignores a failed write and overwrites an entry that it
+ * failed to read. `onUnsavedKeysChange` gets the keys whose latest write failed.
  */
 export function createMonitoredStorage(
-  storage: KeyValueStorage,
+  { storage, lifecycle }: Services,
   onUnsavedKeysChange: (keys: string[]) => void,
-): KeyValueStorage {
+): Storage {
+  const latestValues = new Map<string, string>();
   const unsavedKeys = new Set<string>();
-  return {
-    getItem: key => storage.getItem(key).catch(() => storage.getItem(key)),
-    removeItem: key => storage.removeItem(key),
-    getAllKeys: () => storage.getAllKeys(),
-    async setItem(key, value) {
-      try {
-        await storage.setItem(key, value);
-        if (unsavedKeys.delete(key)) {
-          onUnsavedKeysChange([...unsavedKeys]);
-        }
-      } catch {
-        onUnsavedKeysChange([...unsavedKeys.add(key)]);
+
+  /**
+   * A locked phone can refuse reads during a background start. In the foreground one retry is the
+   * limit, because an unreadable entry must not keep the traveller from the Emergency button.
+   */
+  async function getItem(key: string): Promise<string | null> {
+    try {
+      return await storage.getItem(key);
+    } catch {
+      if (lifecycle.isForeground()) {
+        return storage.getItem(key);
       }
-    },
-  };
+      await waitForDelay(READ_RETRY_DELAY_MS);
+      return getItem(key);
+    }
+  }
+
+  async function setItem(key: string, value: string): Promise<void> {
+    latestValues.set(key, value);
+    try {
+      await storage.setItem(key, value);
+      if (unsavedKeys.delete(key)) {
+        onUnsavedKeysChange([...unsavedKeys]);
+      }
+    } catch {
+      onUnsavedKeysChange([...unsavedKeys.add(key)]);
+      setTimeout(() => {
+        if (latestValues.get(key) === value) {
+          setItem(key, value);
+        }
+      }, WRITE_RETRY_DELAY_MS);
+    }
+  }
+
+  return { getItem, setItem, removeItem: key => storage.removeItem(key) };
 }

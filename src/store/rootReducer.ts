@@ -3,9 +3,8 @@ import {
   type Reducer,
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { persistReducer, type Storage } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
-import type { KeyValueStorage } from '../services/KeyValueStorage';
 import { alertsReducer } from './slices/alertsSlice';
 import { areaWarningsReducer } from './slices/areaWarningsSlice';
 import { checkInReducer } from './slices/checkInSlice';
@@ -60,9 +59,7 @@ export type RootState = StateFromReducersMapObject<
   typeof PERSISTED_REDUCERS & typeof TRANSIENT_REDUCERS
 >;
 
-export function createRootReducer(
-  storage: KeyValueStorage,
-): Reducer<RootState> {
+export function createRootReducer(storage: Storage): Reducer<RootState> {
   const persistedEntries = Object.entries(PERSISTED_REDUCERS).map(
     ([key, reducer]) => [
       key,

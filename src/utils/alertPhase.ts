@@ -27,14 +27,15 @@ export function getAlertPhase(alert: LocalAlert, now: number): AlertPhase {
   if (alert.cancelledAt !== null) {
     return 'cancellationPending';
   }
+  // With absolute values, a clock that is set back does not postpone the advice to call.
   if (alert.deliveredAt === null) {
-    const isOverdue = now - alert.createdAt >= SENDING_TIMEOUT_MS;
+    const isOverdue = Math.abs(now - alert.createdAt) >= SENDING_TIMEOUT_MS;
     return alert.hasFailedAttempt || isOverdue ? 'notDelivered' : 'sending';
   }
   if (state === 'acknowledged') {
     return state;
   }
-  return now - alert.deliveredAt >= UNANSWERED_TIMEOUT_MS
+  return Math.abs(now - alert.deliveredAt) >= UNANSWERED_TIMEOUT_MS
     ? 'unanswered'
     : 'sent';
 }

@@ -2,7 +2,7 @@ import type { AlertCreate, AlertRead, AlertState } from '../api/generatedApi';
 import type { Position } from '../services/LocationService';
 import { formatIsoTime } from './time';
 
-export const CANCEL_WINDOW_MS = 60_000;
+const CANCEL_WINDOW_MS = 60_000;
 export const RETRY_INTERVAL_MS = 10_000;
 
 /** An alert as this phone knows it. Times are milliseconds of the device clock. */
@@ -15,6 +15,7 @@ export interface LocalAlert {
   note: string | null;
   cancelledAt: number | null;
   isSafeReported: boolean;
+  /** `attemptCount`, `lastAttemptAt` and `hasFailedAttempt` describe the pending request. */
   attemptCount: number;
   lastAttemptAt: number | null;
   hasFailedAttempt: boolean;
@@ -60,12 +61,22 @@ export function isAlertOpen(alert: LocalAlert): boolean {
   return alert.server === null || isOpenState(alert.server.state);
 }
 
-/** Responses and socket frames can arrive out of order, and states only move forward. */
+/** Responses and socket frames can arrive out of order, and the server never undoes a change. */
 export function isOlderVersion(
   candidate: AlertRead,
   current: AlertRead,
 ): boolean {
-  return STATE_RANKS[candidate.state] < STATE_RANKS[current.state];
+  if (candidate.state !== current.state) {
+    return STATE_RANKS[candidate.state] < STATE_RANKS[current.state];
+  }
+  return Boolean(
+    (current.cancelRequestedAt && !candidate.cancelRequestedAt) ||
+    (current.safeReportedAt && !candidate.safeReportedAt),
+  );
+}
+
+export function isCancelledBeforeDelivery(alert: LocalAlert): boolean {
+  return alert.cancelledAt !== null && alert.deliveredAt === null;
 }
 
 export function getCancelSecondsLeft(alert: LocalAlert, now: number): number {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rejectRequests } from '../e2e/support/apiErrors';
 import { expect, test } from '../e2e/support/fixtures';
 import {
   getMessagesTab,
@@ -56,12 +57,7 @@ test('a critical warning from the pop-up to the all-clear', async ({
   await captureScreen(page, 'messages-4-thread');
 
   await officerApi.post(`/staff/warnings/${warning.id}/close`);
-  await page.route('**/api/messages', route =>
-    route.fulfill({
-      status: 404,
-      json: { code: 'not_found', message: 'Not found.' },
-    }),
-  );
+  await rejectRequests(page, '**/api/messages', 404, 'not_found');
   await phone.updateDevice({ isAirplaneMode: false });
   await expect(phone.getText(t('messages.allClearText'))).toBeVisible();
   await page

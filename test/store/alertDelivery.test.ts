@@ -8,7 +8,11 @@ import {
 } from '../../src/store/thunks/alertThunks';
 import { getAlertPhase } from '../../src/utils/alertPhase';
 import { acceptAlert, buildServerAlert } from '../support/alerts';
-import { createErrorResponse, hangRequest } from '../support/FakeApi';
+import {
+  createErrorResponse,
+  createPortalResponse,
+  hangRequest,
+} from '../support/FakeApi';
 import { buildSession, startSignedInPhone } from '../support/TestPhone';
 import { connectivityChanged } from '../../src/store/slices/deviceSlice';
 
@@ -75,10 +79,9 @@ describe('what counts as delivery', () => {
   it.each([200, 401, 403])(
     'an HTML page with status %i keeps the alert queued and the session',
     async status => {
-      phone.api.handleRoute(RAISE_ROUTE, () => ({
-        status,
-        data: '<html>Hotel Wi-Fi</html>',
-      }));
+      phone.api.handleRoute(RAISE_ROUTE, () =>
+        createPortalResponse(status, '<html>Hotel Wi-Fi</html>'),
+      );
 
       const id = await phone.dispatchAction(raiseAlert());
 

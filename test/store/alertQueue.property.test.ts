@@ -48,7 +48,10 @@ class AlertScenario {
     this.network = network;
     network.handleRoute('POST /alerts', request => this.storeAlert(request));
     network.handleRoute('GET /alerts', () => ({
-      data: { items: [...this.storedAlerts.values()].reverse() },
+      data: {
+        items: [...this.storedAlerts.values()].reverse(),
+        nextCursor: null,
+      },
     }));
   }
 

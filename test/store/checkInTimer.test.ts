@@ -2,6 +2,7 @@ import {
   selectCheckInDelivery,
   selectCheckInTimer,
 } from '../../src/store/slices/checkInSlice';
+import { sessionEnded } from '../../src/store/slices/sessionSlice';
 import { receiveServerAlert } from '../../src/store/thunks/alertDeliveryThunks';
 import {
   extendCheckInTimer,
@@ -18,7 +19,11 @@ import {
   handleTimerRoutes,
   startPhoneWithTimerFeature,
 } from '../support/checkInTimers';
-import { failRequest, hangRequest } from '../support/FakeApi';
+import {
+  createPortalResponse,
+  failRequest,
+  hangRequest,
+} from '../support/FakeApi';
 
 const TIMER_DURATION_MS = 6 * MINUTE_MS;
 
@@ -165,8 +170,20 @@ describe('the reminder', () => {
 describe('a check-in', () => {
   beforeEach(() => startTimer());
 
+  it('is sent when the same user signs in after an ended session', async () => {
+    phone.device.updateState({ isAirplaneMode: true });
+    await phone.dispatchAction(submitCheckIn());
+    await phone.dispatchAction(sessionEnded('unauthorized'));
+    phone.device.updateState({ isAirplaneMode: false });
+
+    await phone.signIn();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(server.timer.checkedInAt).not.toBeNull();
+  });
+
   it('is undelivered behind a captive portal', async () => {
-    phone.api.handleRoute(CHECK_IN_ROUTE, () => ({ data: { login: true } }));
+    phone.api.handleRoute(CHECK_IN_ROUTE, () => createPortalResponse());
 
     await phone.dispatchAction(submitCheckIn());
 

@@ -36,6 +36,7 @@ import {
 } from '../support/destinations';
 import {
   createErrorResponse,
+  createPortalResponse,
   failRequest,
   hangRequest,
 } from '../support/FakeApi';
@@ -185,8 +186,11 @@ describe('refreshing', () => {
     ['a network error', failRequest],
     ['a server error', () => createErrorResponse(500, 'internal_error')],
     ['an unknown route', () => createErrorResponse(404, 'not_found')],
-    ['a captive portal', () => ({ data: '<html>Sign in</html>' })],
-    ['a captive portal that answers JSON', () => ({ data: { captive: true } })],
+    [
+      'a captive portal',
+      () => createPortalResponse(200, '<html>Sign in</html>'),
+    ],
+    ['a captive portal that answers JSON', () => createPortalResponse()],
   ])('keeps the copy and its time after %s', async (_name, handler) => {
     const copy = getRiskCopy();
     phone.api.handleRoute(RISK_ROUTE, handler);

@@ -105,3 +105,12 @@ it('displays no notification in the foreground', async () => {
 
   expect(listNotifications('id')).toEqual([]);
 });
+
+it('displays an active warning although the phone clock is past its expiry', async () => {
+  phone.api.clockOffsetMs = -5 * HOUR_MS;
+  server.storeMessage({ expiresAt: formatIsoTime(Date.now() - 3 * HOUR_MS) });
+
+  await phone.dispatchAction(fetchMissedEvents());
+
+  expect(listNotifications('channel')).toEqual(['critical']);
+});

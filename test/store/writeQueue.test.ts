@@ -1,5 +1,6 @@
 import { selectOwnWrites } from '../../src/store/selectors/writeQueueSelectors';
 import { raiseAlert } from '../../src/store/thunks/alertThunks';
+import { refreshPosition } from '../../src/store/thunks/positionThunks';
 import { enqueueWrite } from '../../src/store/thunks/writeQueueThunks';
 import { createErrorResponse, hangRequest } from '../support/FakeApi';
 import { startSignedInPhone } from '../support/TestPhone';
@@ -54,4 +55,13 @@ it('does not make an alert wait behind a hanging write', async () => {
   await phone.dispatchAction(raiseAlert());
 
   expect(phone.api.listRequests('POST /alerts')).toHaveLength(1);
+});
+
+it('retries a write at a location event in the background', async () => {
+  await enqueueName('Offline');
+  phone.device.updateState({ isForeground: false });
+
+  await phone.dispatchAction(refreshPosition());
+
+  expect(phone.api.listRequests('PATCH /me')).toHaveLength(2);
 });

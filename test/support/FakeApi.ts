@@ -1,3 +1,5 @@
+import { SERVER_TIME_HEADER } from '../../src/api/parseResponse';
+
 /**
  * The network of a test. A request without a handler fails like a network error. A handler gets
  * `{ body, params, headers }` and returns `{ status = 200, data, headers }`.
@@ -6,6 +8,8 @@ export class FakeApi {
   requests = [];
   sockets = [];
   handlers = new Map();
+  /** The server's time minus the phone's. */
+  clockOffsetMs = 0;
 
   /** `route` is like "POST /alerts". A later handler for the same route replaces the earlier one. */
   handleRoute(route, handler) {
@@ -29,7 +33,9 @@ export class FakeApi {
       setTimeout(reject, config.timeout),
     );
     const response = await Promise.race([timeout, handler(request)]);
-    return { status: 200, headers: {}, config, ...response };
+    const serverTime = new Date(Date.now() + this.clockOffsetMs).toISOString();
+    const headers = { [SERVER_TIME_HEADER]: serverTime, ...response.headers };
+    return { status: 200, config, ...response, headers };
   };
 
   WebSocket = createSocketClass(this.sockets);
@@ -45,6 +51,10 @@ export function hangRequest() {
 
 export function createErrorResponse(status, code, headers = {}) {
   return { status, data: { code, message: code }, headers };
+}
+
+export function createPortalResponse(status = 200, data = { captive: true }) {
+  return { status, data, headers: { [SERVER_TIME_HEADER]: undefined } };
 }
 
 /** A socket stays in the connecting state until the test calls `acceptConnection`. */

@@ -4,8 +4,12 @@ const MAX_ENTRY_BYTES = 2 * 1024 * 1024;
 export class MemoryStorage {
   entries = new Map<string, string>();
   isWriteFailing = false;
+  unreadableKeys = [];
 
   async getItem(key) {
+    if (this.unreadableKeys.includes(key)) {
+      throw new Error(`The read of key ${key} failed.`);
+    }
     return this.entries.get(key) ?? null;
   }
 

@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { createErrorResponse, failRequest, hangRequest } from './FakeApi';
+import {
+  createErrorResponse,
+  createPortalResponse,
+  failRequest,
+  hangRequest,
+} from './FakeApi';
 
 const LATE_RESPONSE_DELAY_MS = 12_000;
 
@@ -8,7 +13,9 @@ const NETWORK_MODES = {
   working: callServer => callServer(),
   offline: failRequest,
   hanging: hangRequest,
-  captivePortal: () => ({ data: '<html>Hotel Wi-Fi</html>' }),
+  htmlCaptivePortal: () =>
+    createPortalResponse(200, '<html>Hotel Wi-Fi</html>'),
+  jsonCaptivePortal: () => createPortalResponse(),
   serverOutage: () => createErrorResponse(503, 'service_unavailable'),
   lostResponse: callServer => {
     callServer();

@@ -1,4 +1,4 @@
-"""Gives each request an id, one log line, and a JSON response whatever fails."""
+"""Gives each request an id, one log line, and a marked JSON response whatever fails."""
 
 import secrets
 from time import perf_counter
@@ -6,10 +6,17 @@ from time import perf_counter
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from havenline.core.clock import get_current_time
 from havenline.core.error_handlers import convert_error, create_error_response
 from havenline.core.logging import REQUEST_ID
 
 logger = structlog.get_logger()
+
+
+def build_context_headers(request_id: str) -> list[tuple[bytes, bytes]]:
+    """The app ignores a response without X-Havenline-Time, because a captive portal sent it."""
+    server_time = get_current_time().isoformat(timespec="milliseconds")
+    return [(b"x-request-id", request_id.encode()), (b"x-havenline-time", server_time.encode())]
 
 
 class RequestContextMiddleware:
@@ -26,19 +33,19 @@ class RequestContextMiddleware:
         start_time = perf_counter()
         status_code = None
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                message["headers"] = [*message["headers"], *build_context_headers(request_id)]
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_headers)
         except Exception as error:
             if status_code is not None:
                 raise
-            await create_error_response(convert_error(error))(scope, receive, send_with_request_id)
+            await create_error_response(convert_error(error))(scope, receive, send_with_headers)
         finally:
             logger.info(
                 "request_finished",

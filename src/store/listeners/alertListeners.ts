@@ -3,12 +3,10 @@ import {
   selectHasPendingAlertRequest,
   selectOwnAlerts,
 } from '../selectors/alertSelectors';
-import { selectIsForeground } from '../slices/deviceSlice';
-import { positionReceived } from '../slices/positionSlice';
 import { deliverAlerts } from '../thunks/alertDeliveryThunks';
 import type { RootState } from '../types';
 import {
-  observeAction,
+  keepRunningWhilePending,
   observeState,
   startInterval,
   type ListenerContext,
@@ -25,20 +23,8 @@ function selectPendingAttemptCount(state: RootState): number | null {
 }
 
 /** Retries pending alerts. A start, reconnection or return to the app retries through the sync. */
-export function startAlertListeners({
-  store,
-  persistor,
-  services,
-  i18n,
-}: ListenerContext): void {
-  // redux-persist writes from a timer, which does not fire if the dialler opens first.
-  observeState(
-    store,
-    state => state.alerts.items,
-    () => {
-      persistor.flush();
-    },
-  );
+export function startAlertListeners(context: ListenerContext): void {
+  const { store, i18n } = context;
 
   // The interval restarts when an attempt starts, so a slow request does not delay the next one.
   observeState(store, selectPendingAttemptCount, attemptCount => {
@@ -50,19 +36,7 @@ export function startAlertListeners({
     }
   });
 
-  observeState(store, selectHasPendingAlertRequest, isPending => {
-    if (isPending) {
-      return services.background.keepRunning({
-        title: i18n.t('emergency.backgroundNotice.title'),
-        body: i18n.t('emergency.backgroundNotice.body'),
-      });
-    }
-  });
-
-  // A location event can be the only moment at which a suspended app runs.
-  observeAction(store, positionReceived.match, () => {
-    if (!selectIsForeground(store.getState())) {
-      store.dispatch(deliverAlerts());
-    }
-  });
+  keepRunningWhilePending(context, selectHasPendingAlertRequest, () =>
+    i18n.t('emergency.backgroundNotice', { returnObjects: true }),
+  );
 }

@@ -6,15 +6,13 @@ import {
   selectIsTimerStale,
   timerInvalidated,
 } from '../slices/checkInSlice';
-import { selectIsForeground } from '../slices/deviceSlice';
-import { positionReceived } from '../slices/positionSlice';
 import { updateCheckInReminders } from '../thunks/checkInReminderThunks';
 import { deliverCheckIn, refreshCheckInTimer } from '../thunks/checkInThunks';
 import type { RootState } from '../types';
 import {
-  observeAction,
+  keepRunningWhilePending,
   observeState,
-  startInterval,
+  retryWhilePending,
   type ListenerContext,
 } from './listenerSupport';
 
@@ -27,51 +25,37 @@ function selectHasUnansweredMissedCheckIn(state: RootState): boolean {
   );
 }
 
-export function startCheckInListeners({
-  store,
-  persistor,
-  services,
-  i18n,
-}: ListenerContext): void {
+export function startCheckInListeners(context: ListenerContext): void {
+  const { store, i18n } = context;
   const { dispatch } = store;
 
-  function handleTimerChange(): void {
-    // redux-persist writes from a timer, which does not fire if the phone is locked first.
-    persistor.flush();
+  function updateReminders(): void {
     dispatch(updateCheckInReminders());
   }
-  observeState(store, selectCheckInTimer, handleTimerChange);
-  observeState(store, selectHasPendingCheckIn, handleTimerChange);
+  observeState(store, selectCheckInTimer, updateReminders);
+  observeState(store, selectHasPendingCheckIn, updateReminders);
 
-  observeState(store, selectHasPendingCheckIn, isPending => {
-    if (isPending) {
-      return startInterval(() => dispatch(deliverCheckIn()), RETRY_INTERVAL_MS);
-    }
-  });
-  observeState(store, selectHasPendingCheckIn, isPending => {
-    if (isPending) {
-      return services.background.keepRunning({
-        title: i18n.t('extras.checkIn.backgroundNotice.title'),
-        body: i18n.t('extras.checkIn.backgroundNotice.body'),
-      });
-    }
-  });
-  // A location event can be the only moment at which a suspended app runs.
-  observeAction(store, positionReceived.match, () => {
-    if (!selectIsForeground(store.getState())) {
-      dispatch(deliverCheckIn());
-    }
-  });
+  retryWhilePending(
+    store,
+    selectHasPendingCheckIn,
+    deliverCheckIn,
+    RETRY_INTERVAL_MS,
+  );
+  keepRunningWhilePending(context, selectHasPendingCheckIn, () =>
+    i18n.t('extras.checkIn.backgroundNotice', { returnObjects: true }),
+  );
 
   observeState(store, selectIsTimerStale, isStale => {
     if (isStale) {
       dispatch(refreshCheckInTimer());
-      return startInterval(
-        () => dispatch(refreshCheckInTimer()),
-        RETRY_INTERVAL_MS,
-      );
     }
   });
+  retryWhilePending(
+    store,
+    selectIsTimerStale,
+    refreshCheckInTimer,
+    RETRY_INTERVAL_MS,
+  );
   observeState(store, selectHasUnansweredMissedCheckIn, () => {
     if (selectCheckInTimer(store.getState())) {
       dispatch(timerInvalidated());

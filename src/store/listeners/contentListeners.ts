@@ -12,7 +12,7 @@ export function startContentListeners({
   // This also runs at start, which completes a removal that failed or was interrupted.
   observeState(store, selectUserId, userId => {
     if (userId === null) {
-      removeAllContent(services.storage).catch(() => undefined);
+      removeAllContent(services.storage);
     }
   });
 

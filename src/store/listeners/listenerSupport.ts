@@ -1,7 +1,8 @@
 import { addListener, type UnknownAction } from '@reduxjs/toolkit';
 import type { Persistor } from 'redux-persist';
+import type { OngoingNotice } from '../../services/BackgroundService';
 import type { Dependencies } from '../Dependencies';
-import type { AppStore, RootState } from '../types';
+import type { AppStore, AppThunk, RootState } from '../types';
 
 export interface ListenerContext extends Dependencies {
   store: AppStore;
@@ -68,4 +69,31 @@ export function startInterval(
 ): () => void {
   const timer = setInterval(task, intervalMs);
   return () => clearInterval(timer);
+}
+
+/** Dispatches `createAttempt()` every `intervalMs` while `selectIsPending` is true. */
+export function retryWhilePending(
+  store: AppStore,
+  selectIsPending: (state: RootState) => boolean,
+  createAttempt: () => AppThunk<unknown>,
+  intervalMs: number,
+): void {
+  observeState(store, selectIsPending, isPending => {
+    if (isPending) {
+      return startInterval(() => store.dispatch(createAttempt()), intervalMs);
+    }
+  });
+}
+
+/** Keeps timers running in the background while `selectIsPending` is true. */
+export function keepRunningWhilePending(
+  { store, services }: ListenerContext,
+  selectIsPending: (state: RootState) => boolean,
+  getNotice: () => OngoingNotice,
+): void {
+  observeState(store, selectIsPending, isPending => {
+    if (isPending) {
+      return services.background.keepRunning(getNotice());
+    }
+  });
 }

@@ -2,7 +2,7 @@ import {
   selectNextExpiryTime,
   selectUnconfirmedMessages,
 } from '../selectors/messageSelectors';
-import { foregroundChanged } from '../slices/deviceSlice';
+import { foregroundChanged, selectClockOffsetMs } from '../slices/deviceSlice';
 import { expiryChecked, selectMessageChunks } from '../slices/messagesSlice';
 import { selectUserId } from '../slices/sessionSlice';
 import {
@@ -56,11 +56,18 @@ export function startMessageListeners({ store }: ListenerContext): void {
   // iOS can suspend the app before the delay has passed.
   observeAction(store, foregroundChanged.match, sendReceipt);
 
+  // Expiry follows the server's clock, so that a phone whose clock is ahead hides no warning.
+  function estimateServerTime(): number {
+    return Date.now() + selectClockOffsetMs(store.getState());
+  }
+  observeState(store, selectClockOffsetMs, () => {
+    dispatch(expiryChecked(estimateServerTime()));
+  });
   // An interval compares clock times, because a long timeout pauses while the phone sleeps.
   observeState(store, selectNextExpiryTime, expiryTime => {
     function checkExpiry(): void {
-      if (expiryTime <= Date.now()) {
-        dispatch(expiryChecked(Date.now()));
+      if (expiryTime <= estimateServerTime()) {
+        dispatch(expiryChecked(estimateServerTime()));
       }
     }
     if (expiryTime !== Infinity) {

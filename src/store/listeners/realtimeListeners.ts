@@ -18,7 +18,6 @@ import {
   selectMessageSyncError,
   socketReadinessChanged,
 } from '../slices/messagesSlice';
-import { positionReceived } from '../slices/positionSlice';
 import {
   selectUserId,
   sessionEnded,
@@ -125,12 +124,6 @@ export function startRealtimeListeners(context: ListenerContext): void {
   observeState(store, selectPollIntervalMs, intervalMs => {
     if (intervalMs !== null) {
       return startInterval(() => dispatch(fetchMissedEvents()), intervalMs);
-    }
-  });
-  // A location event can be the only moment at which a suspended iPhone runs the app.
-  observeAction(store, positionReceived.match, () => {
-    if (connection && !selectIsForeground(store.getState())) {
-      dispatch(fetchMissedEvents());
     }
   });
 }

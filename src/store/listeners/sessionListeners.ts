@@ -14,13 +14,11 @@ import {
 
 export function startSessionListeners({
   store,
-  persistor,
   services,
   sessionToken,
 }: ListenerContext): void {
   // At start this also discards a token from an earlier install, which the iOS keychain keeps.
   observeState(store, selectUserId, userId => {
-    persistor.flush();
     if (userId === null) {
       sessionToken.endSession();
       store.dispatch(baseApi.util.resetApiState());

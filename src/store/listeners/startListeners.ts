@@ -6,6 +6,7 @@ import { startDeviceListeners } from './deviceListeners';
 import type { ListenerContext } from './listenerSupport';
 import { startMessageListeners } from './messageListeners';
 import { startNotificationListeners } from './notificationListeners';
+import { startPersistenceListeners } from './persistenceListeners';
 import { startRealtimeListeners } from './realtimeListeners';
 import { startSessionListeners } from './sessionListeners';
 import { startSyncListeners } from './syncListeners';
@@ -14,6 +15,7 @@ import { startUnregistrationListeners } from './unregistrationListeners';
 
 /** Starts everything that runs without a screen. Call it once, after the stored state has loaded. */
 export function startListeners(context: ListenerContext): void {
+  startPersistenceListeners(context);
   startSessionListeners(context);
   startDeviceListeners(context);
   startNotificationListeners(context);

@@ -1,18 +1,25 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { MINUTE_MS } from '../../utils/time';
 import { selectNextWrite } from '../selectors/writeQueueSelectors';
-import { connectivityChanged, foregroundChanged } from '../slices/deviceSlice';
+import {
+  connectivityChanged,
+  foregroundChanged,
+  selectIsForeground,
+} from '../slices/deviceSlice';
+import { positionReceived } from '../slices/positionSlice';
 import { selectUserId } from '../slices/sessionSlice';
 import { writeRetried } from '../slices/writeQueueSlice';
-import { syncWithServer } from '../thunks/syncThunks';
+import { syncUrgentData, syncWithServer } from '../thunks/syncThunks';
 import { flushWriteQueue } from '../thunks/writeQueueThunks';
 import {
   observeAction,
   observeState,
+  retryWhilePending,
   startInterval,
   type ListenerContext,
 } from './listenerSupport';
 
-const SYNC_INTERVAL_MS = 15 * 60_000;
+const SYNC_INTERVAL_MS = 15 * MINUTE_MS;
 const WRITE_RETRY_INTERVAL_MS = 15_000;
 
 export function startSyncListeners({
@@ -31,25 +38,24 @@ export function startSyncListeners({
   observeAction(
     store,
     isAnyOf(connectivityChanged, foregroundChanged),
-    ({ payload: isRegained }) =>
-      isRegained ? dispatch(syncWithServer()) : persistor.flush(),
+    ({ payload: isRegained }) => isRegained && dispatch(syncWithServer()),
   );
   services.background.onWake(async () => {
     await dispatch(syncWithServer());
     await persistor.flush();
   });
+  // A location event can be the only moment at which a suspended app runs.
+  observeAction(store, positionReceived.match, () => {
+    if (!selectIsForeground(store.getState())) {
+      dispatch(syncUrgentData());
+    }
+  });
 
   observeAction(store, writeRetried.match, () => dispatch(flushWriteQueue()));
-  observeState(
+  retryWhilePending(
     store,
     state => selectNextWrite(state) !== undefined,
-    hasPendingWrite => {
-      if (hasPendingWrite) {
-        return startInterval(
-          () => dispatch(flushWriteQueue()),
-          WRITE_RETRY_INTERVAL_MS,
-        );
-      }
-    },
+    flushWriteQueue,
+    WRITE_RETRY_INTERVAL_MS,
   );
 }

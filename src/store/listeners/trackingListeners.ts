@@ -1,4 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import type { LocationReason } from '../../api/generatedApi';
 import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
 import {
@@ -10,11 +9,6 @@ import {
 import { foregroundChanged, selectPermission } from '../slices/deviceSlice';
 import { positionReceived } from '../slices/positionSlice';
 import { accountReceived } from '../slices/sessionSlice';
-import {
-  historyDeleted,
-  optInChanged,
-  pointRecorded,
-} from '../slices/trackingSlice';
 import { refreshPermissions } from '../thunks/permissionThunks';
 import {
   refreshPosition,
@@ -31,7 +25,7 @@ import type { RootState } from '../types';
 import {
   observeAction,
   observeState,
-  startInterval,
+  retryWhilePending,
   type ListenerContext,
 } from './listenerSupport';
 
@@ -112,12 +106,6 @@ function startRecordingListeners({
     foregroundChanged.match,
     ({ payload: isForeground }) => isForeground && updateTracker(),
   );
-  // redux-persist writes from a timer, which does not fire in the background.
-  observeAction(
-    store,
-    isAnyOf(optInChanged, pointRecorded, historyDeleted),
-    () => persistor.flush(),
-  );
 }
 
 function startUploadListeners({ store }: ListenerContext): void {
@@ -125,14 +113,12 @@ function startUploadListeners({ store }: ListenerContext): void {
   observeState(store, selectHasUndeliveredAlert, () => {
     dispatch(uploadTracking());
   });
-  observeState(store, selectHasPendingUpload, hasPendingUpload => {
-    if (hasPendingUpload) {
-      return startInterval(
-        () => dispatch(uploadTracking()),
-        UPLOAD_RETRY_INTERVAL_MS,
-      );
-    }
-  });
+  retryWhilePending(
+    store,
+    selectHasPendingUpload,
+    uploadTracking,
+    UPLOAD_RETRY_INTERVAL_MS,
+  );
   observeAction(store, accountReceived.match, ({ payload }) =>
     dispatch(receiveServerOptIn(payload.user.trackingOptIn)),
   );

@@ -28,7 +28,10 @@ export function startUnregistrationListeners({ store }: ListenerContext): void {
   });
   observeAction(store, accountReceived.match, () => {
     const { requestedAt } = store.getState().unregistration;
-    if (requestedAt !== null && Date.now() - requestedAt > REQUEST_TIMEOUT_MS) {
+    if (
+      requestedAt !== null &&
+      Math.abs(Date.now() - requestedAt) > REQUEST_TIMEOUT_MS
+    ) {
       store.dispatch(unregistrationFailed());
     }
   });

@@ -1,9 +1,10 @@
 import type { LocationReason } from '../../api/generatedApi';
+import { isAlertOpen, isCancelledBeforeDelivery } from '../../utils/localAlert';
 import { MINUTE_MS } from '../../utils/time';
 import { POINT_INTERVALS_MS } from '../../utils/trackingRules';
 import { selectPermission } from '../slices/deviceSlice';
 import type { RootState } from '../types';
-import { selectHasOpenAlert } from './alertSelectors';
+import { selectOwnAlerts } from './alertSelectors';
 
 const MAX_SHARING_DELAY_MS = 4 * MINUTE_MS;
 
@@ -16,7 +17,10 @@ export type TrackingStatus =
 
 /** Why the position is being shared, or null when it is not. */
 export function selectTrackingReason(state: RootState): LocationReason | null {
-  if (selectHasOpenAlert(state)) {
+  const isEmergency = selectOwnAlerts(state).some(
+    alert => isAlertOpen(alert) && !isCancelledBeforeDelivery(alert),
+  );
+  if (isEmergency) {
     return 'emergency';
   }
   return state.tracking.isOptedIn ? 'tracking' : null;

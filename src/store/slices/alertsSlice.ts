@@ -7,7 +7,7 @@ import {
   isOpenState,
   type LocalAlert,
 } from '../../utils/localAlert';
-import { accountErased } from './sessionSlice';
+import { accountErased, sessionEnded } from './sessionSlice';
 
 interface AlertsState {
   /** Oldest first. Open alerts survive a sign-out, and each names its user. */
@@ -56,10 +56,33 @@ const alertsSlice = createSlice({
         });
       }
     },
+    /** The server no longer has an open alert that it had confirmed, as after a database restore. */
+    serverAlertLost(state, { payload: id }: PayloadAction<string>) {
+      const alert = state.items.find(item => item.id === id);
+      if (!alert || !isAlertOpen(alert)) {
+        return;
+      }
+      if (alert.server?.kind === 'missed_check_in') {
+        // Only the server raises this kind.
+        state.items = state.items.filter(item => item.id !== id);
+      } else {
+        alert.deliveredAt = null;
+        alert.server = null;
+      }
+    },
   },
-  extraReducers: builder => builder.addCase(accountErased, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(sessionEnded, state => {
+        state.items = state.items.filter(isAlertOpen);
+      })
+      .addCase(accountErased, () => initialState),
 });
 
 export const alertsReducer = alertsSlice.reducer;
-export const { alertRaised, alertChanged, serverAlertReceived } =
-  alertsSlice.actions;
+export const {
+  alertRaised,
+  alertChanged,
+  serverAlertReceived,
+  serverAlertLost,
+} = alertsSlice.actions;

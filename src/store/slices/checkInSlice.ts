@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CheckInDelivery, LocalTimer } from '../../utils/checkInTimer';
-import { isSignOutAction } from './sessionSlice';
+import { accountErased, sessionEnded } from './sessionSlice';
 
 interface CheckInState {
   /** The timer that awaits a check-in. Only a response of the server sets or clears it. */
@@ -8,12 +8,15 @@ interface CheckInState {
   delivery: CheckInDelivery | null;
   /** The server may have a timer or deadline that `timer` lacks, as after a lost response. */
   isStale: boolean;
+  /** The timer whose check-in was unsent when the session ended. Only its owner receives it again. */
+  interruptedTimerId: string | null;
 }
 
 const initialState: CheckInState = {
   timer: null,
   delivery: null,
   isStale: false,
+  interruptedTimerId: null,
 };
 
 const checkInSlice = createSlice({
@@ -22,7 +25,8 @@ const checkInSlice = createSlice({
   reducers: {
     timerReceived(state, { payload }: PayloadAction<LocalTimer | null>) {
       if (payload?.server.id !== state.timer?.server.id) {
-        state.delivery = null;
+        const wasInterrupted = payload?.server.id === state.interruptedTimerId;
+        state.delivery = wasInterrupted ? 'undelivered' : null;
       }
       state.timer = payload;
       state.isStale = false;
@@ -40,7 +44,13 @@ const checkInSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isSignOutAction, () => initialState),
+    builder
+      .addCase(sessionEnded, ({ timer, delivery, interruptedTimerId }) => ({
+        ...initialState,
+        interruptedTimerId:
+          timer && delivery ? timer.server.id : interruptedTimerId,
+      }))
+      .addCase(accountErased, () => initialState),
   selectors: {
     selectCheckInTimer: state => state.timer,
     selectCheckInDelivery: state => state.delivery,

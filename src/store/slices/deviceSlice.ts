@@ -3,6 +3,7 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../services/PermissionService';
+import { MINUTE_MS } from '../../utils/time';
 
 interface DeviceState {
   isStorageLoaded: boolean;
@@ -12,6 +13,8 @@ interface DeviceState {
   /** A permission is absent until its first check has finished. */
   permissions: Partial<Record<PermissionName, PermissionStatus>>;
   unsavedStorageKeys: string[];
+  /** The server's time minus the phone's, accurate to a minute. */
+  clockOffsetMs: number;
 }
 
 const initialState: DeviceState = {
@@ -21,6 +24,7 @@ const initialState: DeviceState = {
   isHoldInProgress: false,
   permissions: {},
   unsavedStorageKeys: [],
+  clockOffsetMs: 0,
 };
 
 const deviceSlice = createSlice({
@@ -47,6 +51,12 @@ const deviceSlice = createSlice({
     ) {
       state.permissions[payload.name] = payload.status;
     },
+    clockOffsetMeasured(state, { payload }: PayloadAction<number>) {
+      // A smaller difference can be latency.
+      if (Math.abs(payload - state.clockOffsetMs) > MINUTE_MS) {
+        state.clockOffsetMs = payload;
+      }
+    },
     unsavedKeysChanged(state, { payload }: PayloadAction<string[]>) {
       state.unsavedStorageKeys = payload;
     },
@@ -56,6 +66,7 @@ const deviceSlice = createSlice({
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
     selectIsHoldInProgress: state => state.isHoldInProgress,
+    selectClockOffsetMs: state => state.clockOffsetMs,
     selectPermission: (state, name: PermissionName) => state.permissions[name],
     selectIsSliceUnsaved: (state, sliceName: string) =>
       state.unsavedStorageKeys.includes(`persist:${sliceName}`),
@@ -69,6 +80,7 @@ export const {
   foregroundChanged,
   holdChanged,
   permissionChanged,
+  clockOffsetMeasured,
   unsavedKeysChanged,
 } = deviceSlice.actions;
 export const {
@@ -76,6 +88,7 @@ export const {
   selectIsOnline,
   selectIsForeground,
   selectIsHoldInProgress,
+  selectClockOffsetMs,
   selectPermission,
   selectIsSliceUnsaved,
 } = deviceSlice.selectors;

@@ -10,8 +10,13 @@ import {
 } from '../../utils/localAlert';
 import { formatIsoTime } from '../../utils/time';
 import { selectAlertById, selectOwnAlerts } from '../selectors/alertSelectors';
-import { alertChanged, serverAlertReceived } from '../slices/alertsSlice';
-import type { AppThunk } from '../types';
+import {
+  alertChanged,
+  serverAlertLost,
+  serverAlertReceived,
+} from '../slices/alertsSlice';
+import { selectLastKnownPosition } from '../slices/positionSlice';
+import type { AppThunk, RootState } from '../types';
 
 type AlertRequest = AppThunk<Promise<ApiResult<AlertRead>>>;
 
@@ -22,10 +27,22 @@ export function receiveServerAlert(server: AlertRead): AppThunk {
 }
 
 export function refreshAlerts(): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    // An alert that is delivered during the request can be absent from the response.
+    const deliveredAlerts = selectOwnAlerts(getState()).filter(
+      alert => alert.deliveredAt !== null,
+    );
     const { data } = await dispatch(callApi('listAlerts', {}));
-    const oldestFirst = [...(data?.items ?? [])].reverse();
+    if (!data) {
+      return;
+    }
+    const oldestFirst = [...data.items].reverse();
     oldestFirst.forEach(server => dispatch(receiveServerAlert(server)));
+    if (data.nextCursor === null) {
+      deliveredAlerts
+        .filter(({ id }) => !data.items.some(server => server.id === id))
+        .forEach(({ id }) => dispatch(serverAlertLost(id)));
+    }
   };
 }
 
@@ -61,11 +78,52 @@ function sendAlertRequest(
   }
 }
 
-/** Sends the pending request of alert `id` and, once it is confirmed, the one behind it. */
-export function deliverAlert(id: string): AppThunk<Promise<void>> {
+function selectPendingRequestType(
+  state: RootState,
+  id: string,
+): AlertRequestType | null {
+  const alert = selectAlertById(state, id);
+  return alert ? getPendingRequestType(alert) : null;
+}
+
+/** Counts the attempt, and gives a queued alert the newest fix unless it is cancelled. */
+function startAttempt(alert: LocalAlert): AppThunk<LocalAlert> {
+  return (dispatch, getState) => {
+    const isQueued = alert.deliveredAt === null && alert.cancelledAt === null;
+    const newestFix = isQueued ? selectLastKnownPosition(getState()) : null;
+    const changes = {
+      position: newestFix ?? alert.position,
+      attemptCount: alert.attemptCount + 1,
+      lastAttemptAt: Date.now(),
+    };
+    dispatch(alertChanged({ id: alert.id, ...changes }));
+    return { ...alert, ...changes };
+  };
+}
+
+function applyResult(
+  id: string,
+  { data, error }: ApiResult<AlertRead>,
+): AppThunk {
+  return dispatch => {
+    if (data?.id === id) {
+      dispatch(receiveServerAlert(data));
+    } else if (error?.code === 'duplicate_alert') {
+      dispatch(alertChanged({ id, deliveredAt: Date.now() }));
+    } else if (error?.code === 'not_found') {
+      dispatch(serverAlertLost(id));
+    } else if (error?.code === 'cancel_window_expired') {
+      // A retry cannot succeed, and a safe report also tells the officers that no help is needed.
+      dispatch(alertChanged({ id, cancelledAt: null, isSafeReported: true }));
+    }
+  };
+}
+
+/** Sends the pending request of alert `id` and, once it is answered, the one behind it. */
+function deliverAlert(id: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const alert = selectAlertById(getState(), id);
-    const type = alert && getPendingRequestType(alert);
+    const type = selectPendingRequestType(getState(), id);
     if (!alert || !type) {
       return;
     }
@@ -73,30 +131,23 @@ export function deliverAlert(id: string): AppThunk<Promise<void>> {
       return dispatch(refreshAlerts());
     }
 
-    dispatch(
-      alertChanged({
-        id,
-        attemptCount: alert.attemptCount + 1,
-        lastAttemptAt: Date.now(),
-      }),
-    );
-    const { data, error } = await dispatch(sendAlertRequest(alert, type));
-    if (data?.id === id && data.receivedAt) {
-      dispatch(receiveServerAlert(data));
-    } else if (error?.code === 'duplicate_alert') {
-      dispatch(alertChanged({ id, deliveredAt: Date.now() }));
-    } else {
+    const request = sendAlertRequest(dispatch(startAttempt(alert)), type);
+    dispatch(applyResult(id, await dispatch(request)));
+
+    const nextType = selectPendingRequestType(getState(), id);
+    if (nextType === type) {
       dispatch(alertChanged({ id, hasFailedAttempt: true }));
       return;
     }
-
-    const confirmedAlert = selectAlertById(getState(), id);
-    if (confirmedAlert && getPendingRequestType(confirmedAlert) !== type) {
+    dispatch(alertChanged({ id, attemptCount: 0, hasFailedAttempt: false }));
+    // A lost alert waits for the retry interval, so that contradictory answers cannot cause a loop.
+    if (nextType !== 'raise') {
       await dispatch(deliverAlert(id));
     }
   };
 }
 
+/** Every attempt restarts the shared retry interval, so each one covers all pending alerts. */
 export function deliverAlerts(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await Promise.all(

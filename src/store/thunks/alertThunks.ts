@@ -7,7 +7,7 @@ import { alertChanged, alertRaised } from '../slices/alertsSlice';
 import { selectLastKnownPosition } from '../slices/positionSlice';
 import { selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
-import { deliverAlert } from './alertDeliveryThunks';
+import { deliverAlerts } from './alertDeliveryThunks';
 
 /** Returns the new alert's id. It waits for no position fix, permission or storage write. */
 export function raiseAlert(note: string | null = null): AppThunk<string> {
@@ -28,7 +28,7 @@ export function raiseAlert(note: string | null = null): AppThunk<string> {
       stay: stay ? { city: stay.city, countryCode: stay.countryCode } : null,
     });
     dispatch(alertRaised(alert));
-    dispatch(deliverAlert(alert.id));
+    dispatch(deliverAlerts());
     return alert.id;
   };
 }
@@ -39,7 +39,7 @@ export function cancelAlert(id: string): AppThunk {
     const now = Date.now();
     if (alert && getCancelSecondsLeft(alert, now) > 0) {
       dispatch(alertChanged({ id, cancelledAt: now }));
-      dispatch(deliverAlert(id));
+      dispatch(deliverAlerts());
     }
   };
 }
@@ -47,6 +47,6 @@ export function cancelAlert(id: string): AppThunk {
 export function reportSafe(id: string): AppThunk {
   return dispatch => {
     dispatch(alertChanged({ id, isSafeReported: true }));
-    dispatch(deliverAlert(id));
+    dispatch(deliverAlerts());
   };
 }

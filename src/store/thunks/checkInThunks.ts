@@ -3,7 +3,7 @@
  * is retried outside the write queue, where it could wait behind a slow write.
  */
 import { v4 as createUuid } from 'uuid';
-import { UNREACHABLE_ERROR, type ApiError } from '../../api/apiError';
+import type { ApiError } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
 import type { CheckInTimerRead } from '../../api/generatedApi';
 import type { ApiResult } from '../../api/parseResponse';
@@ -31,7 +31,7 @@ export const refreshCheckInTimer = serializeThunk(
     const requestedAt = Date.now();
     const { data } = await dispatch(callApi('listCheckInTimers', undefined));
     // A change that happened during the request is newer than this response.
-    if (data?.items && selectCheckInTimer(getState()) === timerAtRequest) {
+    if (data && selectCheckInTimer(getState()) === timerAtRequest) {
       const [server] = data.items;
       dispatch(
         timerReceived(server ? createLocalTimer(server, requestedAt) : null),
@@ -46,15 +46,15 @@ function sendTimerChange(
   return async (dispatch, getState) => {
     const idAtRequest = selectCheckInTimer(getState())?.server.id;
     const requestedAt = Date.now();
-    const { data, error = UNREACHABLE_ERROR } = await dispatch(request);
+    const { data, error } = await dispatch(request);
     // A slow response must not restore a timer that a check-in has ended meanwhile.
     const isCurrent = selectCheckInTimer(getState())?.server.id === idAtRequest;
-    if (data?.serverTime && isCurrent) {
+    if (data && isCurrent) {
       dispatch(timerReceived(createLocalTimer(data, requestedAt)));
     } else if (selectUserId(getState()) !== null) {
       dispatch(timerInvalidated());
     }
-    return data?.serverTime ? null : error;
+    return error ?? null;
   };
 }
 
@@ -96,7 +96,7 @@ export function deliverCheckIn(): AppThunk<Promise<void>> {
     if (selectCheckInTimer(getState())?.server.id !== id) {
       return;
     }
-    if (data?.checkedInAt) {
+    if (data) {
       const result = data.state === 'missed' ? 'late' : 'onTime';
       dispatch(timerReceived(null));
       dispatch(toastShown(i18n.t(`extras.checkIn.delivered.${result}`)));

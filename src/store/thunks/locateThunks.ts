@@ -1,4 +1,5 @@
 import type { Position } from '../../services/LocationService';
+import { waitWithTimeout } from '../../utils/promises';
 import { selectPermission } from '../slices/deviceSlice';
 import { toastShown } from '../slices/feedbackSlice';
 import type { AppThunk } from '../types';
@@ -12,12 +13,7 @@ export function refreshPositionWithTimeout(): AppThunk<
   Promise<Position | null>
 > {
   return dispatch =>
-    new Promise(resolve => {
-      const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-      dispatch(refreshPosition())
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timer));
-    });
+    waitWithTimeout(dispatch(refreshPosition()), POSITION_TIMEOUT_MS);
 }
 
 /** For a locate button: requests the permission if needed, and reports a missing fix in a toast. */

@@ -1,6 +1,8 @@
 /** Stores messages outside redux-persist, so that a long history does not delay the first screen. */
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import type { MessageChunk, MessageChunks } from '../../utils/messageChunks';
+import { waitForDelay } from '../../utils/promises';
+import { removeStorageKeys } from '../removeStorageKeys';
 import {
   selectAreMessagesLoaded,
   storedMessagesRead,
@@ -79,34 +81,25 @@ export const loadStoredMessages = serializeThunk(
     const hasHistory = olderIndexes.length > 0;
     await loadChunks(chunkIndexes.slice(-RECENT_CHUNK_COUNT), !hasHistory);
     if (hasHistory) {
-      await new Promise<void>(resolve =>
-        setTimeout(resolve, HISTORY_READ_DELAY_MS),
-      );
+      await waitForDelay(HISTORY_READ_DELAY_MS);
       await loadChunks(olderIndexes, true);
     }
   },
 );
-
-async function removeOtherEntries(
-  storage: KeyValueStorage,
-  prefix: string,
-): Promise<void> {
-  const keys = (await storage.getAllKeys()).filter(
-    key => key.startsWith(KEY_PREFIX) && !key.startsWith(prefix),
-  );
-  await Promise.all(keys.map(key => storage.removeItem(key)));
-}
 
 /** Writes the changed chunks, and removes the messages of anyone who is not signed in. */
 export const saveMessages = serializeThunk(
   async (_dispatch, getState, { services: { storage } }) => {
     const prefix = getUserPrefix(selectUserId(getState()));
     const { chunks, syncedAt, isLoaded } = getState().messages;
+    await removeStorageKeys(
+      storage,
+      key => key.startsWith(KEY_PREFIX) && !key.startsWith(prefix),
+    );
+    if (!isLoaded) {
+      return;
+    }
     try {
-      await removeOtherEntries(storage, prefix);
-      if (!isLoaded) {
-        return;
-      }
       const chunkIndexes = Object.keys(chunks).map(Number);
       for (const [index, chunk] of Object.entries(chunks)) {
         if (!storedChunks.has(chunk)) {

@@ -1,5 +1,4 @@
 /** Receives messages, live and by catching up, and confirms their receipt. */
-import { UNREACHABLE_ERROR } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
 import type { MessageRead } from '../../api/generatedApi';
 import { findMessage } from '../../utils/messageChunks';
@@ -55,9 +54,9 @@ function fetchMessagePages(): AppThunk<Promise<MessageRead[]>> {
   return async (dispatch, getState) => {
     const since = selectMessageCursor(getState());
     const { data, error } = await dispatch(callApi('listMessages', { since }));
-    if (!data?.items) {
+    if (error) {
       if (selectAreMessagesLoaded(getState())) {
-        dispatch(messageSyncFailed(error ?? UNREACHABLE_ERROR));
+        dispatch(messageSyncFailed(error));
       }
       return [];
     }

@@ -2,6 +2,7 @@
 import { v4 as createUuid } from 'uuid';
 import { UNREACHABLE_ERROR } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
+import { waitWithTimeout } from '../../utils/promises';
 import { formatIsoTime } from '../../utils/time';
 import { selectIsAvailableOffline } from '../selectors/contentSelectors';
 import { selectPinnedCountryCodes } from '../selectors/countrySelectors';
@@ -66,10 +67,10 @@ const checkPosition: Check = async (dispatch, getState) => {
   if (settingFailure) {
     return { outcome: settingFailure };
   }
-  const timeout = new Promise<null>(resolve =>
-    setTimeout(() => resolve(null), POSITION_TIMEOUT_MS),
+  const position = await waitWithTimeout(
+    dispatch(refreshPosition()),
+    POSITION_TIMEOUT_MS,
   );
-  const position = await Promise.race([dispatch(refreshPosition()), timeout]);
   return position
     ? { outcome: 'positionFound', accuracyM: position.accuracyM }
     : { outcome: 'positionTimeout' };

@@ -25,7 +25,7 @@ function fetchStays(): AppThunk<Promise<void>> {
     } else if (selectDeliveredStayWriteCount(getState()) !== writeCount) {
       // The server may have read the list before it stored that write.
       await dispatch(fetchStays());
-    } else if (data.items) {
+    } else {
       dispatch(staysReceived({ items: data.items, fetchedAt: Date.now() }));
     }
   };

@@ -1,7 +1,8 @@
+import { waitWithTimeout } from '../../utils/promises';
 import { selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import { deliverAlerts } from './alertDeliveryThunks';
-import { syncCheckInTimer } from './checkInThunks';
+import { deliverCheckIn, syncCheckInTimer } from './checkInThunks';
 import { refreshDestinations } from './destinationThunks';
 import { fetchMissedEvents } from './messageSyncThunks';
 import { refreshServiceItems } from './serviceItemThunks';
@@ -9,6 +10,9 @@ import { refreshSession } from './sessionThunks';
 import { refreshStays } from './stayThunks';
 import { syncTracking } from './trackingThunks';
 import { flushWriteQueue } from './writeQueueThunks';
+
+/** How long a pending alert has a slow link to itself before the other requests start. */
+const ALERT_PRIORITY_TIMEOUT_MS = 2_000;
 
 const SYNC_TASKS: (() => AppThunk<Promise<unknown>>)[] = [
   syncCheckInTimer,
@@ -24,12 +28,24 @@ const SYNC_TASKS: (() => AppThunk<Promise<unknown>>)[] = [
 /** Sends what is queued and refreshes what is cached. */
 export function syncWithServer(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // On a slow link, a pending alert gets the bandwidth first.
-    await dispatch(deliverAlerts());
+    const alertDelivery = dispatch(deliverAlerts());
+    await waitWithTimeout(alertDelivery, ALERT_PRIORITY_TIMEOUT_MS);
     if (selectUserId(getState()) !== null) {
       await Promise.allSettled(
         SYNC_TASKS.map(createTask => dispatch(createTask())),
       );
     }
+    // A background refresh ends when this promise resolves.
+    await alertDelivery;
+  };
+}
+
+/** Sends what is queued and fetches missed messages, without refreshing any cache. */
+export function syncUrgentData(): AppThunk {
+  return dispatch => {
+    dispatch(deliverAlerts());
+    dispatch(deliverCheckIn());
+    dispatch(flushWriteQueue());
+    dispatch(fetchMissedEvents());
   };
 }

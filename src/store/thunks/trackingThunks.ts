@@ -4,6 +4,7 @@ import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
 import { callApi } from '../../api/callApi';
 import type { LocationReason } from '../../api/generatedApi';
 import type { Position } from '../../services/LocationService';
+import { waitWithTimeout } from '../../utils/promises';
 import { MINUTE_MS } from '../../utils/time';
 import {
   isFixStale,
@@ -127,12 +128,10 @@ export function syncTracking(): AppThunk<Promise<void>> {
       !selectIsForeground(state) &&
       selectPermission(state, 'backgroundLocation') === 'granted'
     ) {
-      await Promise.race([
+      await waitWithTimeout(
         dispatch(refreshPosition()),
-        new Promise<void>(resolve =>
-          setTimeout(resolve, BACKGROUND_FIX_TIMEOUT_MS),
-        ),
-      ]);
+        BACKGROUND_FIX_TIMEOUT_MS,
+      );
     }
     await dispatch(uploadTracking());
   };

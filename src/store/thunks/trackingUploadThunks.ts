@@ -68,7 +68,7 @@ function uploadPointBatch(): AppThunk<Promise<boolean>> {
     const { data } = await dispatch(
       callApi('uploadLocations', { locationBatch }),
     );
-    if (!data?.rejections) {
+    if (!data) {
       return false;
     }
     const rejectedIndexes = new Set(data.rejections.map(({ index }) => index));

@@ -1,3 +1,5 @@
+import { rejectRequests } from './apiErrors';
+
 export async function listStays(travellerApi) {
   return (await travellerApi.get('/stays')).data.items;
 }
@@ -9,12 +11,7 @@ export async function deleteAllStays(travellerApi) {
 }
 
 export function rejectStayWrites(page) {
-  return page.route('**/api/stays/*', route =>
-    route.fulfill({
-      status: 422,
-      json: { code: 'validation_error', message: 'Invalid stay.' },
-    }),
-  );
+  return rejectRequests(page, '**/api/stays/*', 422, 'validation_error');
 }
 
 export function openStays(phone) {
