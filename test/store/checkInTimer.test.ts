@@ -10,6 +10,7 @@ import {
   startCheckInTimer,
   submitCheckIn,
 } from '../../src/store/thunks/checkInThunks';
+import { unregisterAccount } from '../../src/store/thunks/unregistrationThunks';
 import { enqueueWrite } from '../../src/store/thunks/writeQueueThunks';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/time';
 import { buildServerAlert } from '../support/alerts';
@@ -180,6 +181,17 @@ describe('a check-in', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(server.timer.checkedInAt).not.toBeNull();
+  });
+
+  it('is sent before the account is deleted', async () => {
+    phone.api.handleRoute('GET /me', () => ({ data: {} }));
+    phone.api.handleRoute('DELETE /me', () => ({ status: 204 }));
+    phone.api.handleRoute(CHECK_IN_ROUTE, failRequest);
+    await phone.dispatchAction(submitCheckIn());
+
+    await phone.dispatchAction(unregisterAccount());
+
+    expect(phone.api.listRequests(CHECK_IN_ROUTE)).toHaveLength(2);
   });
 
   it('is undelivered behind a captive portal', async () => {

@@ -65,7 +65,7 @@ function refreshCountries(): AppThunk<Promise<void>> {
     const { data, error } = await dispatch(
       callApi('listCountries', { 'If-None-Match': getState().countries.etag }),
     );
-    if (!data?.items && error?.code !== NOT_MODIFIED_ERROR.code) {
+    if (!data && error?.code !== NOT_MODIFIED_ERROR.code) {
       dispatch(countriesRefreshFailed());
       return;
     }
@@ -74,7 +74,7 @@ function refreshCountries(): AppThunk<Promise<void>> {
         selectIndexEntry(getState(), { countryCode, resource: 'risk' }) &&
         selectCountrySummary(getState(), countryCode)?.level !== level,
     );
-    if (data?.items) {
+    if (data) {
       dispatch(countriesReceived(data));
     }
     dispatch(countriesConfirmed(Date.now()));

@@ -15,7 +15,7 @@ export function refreshServiceItems(): AppThunk<Promise<void>> {
     const { data, error } = await dispatch(
       callApi('listServices', { 'If-None-Match': etag }),
     );
-    if (data?.items) {
+    if (data) {
       dispatch(serviceItemsReceived({ ...data, fetchedAt: Date.now() }));
     } else if (error?.code === NOT_MODIFIED_ERROR.code) {
       dispatch(serviceItemsRevalidated(Date.now()));

@@ -1,6 +1,7 @@
 import { isPermanentError } from '../../api/apiError';
 import { callApi } from '../../api/callApi';
 import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
+import { removeStorageKeys } from '../removeStorageKeys';
 import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
 import { handOffFailed, toastShown } from '../slices/feedbackSlice';
 import {
@@ -14,6 +15,7 @@ import {
 } from '../slices/unregistrationSlice';
 import type { AppThunk } from '../types';
 import { deliverAlerts } from './alertDeliveryThunks';
+import { deliverCheckIn } from './checkInThunks';
 import { flushWriteQueue } from './writeQueueThunks';
 
 export type UnregistrationFailure =
@@ -43,8 +45,7 @@ export function eraseLocalData(): AppThunk<Promise<void>> {
       dispatch(toastShown(i18n.t('settings.unregister.done')));
     }
     await services.notifications.cancelAllNotifications();
-    const keys = await services.storage.getAllKeys();
-    await Promise.allSettled(keys.map(key => services.storage.removeItem(key)));
+    await removeStorageKeys(services.storage, () => true);
   };
 }
 
@@ -63,7 +64,7 @@ function requestAccountDeletion(): AppThunk<
   };
 }
 
-/** Resolves to null once the account is erased. Queued alerts and writes are sent first. */
+/** Resolves to null once the account is erased. Queued alerts, check-ins and writes go first. */
 export function unregisterAccount(): AppThunk<
   Promise<UnregistrationFailure | null>
 > {
@@ -72,6 +73,7 @@ export function unregisterAccount(): AppThunk<
     // A valid session at this point lets a later 401 count as confirmation of the deletion.
     const { error } = await dispatch(callApi('getAccount', undefined));
     if (!error) {
+      await dispatch(deliverCheckIn());
       await dispatch(flushWriteQueue());
     }
     if (selectUserId(getState()) === null) {
