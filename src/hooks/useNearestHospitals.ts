@@ -17,7 +17,7 @@ import {
   type DistanceOriginResult,
 } from './useDistanceOrigin';
 
-export type HospitalSearchStatus =
+type HospitalSearchStatus =
   'loading' | 'found' | 'noOrigin' | 'notDownloaded' | 'noneNearby';
 
 export interface HospitalSearch extends DistanceOriginResult {

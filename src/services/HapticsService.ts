@@ -1,4 +1,4 @@
-export type HapticPattern = 'tick' | 'impact' | 'success';
+type HapticPattern = 'tick' | 'impact' | 'success';
 
 export interface HapticsService {
   playPattern(pattern: HapticPattern): void;

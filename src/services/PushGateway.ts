@@ -4,7 +4,7 @@ import type { OngoingNotice } from './BackgroundService';
 export type MessageListener = (message: MessageRead) => void;
 
 /** There is no push vendor: messages come over the app's own connection to its server. */
-export interface PushSource {
+interface PushSource {
   /** Opens the connection, and returns the function that closes it. */
   openConnection(onMessage: MessageListener): () => void;
   /** What Android shows while it keeps the connection open. */

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from './time';
 
 const STEP_MS = 15 * MINUTE_MS;
 const MIN_DURATION_MS = MINUTE_MS;
-export const MAX_DURATION_MS = DAY_MS;
+const MAX_DURATION_MS = DAY_MS;
 
 /** A duration moves with the clock while the form is open; a time of day does not. */
 export type DeadlineSelection = { durationMs: number } | { dueAt: number };

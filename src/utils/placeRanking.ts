@@ -13,7 +13,7 @@ export interface RankedPlace {
 }
 
 /** Nearest first. Omits places with invalid coordinates. */
-export function rankPlacesByDistance(
+function rankPlacesByDistance(
   places: PlaceRead[],
   origin: Coordinates,
 ): RankedPlace[] {

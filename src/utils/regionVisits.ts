@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './time';
 
 /** Twice the tracking interval, so that fixes that alternate across an edge are one visit. */
-export const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
+const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /** By region key. `exitedAt` is the time of the first fix outside, or null while inside. */
 export type RegionVisits = Record<string, { exitedAt: number | null }>;

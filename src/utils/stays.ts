@@ -1,8 +1,7 @@
 import type { StayRead, StayWrite } from '../api/generatedApi';
 import { countDaysBetween, type CalendarDate } from './calendarDate';
 
-export type StaySyncStatus =
-  'synced' | 'pending' | 'saveRejected' | 'deleteRejected';
+type StaySyncStatus = 'synced' | 'pending' | 'saveRejected' | 'deleteRejected';
 
 /** The server's stay with the traveller's queued write applied. */
 export interface LocalStay extends StayRead {

@@ -3,7 +3,7 @@ import { selectThreads } from '../../src/store/selectors/messageSelectors';
 import { TestPhone } from './TestPhone';
 
 /** The message routes of the server, over a list of messages. */
-export class MessageServer {
+class MessageServer {
   messages = [];
 
   constructor(phone) {

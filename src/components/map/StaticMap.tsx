@@ -25,7 +25,7 @@ export interface StaticMapPin extends MapPinProps {
   coordinates: Coordinates;
 }
 
-export interface StaticMapPath {
+interface StaticMapPath {
   id: string;
   points: Coordinates[];
   isDotted?: boolean;

@@ -2,8 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ClientRead, UserRead } from '../../api/generatedApi';
 
 export type SessionEndReason = 'unauthorized' | 'client_inactive';
-export type FeatureFlag =
-  'check_in_timer' | 'area_warnings' | 'alert_self_test';
+type FeatureFlag = 'check_in_timer' | 'area_warnings' | 'alert_self_test';
 
 interface Account {
   user: UserRead;

@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../../locales/createI18n';
 import { accountErased } from './sessionSlice';
 
-export type AppearanceSetting = 'system' | 'light' | 'dark';
-export type LanguageSetting = 'system' | Language;
+type AppearanceSetting = 'system' | 'light' | 'dark';
+type LanguageSetting = 'system' | Language;
 
 interface SettingsState {
   appearance: AppearanceSetting;

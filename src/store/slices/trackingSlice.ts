@@ -7,9 +7,9 @@ import {
 import { accountErased, sessionEnded, sessionStarted } from './sessionSlice';
 
 /** Keeps the storage entry under 1 MB. Beyond it, the oldest points are dropped. */
-export const MAX_PENDING_POINT_COUNT = 5000;
+const MAX_PENDING_POINT_COUNT = 5000;
 
-export interface OptInChange {
+interface OptInChange {
   id: string;
   isEnabled: boolean;
   changedAt: number;

@@ -27,7 +27,7 @@ interface Fixtures {
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to)/;
 
-export function createApiClient(token: string) {
+function createApiClient(token: string) {
   return axios.create({
     baseURL: `${process.env.PREVIEW_URL}/api`,
     headers: { Authorization: `Bearer ${token}` },
