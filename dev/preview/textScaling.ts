@@ -31,9 +31,9 @@ function scaleNewText(fontScale: number): void {
   const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
   const measurements = elements.map(element => {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const parentText = element.parentElement?.closest('[dir]');
+    const scaledParent = element.parentElement?.closest('[data-is-scaled]');
     const isInherited =
-      parentText && getComputedStyle(parentText).fontSize === fontSize;
+      scaledParent && getComputedStyle(scaledParent).fontSize === fontSize;
     return { element, fontSize, lineHeight, isInherited };
   });
   for (const { element, fontSize, lineHeight, isInherited } of measurements) {

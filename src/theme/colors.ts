@@ -12,6 +12,7 @@ const FIXED_COLORS = {
   alertAcknowledged: '#166534',
   liveIndicator: '#4ADE80',
   cameraBackground: '#0B1220',
+  flagOutline: 'rgba(100, 116, 139, 0.3)',
   scrim: 'rgba(15, 23, 42, 0.64)',
   transparent: 'transparent',
 };

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { AreaRead, CountrySummary } from '../api/generatedApi';
 import type { Position } from '../services/LocationService';
 import { isRiskLevel } from '../theme/riskLevels';
+import { formatServiceLabel } from './emergencyServices';
 
 const MAX_PRECISE_ACCURACY_M = 500;
 
@@ -23,12 +24,16 @@ export function formatRiskLevel(t: TFunction, level: number | null): string {
 }
 
 /** "Police, Ambulance: 999 · Fire: 112" */
-export function formatEmergencyNumbers({
-  emergencyNumbers,
-}: CountrySummary): string {
+export function formatEmergencyNumbers(
+  t: TFunction,
+  { emergencyNumbers }: CountrySummary,
+): string {
   const labelsByNumber = new Map<string, string[]>();
   for (const { label, number } of emergencyNumbers) {
-    labelsByNumber.set(number, [...(labelsByNumber.get(number) ?? []), label]);
+    labelsByNumber.set(number, [
+      ...(labelsByNumber.get(number) ?? []),
+      formatServiceLabel(t, label),
+    ]);
   }
   return [...labelsByNumber]
     .map(([number, labels]) => `${labels.join(', ')}: ${number}`)

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { RISK_COLORS } from '../../src/theme/riskLevels';
 import { isPointInBounds } from '../../src/utils/bounds';
 import { formatIsoTime, MINUTE_MS } from '../../src/utils/time';
@@ -164,4 +165,18 @@ test('without a Maps key the tab shows the list and mounts no map', async () => 
 
   expect(screen.queryByTestId('map')).toBeNull();
   expect(screen.getByText('Nairobi office')).toBeOnTheScreen();
+});
+
+test('the Android back button closes a sheet before it leaves the map', async () => {
+  await openMap({ places: [buildPlace()] });
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressElement(screen.getByLabelText('Nairobi office, Company office'));
+  const [, handleBackPress] = addListener.mock.lastCall;
+  platform.restore();
+
+  const isHandled = await act(async () => handleBackPress());
+
+  expect(isHandled).toBe(true);
+  expect(screen.queryByText('Directions')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToast, toastHidden } from '../../store/slices/feedbackSlice';
 import { radii, shadows, spacing } from '../../theme/metrics';
@@ -7,11 +8,14 @@ import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
 
 const TOAST_DURATION_MS = 4_000;
+/** Clears the tab bar and a footer button. */
+const BOTTOM_OFFSET = 84;
 
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
   const { colors } = useTheme();
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (toast) {
@@ -28,7 +32,7 @@ export function Toast(): ReactElement | null {
     toast && (
       <View
         role="status"
-        style={[styles.toast, { backgroundColor: colors.text }]}
+        style={[styles.toast, { backgroundColor: colors.text, bottom }]}
       >
         <AppText color="background" align="center">
           {toast.message}
@@ -41,7 +45,6 @@ export function Toast(): ReactElement | null {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    bottom: 104,
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: spacing.lg,

@@ -32,7 +32,7 @@ export function ArrivalCard(): ReactElement | null {
       title={t('extras.arrival.title', {
         country: formatCountryName(countryCode),
       })}
-      detail={summary && formatEmergencyNumbers(summary)}
+      detail={summary && formatEmergencyNumbers(t, summary)}
       level={summary?.level ?? null}
       action={{
         label: t('extras.arrival.readAdvice'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 
-interface ConfirmDialogProps extends DialogProps {
+interface ConfirmDialogProps extends Omit<DialogProps, 'footer'> {
   confirmLabel: string;
   cancelLabel?: string;
   isBusy?: boolean;
@@ -15,24 +15,27 @@ export function ConfirmDialog({
   cancelLabel,
   isBusy,
   onConfirm,
-  children,
   ...dialogProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog {...dialogProps}>
-      {children}
-      <Button
-        label={confirmLabel}
-        variant={dialogProps.tone === 'danger' ? 'danger' : 'primary'}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
-      <Button
-        label={cancelLabel ?? t('common.cancel')}
-        variant="plain"
-        onPress={dialogProps.onClose}
-      />
-    </Dialog>
+    <Dialog
+      {...dialogProps}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={dialogProps.tone === 'danger' ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="plain"
+            onPress={dialogProps.onClose}
+          />
+        </>
+      }
+    />
   );
 }

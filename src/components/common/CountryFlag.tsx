@@ -11,13 +11,13 @@ interface CountryFlagProps {
 }
 
 function CountryFlagView({ countryCode }: CountryFlagProps): ReactElement {
-  const { border } = useTheme().colors;
+  const { border, flagOutline } = useTheme().colors;
   return (
     <View
       aria-hidden
       style={[
         styles.flag,
-        { backgroundColor: border, boxShadow: `0 0 0 1px ${border}` },
+        { backgroundColor: border, boxShadow: `0 0 0 1px ${flagOutline}` },
       ]}
     >
       <SvgXml xml={FLAGS[countryCode] ?? null} width="100%" height="100%" />

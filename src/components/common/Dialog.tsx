@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { TONES, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
@@ -18,6 +20,8 @@ export interface DialogProps {
   /** Covers any other overlay, and ignores a tap outside. */
   isUrgent?: boolean;
   onClose(): void;
+  /** Buttons that stay in view while the rest scrolls. */
+  footer?: ReactNode;
   children?: ReactNode;
 }
 
@@ -30,9 +34,12 @@ export function Dialog({
   message,
   isUrgent,
   onClose,
+  footer,
   children,
 }: DialogProps): ReactElement {
   const { colors } = useTheme();
+  const iconSize = useIsShortScreen() ? 56 : 88;
+  const marginVertical = Math.max(useSafeAreaInsets().top, spacing.xxxl);
   return (
     <Overlay
       label={title}
@@ -40,41 +47,54 @@ export function Dialog({
       alignment="center"
       isUrgent={isUrgent}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
-        contentContainerStyle={styles.content}
+      <View
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface, marginVertical },
+        ]}
       >
-        <HaloIcon icon={icon} size={88} {...TONES[tone]} />
-        {caption && (
-          <AppText variant="caption" color="textSecondary" align="center">
-            {caption}
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            footer !== undefined && styles.contentAboveFooter,
+          ]}
+        >
+          <HaloIcon icon={icon} size={iconSize} {...TONES[tone]} />
+          {caption && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {caption}
+            </AppText>
+          )}
+          <AppText role="heading" variant="title" align="center">
+            {title}
           </AppText>
-        )}
-        <AppText role="heading" variant="title" align="center">
-          {title}
-        </AppText>
-        {message && (
-          <AppText align="center" style={styles.message}>
-            {message}
-          </AppText>
-        )}
-        {children}
-      </ScrollView>
+          {message && (
+            <AppText align="center" style={styles.message}>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     alignSelf: 'center',
     width: '90%',
     maxWidth: 400,
-    marginVertical: spacing.xxxl,
+    overflow: 'hidden',
     borderRadius: radii.sheet,
   },
   content: { gap: spacing.sm, padding: spacing.lg },
+  contentAboveFooter: { paddingBottom: 0 },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   message: { marginBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { TONES, type Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { AppText } from './AppText';
@@ -22,9 +23,10 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const iconSize = useIsShortScreen() ? 88 : 128;
   return (
     <View style={styles.container}>
-      <HaloIcon icon={icon} {...TONES[tone]} />
+      <HaloIcon icon={icon} size={iconSize} {...TONES[tone]} />
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

@@ -5,22 +5,22 @@ import type { EmergencyNumber } from '../../api/generatedApi';
 import { useAppDispatch } from '../../store/hooks';
 import { callNumber } from '../../store/thunks/handOffThunks';
 import { spacing } from '../../theme/metrics';
+import {
+  findKnownService,
+  formatServiceLabel,
+  type KnownService,
+} from '../../utils/emergencyServices';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-/** Operators write labels as free text. These are translated and have their own icon. */
 const SERVICE_ICONS = {
   police: 'police-badge',
   ambulance: 'ambulance',
   fire: 'fire-truck',
   emergency: 'phone',
-} satisfies Record<string, IconName>;
-
-function isKnownService(name: string): name is keyof typeof SERVICE_ICONS {
-  return Object.keys(SERVICE_ICONS).includes(name);
-}
+} satisfies Record<KnownService, IconName>;
 
 interface EmergencyNumbersProps {
   numbers: EmergencyNumber[];
@@ -36,10 +36,8 @@ export function EmergencyNumbers({
   return (
     <View style={styles.grid}>
       {numbers.map(({ label, number }, index) => {
-        const service = label.toLowerCase();
-        const name = isKnownService(service)
-          ? t(`destinations.numbers.${service}`)
-          : label;
+        const service = findKnownService(label) ?? 'emergency';
+        const name = formatServiceLabel(t, label);
         return (
           <Touchable
             key={index}
@@ -49,13 +47,7 @@ export function EmergencyNumbers({
           >
             <Card style={styles.card}>
               <View style={styles.number}>
-                <Icon
-                  name={
-                    isKnownService(service) ? SERVICE_ICONS[service] : 'phone'
-                  }
-                  size={20}
-                  color="link"
-                />
+                <Icon name={SERVICE_ICONS[service]} size={20} color="link" />
                 <AppText variant="headline" color="link">
                   {number}
                 </AppText>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAlertSteps } from '../../hooks/useAlertSteps';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLatestOfficerMessage } from '../../store/selectors/messageSelectors';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
@@ -41,6 +42,8 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
   const phase = getAlertPhase(alert, now);
   const isCallUrgent =
     phase === 'sending' || phase === 'notDelivered' || phase === 'unanswered';
+  const isShortScreen = useIsShortScreen();
+  const isCallFirst = isCallUrgent || (isShortScreen && isAlertOpen(alert));
   useAnnouncement(t(`emergency.title.${phase}`));
 
   function openThread(): void {
@@ -49,6 +52,9 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
     }
   }
 
+  const callButton = (
+    <CallHotlineButton variant={isAlertOpen(alert) ? 'primary' : 'secondary'} />
+  );
   const messageButton = threadId && (
     <Button
       label={t('emergency.message')}
@@ -79,10 +85,10 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
         />
       }
     >
+      {isCallFirst && callButton}
       {reply && <OfficerReplyCard message={reply} onReply={openThread} />}
       {isCallUrgent ? (
         <>
-          <CallHotlineButton />
           {alert.deliveredAt === null && (
             <Button
               label={t('emergency.textHotline')}
@@ -98,9 +104,7 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
       ) : (
         <>
           <StepList steps={steps} />
-          <CallHotlineButton
-            variant={isAlertOpen(alert) ? 'primary' : 'secondary'}
-          />
+          {!isCallFirst && callButton}
           <ButtonRow>
             {messageButton}
             <NearestHospitalButton />

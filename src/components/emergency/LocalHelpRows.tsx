@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCountrySummary } from '../../store/slices/countriesSlice';
 import { callNumber } from '../../store/thunks/handOffThunks';
+import { formatServiceLabel } from '../../utils/emergencyServices';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
@@ -35,7 +36,7 @@ export function LocalHelpRows(): ReactElement {
             })}
             subtitle={entries
               .filter(entry => entry.number === number)
-              .map(entry => entry.label)
+              .map(entry => formatServiceLabel(t, entry.label))
               .join(' · ')}
             trailing={
               <AppText variant="headline" color="link">

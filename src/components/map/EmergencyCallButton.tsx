@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../store/hooks';
 import { callNumber } from '../../store/thunks/handOffThunks';
+import { formatServiceLabel } from '../../utils/emergencyServices';
 import type { MedicalNumber } from '../../utils/medicalNumber';
 import { Button } from '../common/Button';
 import { CallHotlineButton } from '../emergency/CallHotlineButton';
@@ -28,7 +29,7 @@ export function EmergencyCallButton({
         isAmbulance
           ? 'places.hospital.callAmbulance'
           : 'places.hospital.callNumber',
-        { label, number },
+        { label: formatServiceLabel(t, label), number },
       )}
       icon={isAmbulance ? 'ambulance' : 'phone'}
       variant={variant}

@@ -60,16 +60,20 @@ export function CriticalPopUp(): ReactElement | null {
       title={getThreadTitle(t, message, client)}
       message={message.body}
       onClose={dismissPopUp}
+      footer={
+        <>
+          <SafeButton threadId={threadId} />
+          <NeedsHelpButton threadId={threadId} />
+          <Button
+            label={t('messages.popUp.open')}
+            variant="plain"
+            onPress={openThread}
+          />
+        </>
+      }
     >
       {/* First in the focus order, so that a stray key press sends no answer. */}
       <CloseButton onPress={dismissPopUp} style={styles.closeButton} />
-      <SafeButton threadId={threadId} />
-      <NeedsHelpButton threadId={threadId} />
-      <Button
-        label={t('messages.popUp.open')}
-        variant="plain"
-        onPress={openThread}
-      />
     </Dialog>
   );
 }

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { sizes, spacing } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
+import { BackButton } from '../common/BackButton';
 import { HeroScreen } from '../common/HeroScreen';
-import { IconButton } from '../common/IconButton';
 
 const STEP_COUNT = 3;
 
@@ -33,19 +32,12 @@ export function StepScreen({
   children,
 }: StepScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isTitleLarge = !useIsShortScreen();
   const hero = (
     <>
       <View style={[styles.bar, isTitleLarge && styles.spacedBar]}>
         {leadingAction ?? (
-          <IconButton
-            icon="arrow-left"
-            label={t('common.back')}
-            color="onFill"
-            onPress={navigation.goBack}
-            style={styles.backButton}
-          />
+          <BackButton color="onFill" style={styles.backButton} />
         )}
         {stepNumber !== undefined && (
           <AppText variant="caption" color="onFillSecondary">

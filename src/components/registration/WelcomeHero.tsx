@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { sizes, spacing } from '../../theme/metrics';
@@ -23,9 +23,11 @@ interface WelcomeHeroProps {
 export function WelcomeHero({ hasMessage }: WelcomeHeroProps): ReactElement {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const layout = useIsShortScreen() ? 'shortScreen' : 'regular';
   const availableHeight =
-    frame.height - RESERVED_HEIGHTS[hasMessage ? 'message' : layout];
+    frame.height -
+    RESERVED_HEIGHTS[hasMessage ? 'message' : layout] * fontScale;
   const size = Math.min(
     frame.width - 2 * spacing.xl,
     availableHeight / VISIBLE_GLOBE_FRACTION,

@@ -24,9 +24,9 @@ export const emergency = {
   summary: {
     sending: 'Wir kontaktieren Ihr Sicherheitsteam.',
     notDelivered:
-      'Ihr Sicherheitsteam ist nicht erreichbar. Wir versuchen es alle 10 Sekunden. Rufen Sie an oder senden Sie eine SMS.',
+      'Ihr Sicherheitsteam ist nicht erreichbar. Wir versuchen es alle 10\u00a0Sekunden. Rufen Sie an oder senden Sie eine SMS.',
     offline:
-      'Keine Datenverbindung. Wir versuchen es alle 10 Sekunden. Rufen Sie an oder senden Sie eine SMS.',
+      'Keine Datenverbindung. Wir versuchen es alle 10\u00a0Sekunden. Rufen Sie an oder senden Sie eine SMS.',
     sent: 'Ihr Sicherheitsteam hat Ihren Alarm.',
     sentWithPosition: 'Ihr Sicherheitsteam hat Ihren Alarm und Ihren Standort.',
     missedCheckIn:
@@ -91,7 +91,7 @@ export const emergency = {
   safeNow: 'Ich bin in Sicherheit',
   backgroundNotice: {
     title: 'Ihr Sicherheitsteam wird kontaktiert',
-    body: 'Havenline versucht es alle 10 Sekunden.',
+    body: 'Havenline versucht es alle 10\u00a0Sekunden.',
   },
   sms: {
     body: '{{position}} SOS von {{name}}, {{time}}, Ref. {{reference}}',

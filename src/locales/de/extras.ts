@@ -9,7 +9,7 @@ export const extras = {
     purpose: 'Mein Team alarmieren, wenn ich mich nicht melde',
     submit: 'Einchecken',
     form: {
-      prompt: 'Mein Team alarmieren, wenn ich nicht einchecke bis',
+      prompt: 'Mein Team alarmieren, falls ich mich nicht melde bis',
       earlier: 'Früher',
       later: 'Später',
       duration: 'Zeit bis zum Check-in',
@@ -73,7 +73,7 @@ export const extras = {
       undelivered: {
         title: 'Check-in noch nicht zugestellt',
         summary:
-          'Wir versuchen es alle 10 Sekunden. Kommt er bis {{time}} nicht an, wird Ihr Team alarmiert.',
+          'Wir versuchen es alle 10\u00a0Sekunden. Kommt er bis {{time}} nicht an, wird Ihr Team alarmiert.',
       },
       undeliveredOverdue: {
         title: 'Check-in noch nicht zugestellt',
@@ -124,7 +124,7 @@ export const extras = {
     title: 'Testalarm',
     badge: 'Nur ein Test · niemand wird alarmiert',
     button: 'Test',
-    repeat: 'Erneut testen',
+    repeat: 'Neuer Test',
     confirmation: {
       title: 'Testalarm senden?',
       message: 'Dies ist nur ein Test. Niemand wird alarmiert.',
@@ -151,7 +151,7 @@ export const extras = {
       },
     },
     upcoming: {
-      server: 'Server erreichen',
+      server: 'Havenline erreichen',
       position: 'Standort finden',
       notification: 'Mitteilung anzeigen',
       countries: 'Geladene Länder prüfen',
@@ -175,16 +175,16 @@ export const extras = {
     },
     outcome: {
       serverReached: {
-        title: 'Server erreicht',
+        title: 'Havenline erreicht',
         detail: 'Der Testalarm kam in {{value}} s an',
       },
       serverUnreachable: {
-        title: 'Server nicht erreicht',
+        title: 'Havenline nicht erreicht',
         detail:
           'Schalten Sie mobile Daten, Roaming oder WLAN ein. Ohne Daten erreichen Sie die Hotline per Anruf oder SMS.',
       },
       serverFailed: {
-        title: 'Der Server hat den Test nicht angenommen',
+        title: 'Der Test kam nicht an',
         detail:
           'Versuchen Sie es gleich erneut. Bleibt der Fehler, informieren Sie Ihr Sicherheitsteam.',
       },

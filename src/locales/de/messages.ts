@@ -4,8 +4,8 @@ export const messages = {
   latest: 'Neueste Nachrichten',
   seeAll: 'Alle',
   seeAllLabel: 'Alle Nachrichten anzeigen',
-  compose: 'Dem Sicherheitsteam schreiben',
-  teamName: '{{clientName}} Sicherheit',
+  compose: 'Ihrem Team schreiben',
+  teamName: 'Sicherheitsteam {{clientName}}',
   alertThreadTitle: 'Ihr Alarm',
   ownPreview: 'Sie: {{text}}',
   unread: 'Ungelesen',
@@ -35,7 +35,7 @@ export const messages = {
   notificationsOff: {
     title: 'Mitteilungen sind aus',
     message: 'Bei geschlossener App hören Sie keine Warnung.',
-    action: 'Mitteilungen einschalten',
+    action: 'Mitteilungen erlauben',
   },
   composer: { label: 'Nachricht schreiben', send: 'Senden' },
   reply: {

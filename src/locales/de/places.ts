@@ -83,7 +83,7 @@ export const places = {
   },
   legend: {
     title: 'Legende',
-    cluster: 'Mehrere Orte',
+    cluster: 'Anzahl Orte',
     areas: 'Gebiete nach Risikostufe',
   },
   list: {

@@ -76,7 +76,7 @@ function notifyArrival(countryCode: string, now: number): AppThunk {
     const summary = selectCountrySummary(getState(), countryCode);
     const bodyLines = [
       formatRiskLevel(i18n.t, summary?.level ?? null),
-      summary && formatEmergencyNumbers(summary),
+      summary && formatEmergencyNumbers(i18n.t, summary),
     ];
     services.notifications.displayNotification({
       id: 'arrival',
