@@ -21,3 +21,6 @@ export const typography = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof typography;
+
+/** For title bars, banners and overlays, which must leave room for the screen's content. */
+export const MAX_BAR_FONT_SCALE = 1.5;

@@ -7,7 +7,7 @@ async function createTestSession(request, firstName) {
   return (await request.post(`/login-api/logins/${email}`)).json();
 }
 
-for (const firstName of ['Maya', 'Jonas']) {
+for (const firstName of ['Maya', 'Tomas', 'Jonas']) {
   test(`Home of the test login ${firstName}`, async ({
     page,
     phone,

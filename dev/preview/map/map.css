@@ -9,9 +9,11 @@
 .map {
   isolation: isolate;
   color: #475569;
+  --scale-background: #f1f5f9;
 }
 .map[data-theme='dark'] {
   color: #cbd5e1;
+  --scale-background: #1e293b;
 }
 .map .map-layers {
   background: none;
@@ -42,7 +44,8 @@ button.map-marker:active {
   padding: 0 4px 2px;
   border: solid currentcolor;
   border-width: 0 0 1.5px;
-  background: none;
+  border-radius: 4px 4px 0 0;
+  background: var(--scale-background);
   color: inherit;
   font-size: 11px;
   font-weight: 600;

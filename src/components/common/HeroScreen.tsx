@@ -45,6 +45,7 @@ export function HeroScreen({
         <View style={[styles.overscrollBackdrop, heroFill]} />
         {toolbar}
         <ScrollView
+          tabIndex={0}
           contentContainerStyle={styles.scrollContent}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

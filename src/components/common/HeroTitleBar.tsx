@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 
@@ -22,6 +23,7 @@ export function HeroTitleBar({
         role="heading"
         variant="headline"
         color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}

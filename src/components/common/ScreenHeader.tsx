@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 
@@ -29,6 +30,7 @@ export function ScreenHeader({
         variant={isTab ? 'display' : 'headline'}
         color={color}
         numberOfLines={2}
+        {...(!isTab && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })}
         style={styles.title}
       >
         {title}

@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { getAlertPhase } from '../../utils/alertPhase';
 import type { LocalAlert } from '../../utils/localAlert';
 import { AppText } from '../common/AppText';
@@ -13,9 +14,6 @@ import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Touchable } from '../common/Touchable';
 import { PHASE_APPEARANCES } from './phaseAppearance';
-
-/** The banner does not scroll, so it must leave room for the screen below it. */
-const MAX_FONT_SCALE = 1.5;
 
 interface AlertBannerProps {
   alert: LocalAlert;
@@ -60,7 +58,7 @@ export function AlertBanner({
             <AppText
               variant="bodyStrong"
               color={text}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}
             </AppText>
@@ -68,7 +66,7 @@ export function AlertBanner({
               <AppText
                 variant="caption"
                 color={text}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {summary}
               </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PlaceType } from '../../api/generatedApi';
 import { PIN_COLORS } from '../../theme/mapColors';
 import { sizes, spacing } from '../../theme/metrics';
@@ -14,6 +14,7 @@ import { MapPin } from './MapPin';
 import { PLACE_APPEARANCES, STAY_ICON } from './placeAppearance';
 import { PositionDot } from './PositionDot';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 const PLACE_TYPES = Object.keys(PLACE_APPEARANCES) as PlaceType[];
 
 interface LegendEntryProps {
@@ -22,8 +23,12 @@ interface LegendEntryProps {
 }
 
 function LegendEntry({ label, children }: LegendEntryProps): ReactElement {
+  const minWidth =
+    useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE
+      ? '100%'
+      : '50%';
   return (
-    <View style={styles.entry}>
+    <View style={[styles.entry, { minWidth }]}>
       <View aria-hidden style={styles.symbol}>
         {children}
       </View>
@@ -72,7 +77,6 @@ export function MapLegend({ onClose }: MapLegendProps): ReactElement {
 const styles = StyleSheet.create({
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   entry: {
-    minWidth: '50%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -75,7 +75,7 @@ export function MapSummaryPanel({
         )}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="headline" numberOfLines={1} style={styles.title}>
+            <AppText variant="headline" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             <Icon name="chevron-down" size={20} color="textSecondary" />

@@ -92,6 +92,8 @@ export function InvitationCodeForm({
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
         value={text}
         error={error}
+        // Larger text would hide the end of the code.
+        maxFontSizeMultiplier={1.3}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

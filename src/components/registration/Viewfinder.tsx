@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../common/AppText';
 
 const MAX_FRAME_SIZE = 264;
@@ -24,6 +26,7 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const { colors } = useTheme();
   const size = Math.min(MAX_FRAME_SIZE, useSafeAreaFrame().height * 0.36);
+  useAnnouncement(message);
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={styles.half} />
@@ -39,11 +42,15 @@ export function Viewfinder({
       <View style={styles.half}>
         <View
           role="status"
-          aria-live="polite"
           style={[styles.status, { backgroundColor: colors.scrim }]}
         >
           {isBusy && <ActivityIndicator color={colors.onFill} aria-hidden />}
-          <AppText color="onFill" align="center" style={styles.message}>
+          <AppText
+            color="onFill"
+            align="center"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.message}
+          >
             {message}
           </AppText>
         </View>
