@@ -13,7 +13,6 @@ const FIXED_COLORS = {
   liveIndicator: '#4ADE80',
   cameraBackground: '#0B1220',
   flagOutline: 'rgba(100, 116, 139, 0.3)',
-  scrim: 'rgba(15, 23, 42, 0.64)',
   transparent: 'transparent',
 };
 
@@ -25,6 +24,7 @@ export const LIGHT_COLORS = {
   controlBorder: '#8593A8',
   text: '#0F172A',
   textSecondary: '#55657B',
+  scrim: 'rgba(15, 23, 42, 0.64)',
   header: '#1E3A8A',
   link: '#2563EB',
   dangerText: '#B91C1C',
@@ -48,6 +48,7 @@ export const DARK_COLORS: Colors = {
   controlBorder: '#64748B',
   text: '#F8FAFC',
   textSecondary: '#A3B1C6',
+  scrim: 'rgba(0, 0, 0, 0.72)',
   header: '#172554',
   link: '#60A5FA',
   dangerText: '#FCA5A5',
