@@ -8,13 +8,13 @@ import { expect, test } from './support/fixtures';
 import { deleteAllStays } from './support/stays';
 
 async function waitUntilStored(phone, countryCode) {
-  await phone.page.waitForFunction(code => {
-    const key = Object.keys(localStorage).find(name =>
-      name.endsWith('persist:contentIndex'),
+  await expect(async () => {
+    const index = JSON.parse(
+      (await phone.readStorage())['persist:contentIndex'],
     );
-    const countries = JSON.parse(JSON.parse(localStorage[key]).countries);
-    return Object.keys(countries[code] ?? {}).length === 4;
-  }, countryCode);
+    const resources = JSON.parse(index.countries)[countryCode];
+    expect(Object.keys(resources)).toHaveLength(4);
+  }).toPass();
 }
 
 async function restartOffline(phone) {

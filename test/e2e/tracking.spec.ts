@@ -129,7 +129,6 @@ test('the language changes at once', async ({ page, phone, scenario }) => {
 });
 
 test('acceptance check 12: unregistering shows Welcome and deletes the points', async ({
-  page,
   phone,
   scenario: { session },
   database,
@@ -148,7 +147,7 @@ test('acceptance check 12: unregistering shows Welcome and deletes the points', 
   expect(await listStoredPoints(database, session.user.id)).toEqual([]);
   expect(await countUsers(database, session.user.id)).toBe(0);
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .poll(async () => JSON.stringify(await phone.readStorage()))
     .not.toContain(session.user.id);
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { PERMISSION_NAMES } from '../../../src/services/PermissionService';
 import type { FakeDevice } from '../../fakes/FakeDevice';
+import { clearBrowserStorage } from '../browserStorage';
 import { useDeviceState } from '../useDeviceState';
 import { CheckboxRow } from './CheckboxRow';
 import { PositionCard } from './PositionCard';
@@ -14,8 +15,8 @@ const PERMISSION_LABELS = {
   notifications: 'Notifications',
 };
 
-function reinstallApp(): void {
-  localStorage.clear();
+async function reinstallApp(): Promise<void> {
+  await clearBrowserStorage();
   window.location.reload();
 }
 

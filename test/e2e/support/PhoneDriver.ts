@@ -40,7 +40,23 @@ export class PhoneDriver {
   }
 
   async restartApp() {
+    // A read waits for the writes before it, which the reload would abort.
+    await this.page.evaluate(() =>
+      window.preview.runtime.services.storage.getAllKeys(),
+    );
     await this.page.reload();
+  }
+
+  /** The app's stored entries, by key. */
+  readStorage(): Promise<Record<string, string>> {
+    return this.page.evaluate(async () => {
+      const { storage } = window.preview.runtime.services;
+      const entries = (await storage.getAllKeys()).map(async key => [
+        key,
+        await storage.getItem(key),
+      ]);
+      return Object.fromEntries(await Promise.all(entries));
+    });
   }
 
   async updateDevice(changes: Partial<FakeDeviceState>) {
