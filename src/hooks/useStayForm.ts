@@ -24,7 +24,8 @@ interface StayForm {
   /** The edited stay as it was when the form opened. Undefined for a new stay. */
   stay: LocalStay | undefined;
   control: Control<StayFormValues>;
-  hasUnsavedChanges: boolean;
+  /** True once the stay is saved or deleted and the form is closing. */
+  isFinished: boolean;
   submitForm(): void;
   confirmDeletion(): void;
   discardRejectedWrite(): void;
@@ -40,7 +41,7 @@ export function useStayForm(params: RootRoutes['StayForm']): StayForm {
   // One id per form, so that a double tap on Save creates one stay.
   const [stayId] = useState(() => stay?.id ?? createUuid());
   const [isFinished, setIsFinished] = useState(false);
-  const { control, handleSubmit, formState } = useForm<StayFormValues>({
+  const { control, handleSubmit } = useForm<StayFormValues>({
     resolver: yupResolver(createStaySchema(t)),
     defaultValues: {
       countryCode: stay?.countryCode ?? params?.countryCode ?? '',
@@ -67,7 +68,7 @@ export function useStayForm(params: RootRoutes['StayForm']): StayForm {
   return {
     stay,
     control,
-    hasUnsavedChanges: formState.isDirty && !isFinished,
+    isFinished,
     submitForm: handleSubmit(values =>
       dispatchAndClose(saveStay(stayId, buildStayWrite(values, stay))),
     ),

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -29,6 +30,15 @@ export interface Formatters {
   formatDistance(meters: number): string;
   formatCountryName(countryCode: string): string;
 }
+
+/** Creating a number format takes far longer than using it, and a list formats one number per row. */
+const getNumberFormat = weakMapMemoize(
+  (language: Language, digitCount: number) =>
+    new Intl.NumberFormat(language, {
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }),
+);
 
 export function createFormatters(
   t: TFunction,
@@ -66,12 +76,8 @@ export function createFormatters(
   }
 
   function formatLargeUnit(value: number, unit: string): string {
-    const digitCount = value < 9.95 ? 1 : 0;
-    const options = {
-      minimumFractionDigits: digitCount,
-      maximumFractionDigits: digitCount,
-    };
-    return `${value.toLocaleString(language, options)} ${unit}`;
+    const numberFormat = getNumberFormat(language, value < 9.95 ? 1 : 0);
+    return `${numberFormat.format(value)} ${unit}`;
   }
 
   function formatDistance(meters: number): string {

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({
+function IconView({
   name,
   size = 22,
   color = 'text',
@@ -30,3 +30,5 @@ export function Icon({
     />
   );
 }
+
+export const Icon = memo(IconView);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from '../../theme/colors';
 import { radii, sizes } from '../../theme/metrics';
@@ -10,7 +10,7 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, tone = 'info' }: IconTileProps): ReactElement {
+function IconTileView({ icon, tone = 'info' }: IconTileProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -20,6 +20,8 @@ export function IconTile({ icon, tone = 'info' }: IconTileProps): ReactElement {
     </View>
   );
 }
+
+export const IconTile = memo(IconTileView);
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TONES, type Tone } from '../../theme/colors';
@@ -22,7 +22,7 @@ interface FilterChipsProps {
   onSelect(filter: PlaceFilter): void;
 }
 
-export function FilterChips({
+function FilterChipsView({
   filters,
   selectedFilter,
   onSelect,
@@ -60,6 +60,8 @@ export function FilterChips({
     </ScrollView>
   );
 }
+
+export const FilterChips = memo(FilterChipsView);
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,7 +15,7 @@ interface PlaceListHeaderProps {
   notice: ReactNode;
 }
 
-export function PlaceListHeader({
+function PlaceListHeaderView({
   content,
   notice,
 }: PlaceListHeaderProps): ReactElement {
@@ -42,6 +42,8 @@ export function PlaceListHeader({
     </View>
   );
 }
+
+export const PlaceListHeader = memo(PlaceListHeaderView);
 
 const styles = StyleSheet.create({
   header: {

@@ -1,18 +1,14 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../theme/metrics';
 import { findCity, searchCities } from '../../utils/citySearch';
 import {
   MAX_STAY_TEXT_LENGTH,
   type StayFormValues,
 } from '../../utils/stayForm';
-import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { TextField } from '../common/TextField';
-
-const MAX_SUGGESTION_COUNT = 8;
+import { CitySuggestions } from './CitySuggestions';
 
 interface CityFieldProps {
   control: Control<StayFormValues>;
@@ -29,8 +25,7 @@ export function CityField({
   const { field, fieldState } = useController({ control, name: 'city' });
   const isKnownCity = findCity(countryCode, field.value) !== undefined;
   const matches = searchCities(countryCode, field.value);
-  const isSelected = matches.some(city => city.name === field.value);
-  const suggestions = isSelected ? [] : matches.slice(0, MAX_SUGGESTION_COUNT);
+  const deferredQuery = useDeferredValue(field.value);
 
   function getHint(): string | undefined {
     if (isKnownCity) {
@@ -39,11 +34,6 @@ export function CityField({
     return countryCode && field.value && matches.length === 0
       ? t('stays.form.cityWithoutPin')
       : undefined;
-  }
-
-  function selectCity(name: string): void {
-    Keyboard.dismiss();
-    field.onChange(name);
   }
 
   return (
@@ -68,34 +58,11 @@ export function CityField({
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {suggestions.length > 0 && (
-        <ScrollView
-          // A new query starts at the first suggestion.
-          key={field.value}
-          horizontal
-          role="radiogroup"
-          aria-label={t('stays.form.citySuggestions')}
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.suggestions}
-          contentContainerStyle={styles.chips}
-        >
-          {suggestions.map(({ name }) => (
-            <Chip
-              key={name}
-              label={name}
-              icon="map-marker-outline"
-              isSelected={false}
-              onPress={() => selectCity(name)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <CitySuggestions
+        countryCode={countryCode}
+        query={deferredQuery}
+        onSelect={field.onChange}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: 2 },
-});

@@ -5,7 +5,6 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
-import { DiscardChangesGuard } from '../../components/common/DiscardChangesGuard';
 import { FormTextField } from '../../components/common/FormTextField';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
@@ -13,6 +12,7 @@ import { CountryPickerField } from '../../components/destinations/CountryPickerF
 import { CityField } from '../../components/stays/CityField';
 import { CountryRiskRow } from '../../components/stays/CountryRiskRow';
 import { StayDateFields } from '../../components/stays/StayDateFields';
+import { StayDiscardGuard } from '../../components/stays/StayDiscardGuard';
 import { StayRejectionNotice } from '../../components/stays/StayRejectionNotice';
 import { useStayForm } from '../../hooks/useStayForm';
 import { useStayFormatters } from '../../hooks/useStayFormatters';
@@ -91,7 +91,7 @@ export function StayFormScreen({
       >
         {t('stays.form.cityCredit')}
       </AppText>
-      <DiscardChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+      <StayDiscardGuard control={control} isFinished={form.isFinished} />
       {stay && isDeleteDialogOpen && (
         <ConfirmDialog
           icon="trash-can-outline"

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useFormState, type Control } from 'react-hook-form';
+import type { StayFormValues } from '../../utils/stayForm';
+import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
+
+interface StayDiscardGuardProps {
+  control: Control<StayFormValues>;
+  isFinished: boolean;
+}
+
+/** Subscribes to `isDirty` here, so that the first keystroke does not render the whole form. */
+export function StayDiscardGuard({
+  control,
+  isFinished,
+}: StayDiscardGuardProps): ReactElement {
+  const { isDirty } = useFormState({ control });
+  return <DiscardChangesGuard hasUnsavedChanges={isDirty && !isFinished} />;
+}
