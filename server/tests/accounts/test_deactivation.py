@@ -10,12 +10,17 @@ async def deactivate_traveller(staff, traveller):
     return await staff.post(f"/staff/travellers/{traveller.account.id}/deactivate")
 
 
-async def test_deactivation_ends_the_session_and_closes_its_socket(officer, traveller):
+async def test_deactivation_ends_the_session(officer, traveller):
+    await deactivate_traveller(officer, traveller)
+
+    assert get_error(await traveller.get("/me")) == (401, "unauthorized")
+
+
+async def test_deactivation_closes_the_socket(officer, traveller):
     async with traveller.open_authenticated_socket("/realtime") as socket:
         await deactivate_traveller(officer, traveller)
 
         assert await socket.receive_close_code() == WS_1013_TRY_AGAIN_LATER
-    assert get_error(await traveller.get("/me")) == (401, "unauthorized")
 
 
 async def test_deactivation_stops_tracking_and_push(officer, traveller, database):

@@ -85,10 +85,17 @@ async def test_officer_cannot_access_other_owners_places(officer, operator, othe
 
 
 @pytest.mark.parametrize("resource", BODIES)
-async def test_list_is_filtered_and_paged(operator, resource):
-    records = [await create_record(operator, resource) for _ in range(3)]
+async def test_list_is_filtered_by_country(operator, resource):
+    record = await create_record(operator, resource)
     await create_record(operator, resource, countryCode="UG")
-    path = f"/staff/{resource}?countryCode=KE&limit=2"
+
+    assert await list_items(operator, f"/staff/{resource}?countryCode=KE") == [record]
+
+
+@pytest.mark.parametrize("resource", BODIES)
+async def test_list_is_paged(operator, resource):
+    records = [await create_record(operator, resource) for _ in range(3)]
+    path = f"/staff/{resource}?limit=2"
 
     first_page = (await operator.get(path)).json()
     remaining_items = await list_items(operator, f"{path}&cursor={first_page['nextCursor']}")
