@@ -29,6 +29,10 @@ SESSION_QUERY = (
     .join(ClientCompany)
     .where(UserSession.id == bindparam("session_id"), User.active, ~IS_ENDED_SESSION)
 )
+# Has a row for exactly the sessions that `authenticate_traveller` accepts.
+AUTHORIZED_USER_QUERY = SESSION_QUERY.with_only_columns(User.id, User.client_id).where(
+    ClientCompany.active
+)
 
 
 class ClientInactiveError(ApiError):

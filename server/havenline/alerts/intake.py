@@ -3,17 +3,20 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from havenline.accounts.sessions import authenticate_traveller, decode_session_token
 from havenline.alerts.escalation import get_escalation_time
-from havenline.alerts.insert_statement import INSERT_ALERT
+from havenline.alerts.insert_statement import INSERT_SESSION_ALERT, INSERT_USER_ALERT
 from havenline.alerts.models import AlertEventType, AlertKind, AlertState, EmergencyAlert
 from havenline.alerts.notices import build_notice_entry
 from havenline.alerts.schemas import AlertCreate, AlertRead
 from havenline.alerts.transitions import is_within_cancel_window
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, IdConflictError
+from havenline.core.queries import list_row_dicts
+from havenline.core.settings import Settings
 from havenline.stays.service import select_current_stay
 
 MAX_POSITION_AGE_SECONDS = timedelta(days=365).total_seconds()
@@ -76,6 +79,31 @@ async def create_conflict_error(
     return IdConflictError(alert_id)
 
 
+def has_location(values: AlertCreate) -> bool:
+    return values.lat is not None or bool(values.stay_city)
+
+
+async def insert_alert(
+    connection: AsyncConnection,
+    statement: Executable,
+    values: AlertCreate,
+    kind: AlertKind = AlertKind.EMERGENCY,
+    **sender_ids: UUID,
+) -> AlertRead | None:
+    received_at = get_current_time()
+    parameters = {
+        **vars(values),
+        **build_initial_state(values, received_at),
+        **sender_ids,
+        "kind": kind,
+        "thread_id": uuid4(),
+        "received_at": received_at,
+        "position_recorded_at": get_position_time(values, received_at),
+    }
+    rows = list_row_dicts(await connection.execute(statement, parameters))
+    return AlertRead.model_validate(rows[0]) if rows else None
+
+
 async def raise_alert(
     connection: AsyncConnection,
     user_id: UUID,
@@ -83,20 +111,27 @@ async def raise_alert(
     values: AlertCreate,
     kind: AlertKind = AlertKind.EMERGENCY,
 ) -> AlertRead:
-    if values.lat is None and not values.stay_city:
+    if not has_location(values):
         values = await add_stay_city(connection, user_id, values)
-    received_at = get_current_time()
-    parameters = {
-        **dict(values),
-        **build_initial_state(values, received_at),
-        "user_id": user_id,
-        "client_id": client_id,
-        "kind": kind,
-        "thread_id": uuid4(),
-        "received_at": received_at,
-        "position_recorded_at": get_position_time(values, received_at),
-    }
-    row = (await connection.execute(INSERT_ALERT, parameters)).first()
-    if row is None:
+    alert = await insert_alert(
+        connection, INSERT_USER_ALERT, values, kind, user_id=user_id, client_id=client_id
+    )
+    if alert is None:
         raise await create_conflict_error(connection, user_id, values.id)
-    return AlertRead.model_validate(row._asdict())
+    return alert
+
+
+async def authenticate_and_raise_alert(
+    connection: AsyncConnection, settings: Settings, token: str, values: AlertCreate
+) -> AlertRead:
+    """A valid session's new alert with a location takes one round trip.
+
+    In every other case the separate steps run, which add the stay or raise the specific error.
+    """
+    session_id = decode_session_token(settings, token)
+    if has_location(values):
+        alert = await insert_alert(connection, INSERT_SESSION_ALERT, values, session_id=session_id)
+        if alert is not None:
+            return alert
+    traveller = await authenticate_traveller(connection, settings, token)
+    return await raise_alert(connection, traveller.user_id, traveller.client_id, values)

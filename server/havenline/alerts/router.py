@@ -3,7 +3,6 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 
 from havenline.accounts.dependencies import CurrentTraveller
-from havenline.accounts.sessions import authenticate_traveller
 from havenline.alerts import intake, service, transitions
 from havenline.alerts.schemas import AlertCancel, AlertCreate, AlertList, AlertRead
 from havenline.core.dependencies import BearerCredentials, Database
@@ -20,8 +19,9 @@ async def raise_alert(
     state = request.app.state
     # This route has its own connection pool, so no other request can make an alert wait.
     async with state.alert_engine.connect() as connection:
-        traveller = await authenticate_traveller(connection, state.settings, bearer.credentials)
-        return await intake.raise_alert(connection, traveller.user_id, traveller.client_id, values)
+        return await intake.authenticate_and_raise_alert(
+            connection, state.settings, bearer.credentials, values
+        )
 
 
 @router.get("")

@@ -71,9 +71,13 @@ async def open_connection(
     settings: DatabaseSettings, timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS
 ) -> asyncpg.Connection:
     """Connect through asyncpg's own URL parser, which accepts libpq options such as `sslmode`."""
-    return await asyncpg.connect(
+    connection = await asyncpg.connect(
         str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=timeout_seconds
     )
+    # JIT compilation takes longer than these statements run. A connection pooler would refuse
+    # `jit` as a startup parameter.
+    await connection.execute("SET jit = off", timeout=CONNECT_TIMEOUT_SECONDS)
+    return connection
 
 
 def reject_closed_connection(

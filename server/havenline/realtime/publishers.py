@@ -11,6 +11,7 @@ from havenline.alerts.models import EmergencyAlert
 from havenline.alerts.position import redact_closed_position
 from havenline.alerts.schemas import AlertRead
 from havenline.alerts.service import record_alert_reads
+from havenline.core.queries import list_row_dicts
 from havenline.messages.models import Message, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.realtime.hub import Hub
@@ -20,6 +21,9 @@ from havenline.warnings.models import ThreatWarning, WarningClient
 
 Publisher = Callable[[AsyncSession, Hub, list[str]], Awaitable[None]]
 
+CHANGED_ALERTS_QUERY = select(EmergencyAlert).where(
+    EmergencyAlert.id == any_(bindparam("alert_ids"))
+)
 CREATED_MESSAGES_QUERY = MESSAGE_QUERY.add_columns(Message.user_id, Thread.client_id).where(
     Message.id == any_(bindparam("message_ids"))
 )
@@ -27,7 +31,7 @@ CREATED_MESSAGES_QUERY = MESSAGE_QUERY.add_columns(Message.user_id, Thread.clien
 
 async def publish_alerts(db: AsyncSession, hub: Hub, alert_ids: list[str]) -> None:
     alerts_by_recipient: defaultdict[StaffMember, list[EmergencyAlert]] = defaultdict(list)
-    for alert in await db.scalars(select(EmergencyAlert).where(EmergencyAlert.id.in_(alert_ids))):
+    for alert in await db.scalars(CHANGED_ALERTS_QUERY, {"alert_ids": alert_ids}):
         content = AlertRead.model_validate(alert)
         staff_frame = AlertStateFrame(data=redact_closed_position(content)).model_dump_json()
         for staff in hub.publish_to_staff([alert.client_id], staff_frame):
@@ -44,12 +48,9 @@ async def load_message_frames(
     """Return the user id, client id and frame of each message, in sequence order."""
     connection = await db.connection()
     result = await connection.execute(CREATED_MESSAGES_QUERY, {"message_ids": message_ids})
-    names = list(result.keys())
-    # Pydantic validates a plain dict several times faster than a Row.
-    messages = (dict(zip(names, row, strict=True)) for row in result.all())
     return [
         (message["user_id"], message["client_id"], MessageNewFrame(data=message).model_dump_json())
-        for message in messages
+        for message in list_row_dicts(result)
     ]
 
 

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
+from havenline.core.queries import build_id_filter
 from havenline.locations.models import LatestPosition
 from havenline.locations.shared_positions import select_shared_positions
 from havenline.messages.models import Thread
@@ -145,7 +146,7 @@ async def find_area_recipients(
 
 async def find_recipients(db: AsyncSession, warning: ThreatWarning) -> Recipients:
     if warning.pending_user_ids:
-        listed_users = select(User.id).where(User.id.in_(warning.pending_user_ids))
+        listed_users = select(User.id).where(build_id_filter(User.id, warning.pending_user_ids))
         return Recipients(
             set(await db.scalars(listed_users.where(build_candidate_filter(warning))))
         )

@@ -5,13 +5,9 @@ from typing import Any, TypeVarTuple
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     Row,
     Select,
-    SQLColumnExpression,
-    Uuid,
-    any_,
     func,
     literal,
     select,
@@ -22,6 +18,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.core.clock import get_current_time
 from havenline.core.database import Base
+from havenline.core.queries import build_id_filter
 from havenline.messages.models import Message, MessageKind, SenderRole, Thread, ThreadKind
 from havenline.warnings.models import ThreatWarning
 
@@ -67,11 +64,6 @@ async def insert_messages(
     await db.execute(
         insert(Message).from_select(["thread_id", *values], lock_registered_users(rows))
     )
-
-
-def build_id_filter(column: SQLColumnExpression[UUID], ids: list[UUID]) -> ColumnElement[bool]:
-    """Unlike `in_`, this binds one array, so the statement is prepared once for any length."""
-    return column == any_(literal(ids, ARRAY(Uuid)))
 
 
 async def open_threads(

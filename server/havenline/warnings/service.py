@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
+from havenline.core.queries import build_id_filter
 from havenline.messages.models import MessageKind, SenderRole, Severity, Thread
 from havenline.places.models import SecurityArea
 from havenline.staff.models import StaffMember, StaffRole
@@ -46,7 +47,8 @@ async def check_audience(db: AsyncSession, staff: StaffMember, audience: Audienc
     if audience.user_ids:
         known_ids = await db.scalars(
             select(User.id).where(
-                User.id.in_(audience.user_ids), build_client_filter(staff, User.client_id)
+                build_id_filter(User.id, audience.user_ids),
+                build_client_filter(staff, User.client_id),
             )
         )
         if unknown_ids := set(audience.user_ids).difference(known_ids):
