@@ -53,8 +53,9 @@ export function startTextScaling(): void {
   if (fontScale === 1) {
     return;
   }
-  const reportFontScale = () =>
+  const reportFontScale = (): void => {
     Object.assign(Dimensions.get('window'), { fontScale });
+  };
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
   new MutationObserver(() => scaleNewText(fontScale)).observe(document.body, {

@@ -5,10 +5,11 @@ import type { PhoneDriver } from './PhoneDriver';
 export async function causeRenderError(phone: PhoneDriver) {
   await phone.page.evaluate(() => {
     const renderError = new Error('Simulated render error');
+    /* eslint-disable no-console -- React logs the caught error, which would fail the test. */
     const logError = console.error;
-    // React logs the caught error, which would fail the test.
     console.error = (...values) =>
       values.includes(renderError) || logError(...values);
+    /* eslint-enable no-console */
     window.preview.runtime.services.map.MapView = () => {
       throw renderError;
     };
