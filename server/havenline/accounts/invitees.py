@@ -4,12 +4,12 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.access import has_client_domain
 from havenline.accounts.invitations import get_active_client
-from havenline.accounts.models import User
+from havenline.accounts.models import USER_EMAIL_DOMAIN, User
 from havenline.accounts.schemas import InvitationResult, Invitee
 from havenline.clients.models import ClientCompany
 from havenline.imports.files import ImportFile
@@ -90,7 +90,7 @@ async def create_invitee_parser(db: AsyncSession, client_id: UUID) -> InviteePar
     other_clients_emails = await db.scalars(
         select(User.email).where(
             User.client_id != client_id,
-            func.split_part(User.email, "@", 2).in_(client.email_domains),
+            USER_EMAIL_DOMAIN.in_(client.email_domains),
         )
     )
     return InviteeParser(client, set(other_clients_emails))

@@ -2,7 +2,17 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, exists, false, func, true
+from sqlalchemy import (
+    BigInteger,
+    Identity,
+    Index,
+    UniqueConstraint,
+    exists,
+    false,
+    func,
+    text,
+    true,
+)
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
@@ -42,6 +52,11 @@ class User(Base):
     @property
     def tracking_enabled(self) -> bool:
         return self.tracking_opt_in or self.has_open_alert
+
+
+# The arguments are SQL literals, because PostgreSQL cannot match bound parameters to an index.
+USER_EMAIL_DOMAIN = func.split_part(User.email, text("'@'"), text("2"))
+Index("ix_users_email_domain", USER_EMAIL_DOMAIN, User.client_id)
 
 
 class UserSession(Base):

@@ -88,6 +88,12 @@ class EmergencyAlert(Base):
 # The states are SQL literals, because PostgreSQL cannot match bound parameters to a partial index.
 IS_OPEN_ALERT = EmergencyAlert.state.in_([literal_column(f"'{state}'") for state in OPEN_STATES])
 Index("ix_emergency_alerts_open", EmergencyAlert.user_id, postgresql_where=IS_OPEN_ALERT)
+Index(
+    "ix_emergency_alerts_open_by_client",
+    EmergencyAlert.client_id,
+    EmergencyAlert.received_at,
+    postgresql_where=IS_OPEN_ALERT,
+)
 
 
 class AlertEvent(Base):

@@ -14,6 +14,7 @@ from havenline.alerts.schemas import StaffAlertDetail, StaffAlertRead
 from havenline.alerts.timeline import list_events
 from havenline.core.errors import NotFoundError
 from havenline.core.pagination import Page, PageRequest, fetch_page
+from havenline.core.queries import build_id_filter
 from havenline.locations.access_log import record_position_reads
 from havenline.locations.models import AccessContext
 from havenline.staff.models import StaffMember
@@ -51,7 +52,8 @@ async def lock_alert(db: AsyncSession, scope: AlertQuery, alert_id: UUID) -> Eme
 async def attach_travellers(
     db: AsyncSession, alerts: Sequence[EmergencyAlert]
 ) -> list[StaffAlertRead]:
-    users = await db.scalars(select(User).where(User.id.in_({alert.user_id for alert in alerts})))
+    user_ids = {alert.user_id for alert in alerts if alert.user_id}
+    users = await db.scalars(select(User).where(build_id_filter(User.id, user_ids)))
     travellers = {user.id: TravellerRead.model_validate(user) for user in users}
     results = [redact_closed_position(StaffAlertRead.model_validate(alert)) for alert in alerts]
     for result in results:

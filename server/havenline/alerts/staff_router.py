@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from havenline.alerts import service, transitions
-from havenline.alerts.models import AlertState, EmergencyAlert
+from havenline.alerts.models import IS_OPEN_ALERT, OPEN_STATES, AlertState, EmergencyAlert
 from havenline.alerts.schemas import StaffAlertDetail, StaffAlertList
 from havenline.core.dependencies import Database
 from havenline.core.pagination import RequestedPage
@@ -23,6 +23,9 @@ async def list_staff_alerts(
     scope = service.select_staff_alerts(staff)
     if state:
         scope = scope.where(EmergencyAlert.state.in_(state))
+    if state and set(state).issubset(OPEN_STATES):
+        # Selects the partial index that omits closed alerts, which are the majority.
+        scope = scope.where(IS_OPEN_ALERT)
     alerts = await service.list_alerts(db, scope, page)
     await service.record_alert_reads(db, staff, alerts.items)
     items = await service.attach_travellers(db, alerts.items)

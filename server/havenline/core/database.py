@@ -27,6 +27,9 @@ REQUEST_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
 # Bounds the wait on a connection that the network dropped without closing it.
 STATEMENT_TIMEOUT_SECONDS = 120
+# JIT compilation takes longer than the statements run. The default page cost models a rotating
+# disk, and makes PostgreSQL scan whole tables for a few hundred ids.
+PLANNER_SETTINGS = "SET jit = off; SET random_page_cost = 1.1"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -74,9 +77,8 @@ async def open_connection(
     connection = await asyncpg.connect(
         str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=timeout_seconds
     )
-    # JIT compilation takes longer than these statements run. A connection pooler would refuse
-    # `jit` as a startup parameter.
-    await connection.execute("SET jit = off", timeout=CONNECT_TIMEOUT_SECONDS)
+    # A connection pooler would refuse these settings as startup parameters.
+    await connection.execute(PLANNER_SETTINGS, timeout=CONNECT_TIMEOUT_SECONDS)
     return connection
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.accounts.service import get_user_for_staff
 from havenline.core.pagination import Page, PageRequest, fetch_page
+from havenline.core.queries import build_id_filter
 from havenline.locations.access_log import record_position_reads
 from havenline.locations.history import TimeRange, list_points
 from havenline.locations.models import AccessContext, LocationPoint
@@ -26,7 +27,8 @@ async def list_travellers(
     users = await fetch_page(db, query, User.created_at, User.id, page)
     travellers = {user.id: StaffTravellerRead.model_validate(user) for user in users.items}
 
-    positions = (await db.scalars(select_shared_positions().where(User.id.in_(travellers)))).all()
+    position_query = select_shared_positions().where(build_id_filter(User.id, travellers))
+    positions = (await db.scalars(position_query)).all()
     for position in positions:
         travellers[position.user_id].position = LocationPointRead.model_validate(position)
     await record_position_reads(

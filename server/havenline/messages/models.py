@@ -67,6 +67,11 @@ class Thread(Base):
             *("last_message_at", "id"),
             postgresql_where=text("warning_id IS NULL"),
         ),
+        Index(
+            "ix_threads_with_warning",
+            *("warning_id", "last_message_at", "id"),
+            postgresql_where=text("warning_id IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -121,6 +126,13 @@ NEEDS_FALLBACK_MAIL = and_(
     Message.mail_queued_at.is_(None),
 )
 Index("ix_messages_fallback_mail", Message.sent_at, postgresql_where=NEEDS_FALLBACK_MAIL)
+AWAITS_RECEIPT = and_(Message.severity != literal_column("'info'"), Message.received_at.is_(None))
+Index(
+    "ix_messages_awaiting_receipt",
+    Message.thread_id,
+    Message.sent_at,
+    postgresql_where=AWAITS_RECEIPT,
+)
 
 
 class MessageCounter(Base):

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, exists, func, literal, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, literal, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
@@ -11,7 +11,13 @@ from sqlalchemy.orm import Bundle
 from havenline.accounts.models import User
 from havenline.core.errors import NotFoundError
 from havenline.core.pagination import PageRequest, fetch_page
-from havenline.messages.models import Message, MessageKind, Severity, Thread, ThreadKind
+from havenline.messages.models import (
+    AWAITS_RECEIPT,
+    Message,
+    MessageKind,
+    Thread,
+    ThreadKind,
+)
 from havenline.messages.receipts import build_overdue_filter
 from havenline.messages.schemas import ResponseStatus, StaffThreadList
 from havenline.staff.models import StaffMember
@@ -47,24 +53,33 @@ async def create_missing_conversation(db: AsyncSession, thread_id: UUID) -> None
     )
 
 
-def build_status_column() -> ColumnElement[str]:
-    """Return a thread's `ResponseStatus`. An earlier "safe" does not hide an unreceived warning."""
+def build_status_conditions() -> dict[ResponseStatus, ColumnElement[bool]]:
+    """The first match applies, so an earlier "safe" does not hide an unreceived warning."""
+    # For EXISTS, PostgreSQL would hash the overdue messages of all threads.
     is_not_reached = (
-        exists()
-        .where(
-            Message.thread_id == Thread.id,
-            Message.severity != Severity.INFO,
-            build_overdue_filter(),
-        )
+        select(true())
+        .where(Message.thread_id == Thread.id, AWAITS_RECEIPT, build_overdue_filter())
+        .limit(1)
         .correlate(Thread)
+        .scalar_subquery()
     )
-    return case(
-        (Thread.reply_kind == MessageKind.NEEDS_HELP, ResponseStatus.NEEDS_HELP.value),
-        (is_not_reached, ResponseStatus.NOT_REACHED.value),
-        (Thread.reply_kind == MessageKind.SAFE, ResponseStatus.SAFE.value),
-        (Thread.reply_kind == MessageKind.TEXT, ResponseStatus.REPLIED.value),
-        else_=ResponseStatus.UNANSWERED.value,
-    )
+    return {
+        ResponseStatus.NEEDS_HELP: Thread.reply_kind == MessageKind.NEEDS_HELP,
+        ResponseStatus.NOT_REACHED: is_not_reached,
+        ResponseStatus.SAFE: Thread.reply_kind == MessageKind.SAFE,
+        ResponseStatus.REPLIED: Thread.reply_kind == MessageKind.TEXT,
+        ResponseStatus.UNANSWERED: true(),
+    }
+
+
+def build_status_column() -> ColumnElement[str]:
+    conditions = build_status_conditions()
+    return case(*((condition, status.value) for status, condition in conditions.items()))
+
+
+def build_status_filter(status: ResponseStatus) -> ColumnElement[bool]:
+    """The first term is implied by the second, and excludes most threads without a subquery."""
+    return and_(build_status_conditions()[status], build_status_column() == status.value)
 
 
 async def list_threads(

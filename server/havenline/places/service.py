@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 import structlog
@@ -8,19 +9,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
+from havenline.core.queries import list_row_dicts
 from havenline.core.records import insert_record
 from havenline.places.models import Place, PlaceSource, SecurityArea
-from havenline.places.schemas import AreaCreate, AreaRead, PlaceCreate
+from havenline.places.schemas import AreaCreate, AreaRead, PlaceCreate, PlaceRead
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.service import resolve_client_id
 
 logger = structlog.get_logger()
 
 
-async def list_places(db: AsyncSession, client_id: UUID, country_code: str) -> Sequence[Place]:
+async def list_places(db: AsyncSession, client_id: UUID, country_code: str) -> list[dict[str, Any]]:
+    """Select columns instead of ORM objects, because a country can have thousands of places."""
+    columns = (Place.__table__.columns[name] for name in PlaceRead.model_fields)
     is_visible = or_(Place.client_id.is_(None), Place.client_id == client_id)
-    query = select(Place).where(Place.country_code == country_code, is_visible).order_by(Place.id)
-    return (await db.scalars(query)).all()
+    query = select(*columns).where(Place.country_code == country_code, is_visible)
+    return list_row_dicts(await db.execute(query.order_by(Place.id)))
 
 
 async def list_areas(db: AsyncSession, country_code: str) -> Sequence[SecurityArea]:

@@ -6,7 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.core.pagination import PageRequest
 from havenline.messages.models import Thread
 from havenline.messages.schemas import ResponseStatus
-from havenline.messages.threads import build_status_column, list_threads, select_staff_threads
+from havenline.messages.threads import (
+    build_status_column,
+    build_status_filter,
+    list_threads,
+    select_staff_threads,
+)
 from havenline.staff.models import StaffMember
 from havenline.warnings.models import ThreatWarning
 from havenline.warnings.schemas import WarningDetail, WarningRead
@@ -34,7 +39,7 @@ async def build_warning_detail(
         threads.with_only_columns(status_column, func.count()).group_by(status_column)
     )
     if status:
-        threads = threads.where(status_column == status.value)
+        threads = threads.where(build_status_filter(status))
     return WarningDetail(
         **dict(WarningRead.model_validate(warning)),
         counts=dict(counts.all()),

@@ -331,6 +331,12 @@ def upgrade() -> None:
         op.f("ix_users_client_id_created_at"), "users", ["client_id", "created_at"], unique=False
     )
     op.create_index(op.f("ix_users_created_at"), "users", ["created_at"], unique=False)
+    op.create_index(
+        "ix_users_email_domain",
+        "users",
+        [sa.literal_column("split_part(email, '@', 2)"), "client_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_users_unregistered_at"), "users", ["unregistered_at"], unique=False)
     op.create_table(
         "history_deletions",
@@ -586,6 +592,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_index(
+        "ix_threads_with_warning",
+        "threads",
+        ["warning_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("warning_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_threads_without_warning",
         "threads",
         ["last_message_at", "id"],
@@ -685,6 +698,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('sent', 'acknowledged')"),
     )
     op.create_index(
+        "ix_emergency_alerts_open_by_client",
+        "emergency_alerts",
+        ["client_id", "received_at"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('sent', 'acknowledged')"),
+    )
+    op.create_index(
         op.f("ix_emergency_alerts_received_at"), "emergency_alerts", ["received_at"], unique=False
     )
     op.create_index(
@@ -740,6 +760,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint("user_id", "sequence", name=op.f("uq_messages_user_id_sequence")),
+    )
+    op.create_index(
+        "ix_messages_awaiting_receipt",
+        "messages",
+        ["thread_id", "sent_at"],
+        unique=False,
+        postgresql_where=sa.text("severity != 'info' AND received_at IS NULL"),
     )
     op.create_index(
         "ix_messages_fallback_mail",
