@@ -1,4 +1,5 @@
 import { selectCurrentWarningAreas } from '../../src/store/selectors/areaWarningSelectors';
+import { clockOffsetMeasured } from '../../src/store/slices/deviceSlice';
 import { refreshCountryContent } from '../../src/store/thunks/contentThunks';
 import { receivePosition } from '../../src/store/thunks/positionThunks';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/time';
@@ -83,6 +84,17 @@ describe('an area', () => {
       title: 'You are in a high-risk area',
       body: 'Market district · Risk level 4 of 5, High',
     });
+  });
+
+  it("is reported although the phone's fast clock has passed its validity", async () => {
+    await cacheAreas([
+      { ...AREA, validUntil: new Date(Date.now() - HOUR_MS).toISOString() },
+    ]);
+    await phone.dispatchAction(clockOffsetMeasured(-2 * HOUR_MS));
+
+    await reportFix(INSIDE);
+
+    expect(countNotices()).toBe(1);
   });
 
   it('is reported as uncertain for an approximate position', async () => {

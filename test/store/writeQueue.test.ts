@@ -65,3 +65,16 @@ it('retries a write at a location event in the background', async () => {
 
   expect(phone.api.listRequests('PATCH /me')).toHaveLength(2);
 });
+
+it.each([
+  ['rejects a write', 500, 'internal_error', { status: 500 }],
+  ['keeps a write pending', 503, 'service_unavailable', null],
+])('%s after status %i', async (_outcome, status, code, expectedRejection) => {
+  phone.api.handleRoute('PATCH /me', () => createErrorResponse(status, code));
+
+  await enqueueName('Maya');
+
+  expect(selectOwnWrites(phone.state)).toMatchObject([
+    { rejection: expectedRejection },
+  ]);
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCountryContent } from '../../hooks/useCountryContent';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useServerTime } from '../../hooks/useServerTime';
 import { findAreasAtPoint } from '../../utils/areaGeometry';
 import type { Coordinates } from '../../utils/coordinates';
 import { Notice } from '../common/Notice';
@@ -16,7 +16,7 @@ export function ContainingAreaNotice({
   point,
 }: ContainingAreaNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const now = useCurrentTime();
+  const now = useServerTime();
   const areas = useCountryContent(point.countryCode, 'areas').data ?? [];
   const [area] = findAreasAtPoint(point, areas, now);
   if (!area) {

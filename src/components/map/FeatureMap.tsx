@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlaceRead } from '../../api/generatedApi';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useServerTime } from '../../hooks/useServerTime';
 import type { MapCamera } from '../../hooks/useMapCamera';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -59,6 +60,7 @@ export function FeatureMap({
   const { MapView } = useRuntime().services.map;
   const isMotionReduced = useReducedMotion();
   const now = useCurrentTime();
+  const serverTime = useServerTime();
 
   const zoomSpan = getZoomSpan(viewport);
   const drawnBounds = useMemo(() => getDrawnBounds(viewport), [viewport]);
@@ -108,7 +110,9 @@ export function FeatureMap({
       isDark={isDark}
       isAnimated={!isMotionReduced}
       onViewportChange={setViewport}
-      onPress={point => onSelect(findAreasAtPoint(point, drawnAreas, now)[0])}
+      onPress={point =>
+        onSelect(findAreasAtPoint(point, drawnAreas, serverTime)[0])
+      }
     />
   );
 }

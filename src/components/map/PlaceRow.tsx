@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlaceRead } from '../../api/generatedApi';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCountryAreas } from '../../store/selectors/contentSelectors';
 import { openDirections } from '../../store/thunks/directionsThunks';
@@ -32,7 +32,7 @@ export function PlaceRow({
   const areas = useAppSelector(state =>
     selectCountryAreas(state, place.countryCode),
   );
-  const now = useCurrentTime();
+  const now = useServerTime();
   const isInArea = findAreasAtPoint(place, areas ?? [], now).length > 0;
   return (
     <View style={styles.row}>

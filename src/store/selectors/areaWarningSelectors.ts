@@ -3,6 +3,7 @@ import type { AreaRead } from '../../api/generatedApi';
 import type { Position } from '../../services/LocationService';
 import { isAreaExpired, isPointInArea } from '../../utils/areaGeometry';
 import { DAY_MS, HOUR_MS } from '../../utils/time';
+import { selectClockOffsetMs } from '../slices/deviceSlice';
 import { selectLastKnownPosition } from '../slices/positionSlice';
 import { selectHasFeature } from '../slices/sessionSlice';
 import type { RootState } from '../types';
@@ -57,7 +58,7 @@ export function selectCurrentWarningAreas(
     .flatMap(code =>
       findWarningAreas(position, selectCountryAreas(state, code)),
     )
-    .filter(area => !isAreaExpired(area, now))
+    .filter(area => !isAreaExpired(area, now + selectClockOffsetMs(state)))
     .sort((first, second) => second.level - first.level);
 }
 

@@ -29,7 +29,8 @@ export const flushWriteQueue = serializeThunk(
       );
       if (!error) {
         dispatch(writeDelivered({ write, response: data }));
-      } else if (isPermanentError(error)) {
+      } else if (isPermanentError(error) || error.code === 'internal_error') {
+        // An outage answers 503. A 500 may recur for this write and would block those behind it.
         dispatch(writeRejected({ id: write.id, rejection: error }));
         dispatch(toastShown(i18n.t('common.writeRejected')));
       } else {
