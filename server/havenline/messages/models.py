@@ -59,7 +59,7 @@ class Thread(Base):
 
     __tablename__ = "threads"
     __table_args__ = (
-        UniqueConstraint("warning_id", "user_id"),
+        UniqueConstraint("user_id", "warning_id"),
         Index(None, "client_id", "last_message_at", "id"),
         Index(None, "last_message_at", "id"),
         Index(
@@ -75,7 +75,7 @@ class Thread(Base):
     )
 
     id: Mapped[PrimaryKey]
-    user_id: Mapped[UserReference] = mapped_column(index=True)
+    user_id: Mapped[UserReference]
     client_id: Mapped[ClientReference]
     kind: Mapped[ThreadKind]
     warning_id: Mapped[UUID | None] = mapped_column(ForeignKey("warnings.id", ondelete="CASCADE"))

@@ -15,7 +15,8 @@ from havenline.realtime.publishers import PUBLISHERS
 LIVENESS_INTERVAL_SECONDS = 2
 LIVENESS_TIMEOUT_SECONDS = 10
 RECONNECT_DELAY_SECONDS = 0.5
-MAX_BATCH_ID_COUNT = 500
+# The event loop serves no request while it writes the frames of one batch.
+MAX_BATCH_ID_COUNT = 250
 
 logger = structlog.get_logger()
 

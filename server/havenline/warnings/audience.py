@@ -40,8 +40,11 @@ def build_candidate_filter(warning: ThreatWarning) -> ColumnElement[bool]:
     client_ids = select(ClientCompany.id).where(ClientCompany.active)
     if warning.client_id is not None:
         client_ids = client_ids.where(ClientCompany.id == warning.client_id)
-    # Unlike NOT EXISTS, a scalar subquery uses the index even with outdated table statistics.
-    thread_id = select(Thread.id).where(Thread.warning_id == warning.id, Thread.user_id == User.id)
+    # The table statistics do not know a new warning. With NOT EXISTS or `=`, PostgreSQL can then
+    # scan all of its threads once per traveller, instead of using the index on `user_id`.
+    thread_id = select(Thread.id).where(
+        Thread.user_id == User.id, Thread.warning_id.is_not_distinct_from(warning.id)
+    )
     return and_(
         User.active,
         User.unregistered_at.is_(None),

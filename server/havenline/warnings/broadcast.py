@@ -82,7 +82,7 @@ async def open_threads(
     result = await db.execute(
         insert(Thread)
         .from_select(["id", "user_id", "client_id", *values], lock_registered_users(rows))
-        .on_conflict_do_nothing(index_elements=["warning_id", "user_id"])
+        .on_conflict_do_nothing(index_elements=["user_id", "warning_id"])
         .returning(Thread.id, Thread.user_id, Thread.client_id)
     )
     threads = result.all()

@@ -22,7 +22,7 @@ from havenline.warnings.models import ThreatWarning, build_active_filter
 from havenline.warnings.notices import add_affected_clients
 
 BATCH_SIZE = 500
-WRITER_COUNT = 2
+WRITER_COUNT = 3
 
 
 def select_active_warning(warning_id: UUID) -> Select[ThreatWarning]:
@@ -57,7 +57,8 @@ async def deliver_warning(session_factory: SessionFactory, warning_id: UUID) -> 
         if warning is None:
             return
         recipients = await find_recipients(db, warning)
-    batches = split_into_batches(list(recipients.user_ids))
+    # Adjacent ids share index pages, so a sorted batch writes fewer of them.
+    batches = split_into_batches(sorted(recipients.user_ids))
 
     async def deliver_remaining_batches() -> None:
         for user_ids in batches:

@@ -579,7 +579,7 @@ def upgrade() -> None:
             ["warning_id"], ["warnings.id"], name=op.f("fk_threads_warning_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
-        sa.UniqueConstraint("warning_id", "user_id", name=op.f("uq_threads_warning_id_user_id")),
+        sa.UniqueConstraint("user_id", "warning_id", name=op.f("uq_threads_user_id_warning_id")),
     )
     op.create_index(
         op.f("ix_threads_client_id_last_message_at_id"),
@@ -590,7 +590,6 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_threads_last_message_at_id"), "threads", ["last_message_at", "id"], unique=False
     )
-    op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
     op.create_index(
         "ix_threads_with_warning",
         "threads",
