@@ -14,7 +14,7 @@ async function expectOpenedUrl(phone, expectedUrl) {
     .toBe(expectedUrl);
 }
 
-test('acceptance check 8: the 2 km hospital is first, and Directions opens the maps app', async ({
+test('the 2 km hospital is first, and Directions opens the maps app', async ({
   phone,
   scenario,
 }) => {
@@ -107,25 +107,34 @@ test('a press inside an area shows its label, level and validity', async ({
   ).toContainText(/3 Medium.*Applies until \d/);
 });
 
-test('"Show on map" opens the map on that place, and dragging the sheet down closes it', async ({
-  page,
-  phone,
-  scenario,
-}) => {
-  await phone.openSignedIn(scenario.session);
-  await openPlaces(phone);
-  await getFeatureButton(phone, 'Thika Road Hospital').click();
+test.describe('"Show on map"', () => {
+  test.beforeEach(async ({ phone, scenario }) => {
+    await phone.openSignedIn(scenario.session);
+    await openPlaces(phone);
+    await getFeatureButton(phone, 'Thika Road Hospital').click();
+    await phone.getButton('Show on map').click();
+  });
 
-  await phone.getButton('Show on map').click();
-  await expect(
-    phone.getButton('Thika Road Hospital, Hospital'),
-  ).toBeInViewport();
+  test('opens the map on that place', async ({ phone }) => {
+    await expect(
+      phone.getButton('Thika Road Hospital, Hospital'),
+    ).toBeInViewport();
+  });
 
-  await phone.getHeading('Thika Road Hospital').hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 760, { steps: 5 });
-  await page.mouse.up();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  test('opens a sheet that closes when it is dragged down', async ({
+    page,
+    phone,
+  }) => {
+    await expect(
+      phone.getButton('Thika Road Hospital, Hospital'),
+    ).toBeInViewport();
+
+    await phone.getHeading('Thika Road Hospital').hover();
+    await page.mouse.down();
+    await page.mouse.move(195, 760, { steps: 5 });
+    await page.mouse.up();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 });
 
 test('the map pans and zooms without an outside request', async ({

@@ -18,7 +18,7 @@ async function getSharedPosition(officerApi) {
   return (await officerApi.get('/staff/travellers')).data.items[0].position;
 }
 
-test('acceptance check 4: tracking stores points and shows the indicator', async ({
+test('tracking stores points and shows the indicator', async ({
   page,
   phone,
   scenario: { session },
@@ -95,27 +95,28 @@ test('the traveller sees who read their position', async ({
   await expect(phone.getText('Saw your latest position')).toBeVisible();
 });
 
-test('the history shows a day on a map and can be deleted', async ({
-  page,
-  phone,
-  scenario: { session },
-  travellerApi,
-  database,
-}) => {
-  await uploadHistory(travellerApi, [1, 2]);
-  await travellerApi.patch('/me', { trackingEnabled: false });
-  await phone.openSignedIn(session);
-  await openSettings(phone);
-  await pressRow(phone, 'Tracking history 16 positions');
-  await expect(page.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
-  await expect(page.locator('.map-polyline')).toBeVisible();
-  await expect(phone.getText('Near Nairobi · 3 positions')).toBeVisible();
+test.describe('the history', () => {
+  test.beforeEach(async ({ phone, scenario: { session }, travellerApi }) => {
+    await uploadHistory(travellerApi, [1, 2]);
+    await travellerApi.patch('/me', { trackingEnabled: false });
+    await phone.openSignedIn(session);
+    await openSettings(phone);
+    await pressRow(phone, 'Tracking history 16 positions');
+  });
 
-  await phone.getButton('Delete history').click();
-  await phone.getButton('Delete').click();
+  test('shows a day on a map', async ({ page, phone }) => {
+    await expect(page.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
+    await expect(page.locator('.map-polyline')).toBeVisible();
+    await expect(phone.getText('Near Nairobi · 3 positions')).toBeVisible();
+  });
 
-  await expect(phone.getHeading('No positions stored')).toBeVisible();
-  expect(await listStoredPoints(database, session.user.id)).toEqual([]);
+  test('can be deleted', async ({ phone, scenario: { session }, database }) => {
+    await phone.getButton('Delete history').click();
+    await phone.getButton('Delete').click();
+
+    await expect(phone.getHeading('No positions stored')).toBeVisible();
+    expect(await listStoredPoints(database, session.user.id)).toEqual([]);
+  });
 });
 
 test('the language changes at once', async ({ page, phone, scenario }) => {
@@ -128,7 +129,7 @@ test('the language changes at once', async ({ page, phone, scenario }) => {
   await expect(phone.getHeading('Einstellungen')).toBeVisible();
 });
 
-test('acceptance check 12: unregistering shows Welcome and deletes the points', async ({
+test('unregistering shows Welcome and deletes the points', async ({
   phone,
   scenario: { session },
   database,

@@ -5,8 +5,9 @@ import {
   startPhoneWithTimerFeature,
 } from '../support/checkInTimers';
 import { createErrorResponse } from '../support/FakeApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { buildSession } from '../support/TestPhone';
+import { pressButton } from '../support/userActions';
 
 let phone;
 let server;
@@ -17,11 +18,6 @@ beforeEach(async () => {
   server = handleTimerRoutes(phone.api);
   await renderApp(phone);
 });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 function disableFeatures() {
   return act(() => phone.dispatchAction(accountReceived(buildSession())));

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { refreshCountryContent } from '../../src/store/thunks/contentThunks';
 import { buildRisk, serveCountry } from '../support/destinations';
 import { createErrorResponse } from '../support/FakeApi';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { startSignedInPhone } from '../support/TestPhone';
-
-async function pressText(text) {
-  fireEvent.press(screen.getByText(text));
-  await advanceTime();
-}
+import { pressText } from '../support/userActions';
 
 async function openKenya(risk = {}) {
   const phone = await startSignedInPhone();

@@ -10,12 +10,14 @@ import {
   buildPlace,
   NAIROBI,
   offsetNorth,
-  pressButton,
-  pressElement,
   renderAppWithPlaces,
-  updateDevice,
 } from '../support/places';
 import { advanceTime } from '../support/renderApp';
+import {
+  pressButton,
+  pressElement,
+  updateDevice,
+} from '../support/userActions';
 
 async function openMap(options) {
   const phone = await renderAppWithPlaces(options);
@@ -62,6 +64,7 @@ test('a filter moves to its nearest match if none is in view', async () => {
 
   await pressElement(screen.getByRole('radio', { name: 'Hospitals' }));
 
+  expect(isPointInFrame(hospital)).toBe(true);
   expect(listMarkerLabels()).toEqual([
     'Hospital 40, Hospital',
     'Your position',

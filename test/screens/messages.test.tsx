@@ -3,6 +3,7 @@ import { acceptAlert } from '../support/alerts';
 import { createErrorResponse } from '../support/FakeApi';
 import { startMessagingPhone } from '../support/messages';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 let phone;
 let server;
@@ -15,11 +16,6 @@ beforeEach(async () => {
 
 function queryButton(name) {
   return screen.queryByRole('button', { name });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function receiveMessage(overrides = {}) {

@@ -3,10 +3,10 @@ import {
   buildCurrentStay,
   buildHospital,
   offsetNorth,
-  pressButton,
   renderAppWithPlaces,
 } from '../support/places';
 import { advanceTime } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 const LOCATION_BLOCKED = { permissions: { location: 'blocked' } };
 const AMBULANCE_LABEL = 'Call an ambulance · 999';

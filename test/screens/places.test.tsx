@@ -1,14 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildArea,
   buildHospital,
   buildPlace,
   buildSquareRing,
-  pressButton,
-  pressElement,
   renderAppWithPlaces,
 } from '../support/places';
-import { advanceTime } from '../support/renderApp';
+import { enterText, pressButton, pressText } from '../support/userActions';
 
 const OFFICE = buildPlace();
 const CLINIC = buildHospital(5, {
@@ -18,13 +16,13 @@ const CLINIC = buildHospital(5, {
 
 async function openPlaces(options) {
   const phone = await renderAppWithPlaces(options);
-  await pressElement(screen.getByText('Places'));
+  await pressText('Places');
   return phone;
 }
 
 async function openPlaceSheet(place, options = {}) {
   const phone = await openPlaces({ places: [place], ...options });
-  await pressElement(screen.getByText(place.name));
+  await pressText(place.name);
   return phone;
 }
 
@@ -54,8 +52,7 @@ describe('the list', () => {
   ])('finds one place for "%s"', async (query, expectedPlace) => {
     await openPlaces({ places: [OFFICE, CLINIC] });
 
-    fireEvent.changeText(screen.getByLabelText('Search places'), query);
-    await advanceTime();
+    await enterText('Search places', query);
 
     expect(listRowNames()).toEqual([expectedPlace.name]);
   });

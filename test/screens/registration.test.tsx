@@ -1,18 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse, failRequest } from '../support/FakeApi';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { TestPhone } from '../support/TestPhone';
-import { enterText, pressButton, restartApp } from '../support/userActions';
+import {
+  enterText,
+  pressButton,
+  restartApp,
+  updateDevice,
+} from '../support/userActions';
 
 const LINK = 'havenline://register?code=WM4K7QXA9DHW2MRB8TGN';
 
-function resolveAs(status) {
+function createResolveHandler(status) {
   return () => ({ data: { status, clientName: 'Northwind Energy' } });
 }
 
 async function openWelcome(deviceState = {}) {
   const phone = new TestPhone(deviceState);
-  phone.api.handleRoute('POST /invitations/resolve', resolveAs('valid'));
+  phone.api.handleRoute(
+    'POST /invitations/resolve',
+    createResolveHandler('valid'),
+  );
   phone.api.handleRoute('POST /auth/email-code', () => ({
     status: 202,
     data: { expiresInSeconds: 600, resendAfterSeconds: 30 },
@@ -55,7 +63,10 @@ describe('Scanner', () => {
     'twenty scans of a %s code make one request',
     async status => {
       const phone = await openScanner();
-      phone.api.handleRoute('POST /invitations/resolve', resolveAs(status));
+      phone.api.handleRoute(
+        'POST /invitations/resolve',
+        createResolveHandler(status),
+      );
 
       for (let index = 0; index < 20; index += 1) {
         await scanText(LINK);
@@ -77,7 +88,7 @@ describe('Scanner', () => {
   });
 
   test.each([
-    ['This invitation has expired', resolveAs('expired')],
+    ['This invitation has expired', createResolveHandler('expired')],
     ['We do not know this code', () => createErrorResponse(404, 'not_found')],
     ['Access has ended', () => createErrorResponse(403, 'client_inactive')],
     ['No connection', failRequest],
@@ -129,8 +140,7 @@ describe('Email Confirm', () => {
   test('opens from the link in the invitation', async () => {
     const phone = await openScanner();
 
-    act(() => phone.device.updateState({ incomingLink: { url: LINK } }));
-    await advanceTime();
+    await updateDevice(phone, { incomingLink: { url: LINK } });
 
     expect(screen.getByText('Northwind Energy')).toBeOnTheScreen();
   });

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectTrackingReason } from '../../src/store/selectors/trackingSelectors';
 import { routeRequested } from '../../src/store/slices/navigationSlice';
 import { raiseAlert } from '../../src/store/thunks/alertThunks';
-import { hangRequest } from '../support/FakeApi';
+import { createPortalResponse, hangRequest } from '../support/FakeApi';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { buildSession, startSignedInPhone } from '../support/TestPhone';
+import { pressButton } from '../support/userActions';
 
 let phone;
 
@@ -12,7 +13,7 @@ function acceptTestAlert({ body }) {
   return { data: { id: body.id } };
 }
 
-async function runTest(deviceState = {}, handler = acceptTestAlert) {
+async function runSelfTest(deviceState = {}, handler = acceptTestAlert) {
   phone = await startSignedInPhone(
     deviceState,
     buildSession({ client: { featureFlags: ['alert_self_test'] } }),
@@ -25,26 +26,29 @@ async function runTest(deviceState = {}, handler = acceptTestAlert) {
 }
 
 it('sends no coordinates', async () => {
-  await runTest();
+  await runSelfTest();
 
   const [{ body }] = phone.api.listRequests('POST /test-alerts');
   expect(Object.keys(body)).toEqual(['id', 'createdAt']);
 });
 
 it('starts no tracking', async () => {
-  await runTest();
+  await runSelfTest();
 
   expect(selectTrackingReason(phone.state)).toBeNull();
 });
 
-it('does not count a captive portal as the server', async () => {
-  await runTest({}, () => ({ data: { login: true } }));
+it.each([
+  ['a captive portal', () => createPortalResponse()],
+  ['a response without the alert id', () => ({ data: { login: true } })],
+])('fails the connection check for %s', async (_name, handler) => {
+  await runSelfTest({}, handler);
 
   expect(screen.getByText('Havenline not reached')).toBeVisible();
 });
 
 it('reports a position request that never answers', async () => {
-  await runTest({ position: null });
+  await runSelfTest({ position: null });
 
   await advanceTime(15_000);
 
@@ -57,14 +61,14 @@ it.each([
 ])(
   'fails the position check when %s is false',
   async (setting, expectedText) => {
-    await runTest({ [setting]: false });
+    await runSelfTest({ [setting]: false });
 
     expect(screen.getByText(expectedText)).toBeVisible();
   },
 );
 
 it('names a country that is not downloaded', async () => {
-  await runTest();
+  await runSelfTest();
 
   expect(screen.getByText(/Missing: Kenya/)).toBeVisible();
 });
@@ -75,10 +79,9 @@ it.each([
 ])(
   'repeats the check once %s is allowed',
   async (permission, name, expectedText) => {
-    await runTest({ permissions: { [permission]: 'requestable' } });
+    await runSelfTest({ permissions: { [permission]: 'requestable' } });
 
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime();
+    await pressButton(name);
 
     expect(screen.getByText(expectedText)).toBeVisible();
   },
@@ -86,7 +89,7 @@ it.each([
 
 describe('a real alert during a hanging test', () => {
   beforeEach(async () => {
-    await runTest({}, hangRequest);
+    await runSelfTest({}, hangRequest);
     await act(() => phone.dispatchAction(raiseAlert()));
   });
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectStays } from '../../src/store/selectors/staySelectors';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { buildStay, loadStays } from '../support/stays';
 import { startSignedInPhone } from '../support/TestPhone';
+import { enterText, pressButton, pressElement } from '../support/userActions';
 
 const DATE_ORDER_ERROR = 'The end date must be on or after the start date.';
 
@@ -12,21 +13,16 @@ beforeEach(async () => {
   phone = await startSignedInPhone();
 });
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function openStays(stays) {
   await loadStays(phone, stays);
   await renderApp(phone);
-  await pressControl(/Stays/);
+  await pressButton(/Stays/);
 }
 
 async function selectStartDate(name) {
-  await pressControl(/^Start date/);
-  await pressControl(name, 'radio');
-  await pressControl('Done');
+  await pressButton(/^Start date/);
+  await pressElement(screen.getByRole('radio', { name }));
+  await pressButton('Done');
 }
 
 describe('Home', () => {
@@ -57,7 +53,7 @@ describe('Home', () => {
 it('shows an error, not an empty list, when stays never loaded', async () => {
   await renderApp(phone);
 
-  await pressControl(/Stays/);
+  await pressButton(/Stays/);
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
 });
@@ -65,9 +61,9 @@ it('shows an error, not an empty list, when stays never loaded', async () => {
 describe('the stay form', () => {
   it('names each missing field', async () => {
     await openStays([]);
-    await pressControl('Add a stay');
+    await pressButton('Add a stay');
 
-    await pressControl('Save stay');
+    await pressButton('Save stay');
 
     for (const message of [
       'Choose a country.',
@@ -81,7 +77,7 @@ describe('the stay form', () => {
 
   it('validates the end date again when the start date changes', async () => {
     await openStays([buildStay()]);
-    await pressControl(/Nairobi, Kenya/);
+    await pressButton(/Nairobi, Kenya/);
 
     await selectStartDate('20 January 2027');
     expect(screen.getByText(DATE_ORDER_ERROR)).toBeOnTheScreen();
@@ -92,21 +88,20 @@ describe('the stay form', () => {
 
   it('asks before discarding typed text', async () => {
     await openStays([]);
-    await pressControl('Add a stay');
-    fireEvent.changeText(screen.getByLabelText('City'), 'Kisumu');
-    await advanceTime();
+    await pressButton('Add a stay');
+    await enterText('City', 'Kisumu');
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('keeps the stay when its deletion is cancelled', async () => {
     await openStays([buildStay()]);
-    await pressControl(/Nairobi, Kenya/);
-    await pressControl('Delete stay');
+    await pressButton(/Nairobi, Kenya/);
+    await pressButton('Delete stay');
 
-    await pressControl('Cancel');
+    await pressButton('Cancel');
 
     expect(selectStays(phone.state)).toHaveLength(1);
   });

@@ -1,4 +1,3 @@
-import { selectAlertById } from '../../src/store/selectors/alertSelectors';
 import { selectUserId } from '../../src/store/slices/sessionSlice';
 import { receiveServerAlert } from '../../src/store/thunks/alertDeliveryThunks';
 import {
@@ -6,8 +5,12 @@ import {
   raiseAlert,
   reportSafe,
 } from '../../src/store/thunks/alertThunks';
-import { getAlertPhase } from '../../src/utils/alertPhase';
-import { acceptAlert, buildServerAlert } from '../support/alerts';
+import {
+  acceptAlert,
+  buildServerAlert,
+  getPhase,
+  RAISE_ROUTE,
+} from '../support/alerts';
 import {
   createErrorResponse,
   createPortalResponse,
@@ -16,17 +19,11 @@ import {
 import { buildSession, startSignedInPhone } from '../support/TestPhone';
 import { connectivityChanged } from '../../src/store/slices/deviceSlice';
 
-const RAISE_ROUTE = 'POST /alerts';
-
 let phone;
 
 beforeEach(async () => {
   phone = await startSignedInPhone();
 });
-
-function getPhase(id) {
-  return getAlertPhase(selectAlertById(phone.state, id), Date.now());
-}
 
 describe('the first attempt', () => {
   beforeEach(() => phone.api.handleRoute(RAISE_ROUTE, acceptAlert));
@@ -44,7 +41,7 @@ describe('the first attempt', () => {
     });
   });
 
-  it('leaves at once when the location provider never answers', async () => {
+  it('is sent at once when the location provider never answers', async () => {
     const phoneWithoutFix = await startSignedInPhone({ position: null });
 
     await phoneWithoutFix.dispatchAction(raiseAlert());
@@ -52,16 +49,20 @@ describe('the first attempt', () => {
     expect(phoneWithoutFix.api.listRequests(RAISE_ROUTE)).toHaveLength(1);
   });
 
-  it('goes through while NetInfo reports offline', async () => {
+  it('is delivered while NetInfo reports offline', async () => {
     await phone.dispatchAction(connectivityChanged(false));
 
-    expect(getPhase(await phone.dispatchAction(raiseAlert()))).toBe('sent');
+    expect(getPhase(phone, await phone.dispatchAction(raiseAlert()))).toBe(
+      'sent',
+    );
   });
 
-  it('goes through when the storage write fails', async () => {
+  it('is delivered when the storage write fails', async () => {
     phone.storage.isWriteFailing = true;
 
-    expect(getPhase(await phone.dispatchAction(raiseAlert()))).toBe('sent');
+    expect(getPhase(phone, await phone.dispatchAction(raiseAlert()))).toBe(
+      'sent',
+    );
   });
 
   it('is repeated without optional fields when the server refuses one', async () => {
@@ -71,31 +72,38 @@ describe('the first attempt', () => {
         : acceptAlert(request),
     );
 
-    expect(getPhase(await phone.dispatchAction(raiseAlert()))).toBe('sent');
+    expect(getPhase(phone, await phone.dispatchAction(raiseAlert()))).toBe(
+      'sent',
+    );
   });
 });
 
 describe('what counts as delivery', () => {
-  it.each([200, 401, 403])(
-    'an HTML page with status %i keeps the alert queued and the session',
-    async status => {
+  describe.each([200, 401, 403])('an HTML page with status %i', status => {
+    let id;
+
+    beforeEach(async () => {
       phone.api.handleRoute(RAISE_ROUTE, () =>
         createPortalResponse(status, '<html>Hotel Wi-Fi</html>'),
       );
+      id = await phone.dispatchAction(raiseAlert());
+    });
 
-      const id = await phone.dispatchAction(raiseAlert());
+    it('keeps the alert queued', () => {
+      expect(getPhase(phone, id)).toBe('notDelivered');
+    });
 
+    it('keeps the session', () => {
       expect(selectUserId(phone.state)).toBe('maya');
-      expect(getPhase(id)).toBe('notDelivered');
-    },
-  );
+    });
+  });
 
   it('an answer for another id does not count', async () => {
     phone.api.handleRoute(RAISE_ROUTE, () =>
       acceptAlert({ body: { id: 'other' } }),
     );
 
-    expect(getPhase(await phone.dispatchAction(raiseAlert()))).toBe(
+    expect(getPhase(phone, await phone.dispatchAction(raiseAlert()))).toBe(
       'notDelivered',
     );
   });
@@ -105,7 +113,9 @@ describe('what counts as delivery', () => {
       createErrorResponse(409, 'duplicate_alert'),
     );
 
-    expect(getPhase(await phone.dispatchAction(raiseAlert()))).toBe('sent');
+    expect(getPhase(phone, await phone.dispatchAction(raiseAlert()))).toBe(
+      'sent',
+    );
   });
 
   it('a late response does not move the state backwards', async () => {
@@ -118,7 +128,7 @@ describe('what counts as delivery', () => {
       receiveServerAlert(buildServerAlert({ id, state: 'sent' })),
     );
 
-    expect(getPhase(id)).toBe('resolved');
+    expect(getPhase(phone, id)).toBe('resolved');
   });
 });
 
@@ -129,16 +139,26 @@ describe('an undelivered alert', () => {
     id = await phone.dispatchAction(raiseAlert());
   });
 
-  it('arrives exactly once within 10 s of a recovery without a connectivity event', async () => {
-    await jest.advanceTimersByTimeAsync(60_000);
-    const handler = jest.fn(acceptAlert);
-    phone.api.handleRoute(RAISE_ROUTE, handler);
+  describe('after a recovery without a connectivity event', () => {
+    let handler;
 
-    await jest.advanceTimersByTimeAsync(10_000);
-    expect(getPhase(id)).toBe('sent');
+    beforeEach(async () => {
+      await jest.advanceTimersByTimeAsync(60_000);
+      handler = jest.fn(acceptAlert);
+      phone.api.handleRoute(RAISE_ROUTE, handler);
+    });
 
-    await jest.advanceTimersByTimeAsync(60_000);
-    expect(handler).toHaveBeenCalledTimes(1);
+    it('arrives within 10 s', async () => {
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(getPhase(phone, id)).toBe('sent');
+    });
+
+    it('is sent exactly once', async () => {
+      await jest.advanceTimersByTimeAsync(70_000);
+
+      expect(handler).toHaveBeenCalledTimes(1);
+    });
   });
 
   it('is retried every 10 s although each request hangs for 15 s', async () => {
@@ -165,7 +185,7 @@ describe('an undelivered alert', () => {
     phone.device.updateState(stateAfter);
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(getPhase(id)).toBe('sent');
+    expect(getPhase(phone, id)).toBe('sent');
   });
 
   it('is sent after a restart', async () => {
@@ -173,7 +193,7 @@ describe('an undelivered alert', () => {
 
     await phone.restartApp();
 
-    expect(getPhase(id)).toBe('sent');
+    expect(getPhase(phone, id)).toBe('sent');
   });
 
   it('keeps the app running in the background', () => {
@@ -193,7 +213,7 @@ describe('an undelivered alert', () => {
 
       await phone.signIn();
 
-      expect(getPhase(id)).toBe('sent');
+      expect(getPhase(phone, id)).toBe('sent');
     });
 
     it('is never sent as another user', async () => {
@@ -215,7 +235,7 @@ describe('cancelling', () => {
 
     await phone.dispatchAction(cancelAlert(id));
 
-    expect(getPhase(id)).toBe('cancelled');
+    expect(getPhase(phone, id)).toBe('cancelled');
   });
 
   it('follows an alert that had already arrived', async () => {
@@ -235,7 +255,7 @@ describe('cancelling', () => {
 
     await phone.dispatchAction(cancelAlert(id));
 
-    expect(getPhase(id)).toBe('notDelivered');
+    expect(getPhase(phone, id)).toBe('notDelivered');
   });
 });
 

@@ -1,5 +1,4 @@
 import {
-  selectAlertById,
   selectHasOpenAlert,
   selectHasPendingAlertRequest,
 } from '../../src/store/selectors/alertSelectors';
@@ -13,13 +12,16 @@ import {
   raiseAlert,
   reportSafe,
 } from '../../src/store/thunks/alertThunks';
-import { getAlertPhase } from '../../src/utils/alertPhase';
 import { HOUR_MS } from '../../src/utils/time';
-import { acceptAlert, buildServerAlert } from '../support/alerts';
-import { createErrorResponse } from '../support/FakeApi';
+import {
+  acceptAlert,
+  buildServerAlert,
+  getPhase,
+  RAISE_ROUTE,
+} from '../support/alerts';
+import { createErrorResponse, delayResponse } from '../support/FakeApi';
 import { startSignedInPhone } from '../support/TestPhone';
 
-const RAISE_ROUTE = 'POST /alerts';
 const EMPTY_LIST = { data: { items: [], nextCursor: null } };
 
 let phone;
@@ -28,10 +30,6 @@ beforeEach(async () => {
   phone = await startSignedInPhone();
   phone.api.handleRoute(RAISE_ROUTE, acceptAlert);
 });
-
-function getPhase(id) {
-  return getAlertPhase(selectAlertById(phone.state, id), Date.now());
-}
 
 function receiveAlert(overrides) {
   return phone.dispatchAction(receiveServerAlert(buildServerAlert(overrides)));
@@ -58,16 +56,15 @@ describe('an open alert that the server does not list', () => {
   });
 
   it('stays delivered if the list was requested before the delivery', async () => {
-    phone.api.handleRoute(
-      'GET /alerts',
-      () => new Promise(resolve => setTimeout(resolve, 1_000, EMPTY_LIST)),
+    phone.api.handleRoute('GET /alerts', () =>
+      delayResponse(EMPTY_LIST, 1_000),
     );
     phone.runtime.store.dispatch(refreshAlerts());
 
     const id = await phone.dispatchAction(raiseAlert());
     await jest.advanceTimersByTimeAsync(1_000);
 
-    expect(getPhase(id)).toBe('sent');
+    expect(getPhase(phone, id)).toBe('sent');
   });
 });
 
@@ -90,7 +87,7 @@ describe('a delivered alert', () => {
     await phone.dispatchAction(cancelAlert(id));
     await jest.advanceTimersByTimeAsync(10_000);
 
-    expect(getPhase(id)).toBe('cancelled');
+    expect(getPhase(phone, id)).toBe('cancelled');
   });
 
   it('gets a safe report if the server refuses its cancellation', async () => {
@@ -115,7 +112,7 @@ describe('a delivered alert', () => {
 
     await jest.advanceTimersByTimeAsync(120_000);
 
-    expect(getPhase(id)).toBe('unanswered');
+    expect(getPhase(phone, id)).toBe('unanswered');
   });
 
   it('is removed with the session once it is closed', async () => {

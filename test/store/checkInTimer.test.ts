@@ -22,6 +22,7 @@ import {
 } from '../support/checkInTimers';
 import {
   createPortalResponse,
+  delayResponse,
   failRequest,
   hangRequest,
 } from '../support/FakeApi';
@@ -76,12 +77,8 @@ describe('starting', () => {
   });
 
   it('ignores a list response that is older than the timer', async () => {
-    phone.api.handleRoute(
-      'GET /check-in-timers',
-      () =>
-        new Promise(resolve =>
-          setTimeout(resolve, 1_000, { data: { items: [] } }),
-        ),
+    phone.api.handleRoute('GET /check-in-timers', () =>
+      delayResponse({ data: { items: [] } }, 1_000),
     );
     phone.runtime.store.dispatch(refreshCheckInTimer());
     await startTimer();
@@ -224,12 +221,8 @@ describe('a check-in', () => {
 
   it('is not undone by the slow response to an extension', async () => {
     const storeExtension = phone.api.handlers.get(EXTEND_ROUTE);
-    phone.api.handleRoute(
-      EXTEND_ROUTE,
-      request =>
-        new Promise(resolve =>
-          setTimeout(resolve, 1_000, storeExtension(request)),
-        ),
+    phone.api.handleRoute(EXTEND_ROUTE, request =>
+      delayResponse(storeExtension(request), 1_000),
     );
     phone.runtime.store.dispatch(extendCheckInTimer(getTimer(), HOUR_MS));
     await phone.dispatchAction(submitCheckIn());

@@ -1,10 +1,10 @@
 import { selectAlertById } from '../../src/store/selectors/alertSelectors';
 import { cancelAlert, raiseAlert } from '../../src/store/thunks/alertThunks';
 import { MINUTE_MS } from '../../src/utils/time';
+import { RAISE_ROUTE } from '../support/alerts';
 import { hangRequest } from '../support/FakeApi';
 import { startConnectedPhone, updateDevice } from '../support/tracking';
 
-const RAISE_ROUTE = 'POST /alerts';
 const LATER_POSITION = { lat: 3.1191, lng: 35.5973 };
 
 let phone;

@@ -3,7 +3,7 @@ import { selectUserId } from '../../src/store/slices/sessionSlice';
 import { saveProfile } from '../../src/store/thunks/profileThunks';
 import { refreshSession } from '../../src/store/thunks/sessionThunks';
 import { getProfileValues } from '../../src/utils/profile';
-import { createErrorResponse } from '../support/FakeApi';
+import { createErrorResponse, delayResponse } from '../support/FakeApi';
 import {
   buildSession,
   startSignedInPhone,
@@ -91,12 +91,8 @@ test('a new save replaces a rejected one', async () => {
 test('a slow refresh does not undo a delivered edit', async () => {
   const phone = await startSignedInPhone();
   phone.api.handleRoute('PATCH /me', acceptUpdate);
-  phone.api.handleRoute(
-    'POST /auth/refresh',
-    () =>
-      new Promise(resolve =>
-        setTimeout(resolve, 5000, { data: buildSession() }),
-      ),
+  phone.api.handleRoute('POST /auth/refresh', () =>
+    delayResponse({ data: buildSession() }, 5000),
   );
   phone.runtime.store.dispatch(refreshSession());
 

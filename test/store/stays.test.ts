@@ -10,7 +10,11 @@ import {
   saveStay,
 } from '../../src/store/thunks/stayThunks';
 import { enqueueWrite } from '../../src/store/thunks/writeQueueThunks';
-import { createErrorResponse, failRequest } from '../support/FakeApi';
+import {
+  createErrorResponse,
+  delayResponse,
+  failRequest,
+} from '../support/FakeApi';
 import {
   acceptStayWrites,
   buildStay,
@@ -126,10 +130,8 @@ describe('a rejected stay write', () => {
 
 describe('a refresh', () => {
   async function startDelayedRefresh(items) {
-    phone.api.handleRoute(
-      'GET /stays',
-      () =>
-        new Promise(resolve => setTimeout(resolve, 1_000, { data: { items } })),
+    phone.api.handleRoute('GET /stays', () =>
+      delayResponse({ data: { items } }, 1_000),
     );
     phone.runtime.store.dispatch(refreshStays());
     await jest.advanceTimersByTimeAsync(0);

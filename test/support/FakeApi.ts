@@ -49,6 +49,10 @@ export function hangRequest() {
   return new Promise(() => undefined);
 }
 
+export function delayResponse(response, delayMs) {
+  return new Promise(resolve => setTimeout(resolve, delayMs, response));
+}
+
 export function createErrorResponse(status, code, headers = {}) {
   return { status, data: { code, message: code }, headers };
 }
@@ -61,7 +65,6 @@ export function createPortalResponse(status = 200, data = { captive: true }) {
 function createSocketClass(sockets) {
   return class FakeSocket extends EventTarget {
     readyState = 0;
-    sentFrames = [];
 
     constructor() {
       super();
@@ -79,9 +82,7 @@ function createSocketClass(sockets) {
       );
     }
 
-    send(text) {
-      this.sentFrames.push(JSON.parse(text));
-    }
+    send() {}
 
     close(code = 1000) {
       this.readyState = 3;

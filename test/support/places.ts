@@ -1,17 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { DEFAULT_DEVICE_STATE } from '../../dev/fakes/FakeDevice';
+import { METERS_PER_DEGREE } from '../../src/utils/bounds';
 import { createErrorResponse } from './FakeApi';
-import { advanceTime, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 import { TestPhone } from './TestPhone';
 
 export const NAIROBI = DEFAULT_DEVICE_STATE.position;
 
-const KILOMETERS_PER_DEGREE = 111.195;
-
 export function offsetNorth(distanceKm, origin = NAIROBI) {
   return {
-    lat: origin.lat + distanceKm / KILOMETERS_PER_DEGREE,
+    lat: origin.lat + (distanceKm * 1_000) / METERS_PER_DEGREE,
     lng: origin.lng,
   };
 }
@@ -118,18 +116,4 @@ export async function renderAppWithPlaces({
   await phone.signIn();
   await renderApp(phone);
   return phone;
-}
-
-export async function pressElement(element) {
-  fireEvent.press(element);
-  await advanceTime();
-}
-
-export function pressButton(name) {
-  return pressElement(screen.getByRole('button', { name }));
-}
-
-export async function updateDevice(phone, changes) {
-  act(() => phone.device.updateState(changes));
-  await advanceTime();
 }

@@ -1,5 +1,7 @@
+import { selectTrackingStatus } from '../../src/store/selectors/trackingSelectors';
 import { setTrackingOptIn } from '../../src/store/thunks/trackingThunks';
-import { acceptAlert } from './alerts';
+import { METERS_PER_DEGREE } from '../../src/utils/bounds';
+import { acceptAlert, RAISE_ROUTE } from './alerts';
 import { buildSession, startSignedInPhone } from './TestPhone';
 
 export const POINTS_ROUTE = 'POST /locations';
@@ -15,7 +17,7 @@ export async function startConnectedPhone(
   session = buildSession(),
 ) {
   const phone = await startSignedInPhone(deviceState, session);
-  phone.api.handleRoute('POST /alerts', acceptAlert);
+  phone.api.handleRoute(RAISE_ROUTE, acceptAlert);
   phone.api.handleRoute(CHANGES_ROUTE, () => ({ status: 204 }));
   phone.api.handleRoute(POINTS_ROUTE, acceptPoints);
   return phone;
@@ -36,4 +38,15 @@ export function listSentPoints(phone) {
 export async function updateDevice(phone, changes) {
   phone.device.updateState(changes);
   await jest.advanceTimersByTimeAsync(0);
+}
+
+export function moveDeviceNorth(phone, meters) {
+  const { lat, lng } = phone.device.state.position;
+  return updateDevice(phone, {
+    position: { lat: lat + meters / METERS_PER_DEGREE, lng },
+  });
+}
+
+export function getTrackingStatus(phone) {
+  return selectTrackingStatus(phone.state, Date.now());
 }

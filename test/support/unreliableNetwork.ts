@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {
   createErrorResponse,
   createPortalResponse,
+  delayResponse,
   failRequest,
   hangRequest,
 } from './FakeApi';
@@ -22,9 +23,7 @@ const NETWORK_MODES = {
     return failRequest();
   },
   lateResponse: callServer =>
-    new Promise(resolve =>
-      setTimeout(resolve, LATE_RESPONSE_DELAY_MS, callServer()),
-    ),
+    delayResponse(callServer(), LATE_RESPONSE_DELAY_MS),
 };
 
 export const networkModeArbitrary = fc.constantFrom(

@@ -50,6 +50,6 @@ test.each([
   ['IR', 'Iran'],
   ['LA', 'Laos'],
   ['TW', 'Taiwan'],
-])('%s has the everyday name %s', (countryCode, expected) => {
+])('%s has the short name %s', (countryCode, expected) => {
   expect(getCountryName(countryCode, 'en')).toBe(expected);
 });

@@ -7,18 +7,35 @@ function buildPoint(lat, recordedAt, reason = 'tracking') {
   return { lat, lng: 0, recordedAt, reason };
 }
 
-test('consecutive nearby points form one cluster, and a return forms another', () => {
-  const clusters = clusterPoints([
+function summarizeClusters(points) {
+  return clusterPoints(points).map(cluster => [
+    cluster.firstRecordedAt,
+    cluster.pointCount,
+  ]);
+}
+
+test('consecutive nearby points form one cluster', () => {
+  const points = [
     buildPoint(0, '12:00'),
     buildPoint(0.0005, '11:00'),
     buildPoint(1, '10:00'),
-    buildPoint(0, '09:00'),
-  ]);
+  ];
 
-  expect(
-    clusters.map(cluster => [cluster.firstRecordedAt, cluster.pointCount]),
-  ).toEqual([
+  expect(summarizeClusters(points)).toEqual([
     ['11:00', 2],
+    ['10:00', 1],
+  ]);
+});
+
+test('a return to a location forms a new cluster', () => {
+  const points = [
+    buildPoint(0, '12:00'),
+    buildPoint(1, '10:00'),
+    buildPoint(0, '09:00'),
+  ];
+
+  expect(summarizeClusters(points)).toEqual([
+    ['12:00', 1],
     ['10:00', 1],
     ['09:00', 1],
   ]);
