@@ -9,12 +9,11 @@ export interface PlaceListItem {
   feature: PlaceRead | AreaRead;
   /** Undefined without an origin. */
   distanceMeters: number | undefined;
-  /** Normalized, and starts with the name. */
-  searchText: string;
 }
 
 const searchTexts = new WeakMap<PlaceRead | AreaRead, string>();
 
+/** Normalized, and starts with the name. Computed on first use: sorting by distance needs none. */
 function getSearchText(feature: PlaceRead | AreaRead): string {
   let searchText = searchTexts.get(feature);
   if (searchText === undefined) {
@@ -46,12 +45,11 @@ export function buildListItems(
     .map(feature => ({
       feature,
       distanceMeters: origin && calculateFeatureDistanceMeters(origin, feature),
-      searchText: getSearchText(feature),
     }))
     .sort(
       (first, second) =>
         (first.distanceMeters ?? 0) - (second.distanceMeters ?? 0) ||
-        (first.searchText < second.searchText ? -1 : 1),
+        (getSearchText(first.feature) < getSearchText(second.feature) ? -1 : 1),
     );
 }
 
@@ -63,13 +61,14 @@ export function searchListItems(
 ): PlaceListItem[] {
   return normalizeSearchText(query)
     .split(' ')
+    .filter(word => word !== '')
     .reduce((matches, word) => {
       const matchingTypes = Object.entries(typeNames)
         .filter(([, name]) => normalizeSearchText(name).startsWith(word))
         .map(([type]) => type);
       return matches.filter(
-        ({ feature, searchText }) =>
-          searchText.includes(word) ||
+        ({ feature }) =>
+          getSearchText(feature).includes(word) ||
           (!isArea(feature) && matchingTypes.includes(feature.type)),
       );
     }, items);

@@ -75,6 +75,8 @@ function DestinationListView({
     <FlatList
       ref={listRef}
       data={items}
+      // Rows have no state, and with index keys a search updates them instead of remounting them.
+      keyExtractor={(_item, index) => String(index)}
       renderItem={renderItem}
       ListHeaderComponent={CountryListNotice}
       ListEmptyComponent={NoCountryFound}
