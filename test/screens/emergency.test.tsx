@@ -21,6 +21,8 @@ async function holdEmergencyButton(durationMs = 2_000) {
   fireEvent(button, 'pressIn');
   await advanceTime(durationMs);
   fireEvent(button, 'pressOut');
+  // The Emergency screen opens in the task after the hold completes.
+  await advanceTime(1);
 }
 
 function countAlertRequests() {

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
@@ -20,7 +25,10 @@ export function AlertBannerLayout({
 }: AlertBannerLayoutProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { alert, dismissClosedAlert } = useBannerAlert(isBannerAllowed);
+  const { alert: latestAlert, dismissClosedAlert } =
+    useBannerAlert(isBannerAllowed);
+  // The banner renders every screen again. Deferred, that happens after a new alert's request.
+  const alert = useDeferredValue(latestAlert);
   const [bannerHeight, setBannerHeight] = useState(0);
   return (
     <>

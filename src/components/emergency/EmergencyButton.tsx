@@ -9,6 +9,13 @@ export function EmergencyButton(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+
+  function raiseAndShowAlert(): void {
+    const alertId = dispatch(raiseAlert());
+    // The request leaves in a microtask. Navigating in this task would render the screen before it.
+    setTimeout(() => navigation.navigate('Emergency', { alertId }), 0);
+  }
+
   return (
     <HoldButton
       label={t('emergency.button.label')}
@@ -19,9 +26,7 @@ export function EmergencyButton(): ReactElement {
         message: t('emergency.button.confirmMessage'),
         confirmLabel: t('emergency.button.confirm'),
       }}
-      onComplete={() =>
-        navigation.navigate('Emergency', { alertId: dispatch(raiseAlert()) })
-      }
+      onComplete={raiseAndShowAlert}
     />
   );
 }
