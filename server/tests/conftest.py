@@ -7,6 +7,7 @@ import pytest
 import structlog
 import time_machine
 
+from benchmarks.support.smtp_sink import SmtpSink
 from dev.database import create_temporary_database
 from dev.embedded_server import serve_app
 from havenline.app import create_app
@@ -89,8 +90,20 @@ async def traveller(factory, client_company):
 
 
 @pytest.fixture
+async def colleague(factory, client_company):
+    """A second traveller of `client_company`."""
+    return await factory.create_traveller(client_company)
+
+
+@pytest.fixture
 async def officer(factory, client_company):
     return await factory.create_officer(client_company)
+
+
+@pytest.fixture
+async def other_officer(factory):
+    """An officer of a client other than `client_company`."""
+    return await factory.create_officer(await factory.create_client())
 
 
 @pytest.fixture
@@ -101,6 +114,12 @@ async def operator(factory):
 @pytest.fixture
 def worker(settings, database):
     return Worker(settings, database.session_factory)
+
+
+@pytest.fixture
+async def sink():
+    async with SmtpSink() as sink:
+        yield sink
 
 
 @pytest.fixture

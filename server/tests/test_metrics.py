@@ -49,7 +49,5 @@ async def test_officer_gets_the_alerts_of_their_client(hour_old_alert, officer):
     assert (await scrape_metrics(officer))["havenline_open_alerts", "sent"] == 1
 
 
-async def test_officer_learns_nothing_about_another_client(hour_old_alert, factory):
-    other_officer = await factory.create_officer(await factory.create_client())
-
+async def test_officer_gets_no_metric_of_another_client(hour_old_alert, other_officer):
     assert set((await scrape_metrics(other_officer)).values()) == {0}

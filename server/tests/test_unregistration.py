@@ -59,8 +59,7 @@ async def test_unregistering_revokes_the_token(traveller):
     assert get_error(await traveller.get("/me")) == (401, "unauthorized")
 
 
-async def test_unregistering_keeps_the_data_of_colleagues(traveller, factory, client_company):
-    colleague = await factory.create_traveller(client_company)
+async def test_unregistering_keeps_the_data_of_colleagues(traveller, colleague):
     await share_point(colleague)
 
     await traveller.delete("/me")

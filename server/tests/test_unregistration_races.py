@@ -27,11 +27,6 @@ def run_during_unregistration(traveller, database):
     return run_request
 
 
-@pytest.fixture
-async def colleague(factory, client_company):
-    return await factory.create_traveller(client_company)
-
-
 async def test_warning_reaches_the_other_recipients(
     traveller, colleague, officer, run_during_unregistration
 ):

@@ -41,9 +41,7 @@ async def test_deactivation_expires_an_unused_invitation(officer, traveller, wor
     assert get_error(await phone.request_code()) == (410, "invitation_expired")
 
 
-async def test_another_clients_officer_cannot_deactivate(factory, traveller):
-    other_officer = await factory.create_officer(await factory.create_client())
-
+async def test_another_clients_officer_cannot_deactivate(other_officer, traveller):
     assert get_error(await deactivate_traveller(other_officer, traveller)) == (404, "not_found")
 
 

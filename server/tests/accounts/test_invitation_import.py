@@ -1,10 +1,9 @@
-import io
 import json
 
-import openpyxl
 import pytest
 
 from havenline.accounts.models import Invitation
+from tests.support.import_files import build_workbook_file
 
 EXPECTED_EMAILS = ["ada@northwind.example", "ben@northwind.example"]
 
@@ -34,7 +33,7 @@ async def list_invited_emails(database):
         "Email,Work Email\na@x.example,ada@northwind.example\nb@x.example,ben@northwind.example",
     ],
 )
-async def test_an_export_is_read_as_people_save_it(import_text, database, text):
+async def test_csv_variants_give_the_same_invitations(import_text, database, text):
     result = await import_text(text)
 
     assert (result.exit_code, await list_invited_emails(database)) == (0, EXPECTED_EMAILS)
@@ -62,16 +61,13 @@ async def test_a_missing_column_is_named(import_text):
 
 
 async def test_a_workbook_is_imported_by_upload(operator, client_company, database):
-    workbook = openpyxl.Workbook()
-    for row in [["Work e-mail"], *([email] for email in EXPECTED_EMAILS), ["unknown"]]:
-        workbook.active.append(row)
-    content = io.BytesIO()
-    workbook.save(content)
+    rows = [["Work e-mail"], *([email] for email in EXPECTED_EMAILS), ["unknown"]]
+    file = build_workbook_file(Staff=rows)
 
     response = await operator.post(
         "/staff/invitations/import",
         data={"clientId": str(client_company.id)},
-        files={"file": ("staff.xlsx", content.getvalue())},
+        files={"file": (file.name, file.content)},
     )
 
     assert [rejection["row"] for rejection in response.json()["rejections"]] == [4]

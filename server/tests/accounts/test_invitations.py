@@ -109,9 +109,7 @@ async def test_each_address_gets_a_result(officer):
     ]
 
 
-async def test_another_clients_user_cannot_be_invited(factory, traveller):
-    other_officer = await factory.create_officer(await factory.create_client())
-
+async def test_another_clients_user_cannot_be_invited(other_officer, traveller):
     response = await other_officer.post("/staff/invitations", {"emails": [traveller.account.email]})
 
     assert response.json()["items"][0]["cause"] == "email is registered with another client"

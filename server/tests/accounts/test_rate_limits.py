@@ -23,15 +23,21 @@ async def test_a_resend_waits_30_seconds(new_phone, clock):
     assert 20 < int(response.headers["Retry-After"]) <= 30
 
 
-async def test_a_source_gets_five_codes_an_hour(new_phone, clock):
+@pytest.fixture
+async def sixth_code_response(new_phone, clock):
     for _ in range(5):
         await new_phone.receive_code()
         clock.shift(timedelta(minutes=1))
+    return await new_phone.request_code()
 
-    response = await new_phone.request_code()
 
-    assert get_error(response) == (429, "rate_limited")
-    clock.shift(timedelta(seconds=int(response.headers["Retry-After"])))
+async def test_a_source_gets_five_codes_an_hour(sixth_code_response):
+    assert get_error(sixth_code_response) == (429, "rate_limited")
+
+
+async def test_the_limit_ends_at_retry_after(sixth_code_response, new_phone, clock):
+    clock.shift(timedelta(seconds=int(sixth_code_response.headers["Retry-After"])))
+
     assert (await new_phone.request_code()).status_code == 202
 
 
@@ -54,7 +60,9 @@ async def test_an_ipv6_network_is_one_source(create_phone, traveller):
 
 
 @pytest.mark.parametrize("sources", [["192.0.2.1"], ["203.0.113.1", "203.0.113.2", "203.0.113.3"]])
-async def test_strangers_cannot_void_the_owners_code(new_phone, create_phone, traveller, sources):
+async def test_other_sources_cannot_invalidate_the_owners_code(
+    new_phone, create_phone, traveller, sources
+):
     digits = await new_phone.receive_code()
     for source in sources:
         await exhaust_limits(create_phone(traveller.account.email, source=source))
@@ -62,7 +70,7 @@ async def test_strangers_cannot_void_the_owners_code(new_phone, create_phone, tr
     assert (await new_phone.verify_code(digits)).status_code == 200
 
 
-async def test_one_stranger_cannot_block_the_owners_request(new_phone, create_phone, traveller):
+async def test_one_other_source_cannot_block_the_owners_request(new_phone, create_phone, traveller):
     await exhaust_limits(create_phone(traveller.account.email, source="203.0.113.1"))
 
     assert (await new_phone.request_code()).status_code == 202

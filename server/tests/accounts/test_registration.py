@@ -44,7 +44,7 @@ async def test_another_address_is_refused_without_naming_the_invited_one(
     assert "nora" not in response.text
 
 
-async def test_the_invited_address_cannot_be_found_by_trial(invitee):
+async def test_the_invited_address_cannot_be_enumerated(invitee):
     for index in range(10):
         await invitee.request_code(email=f"user{index}@northwind.example")
 

@@ -89,7 +89,16 @@ async def test_a_sign_in_ends_the_previous_session(new_phone, traveller):
     assert get_error(await traveller.get("/me")) == (401, "unauthorized")
 
 
-async def test_the_previous_session_lasts_until_the_open_alert_closes(
+async def test_the_previous_session_stays_valid_during_an_open_alert(new_phone, traveller, worker):
+    await raise_alert(traveller)
+
+    await new_phone.start_session()
+    await worker.run_jobs()
+
+    assert (await traveller.get("/me")).status_code == 200
+
+
+async def test_the_previous_session_ends_when_the_open_alert_closes(
     new_phone, traveller, officer, worker
 ):
     alert = await raise_alert(traveller)

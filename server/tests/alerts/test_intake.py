@@ -1,6 +1,5 @@
 import asyncio
 from datetime import datetime, timedelta
-from uuid import uuid4
 
 import pytest
 
@@ -9,6 +8,7 @@ from havenline.core.clock import get_current_time
 from havenline.messages.models import Message, SenderRole
 from tests.support.alerts import build_alert_request, get_alert_detail, raise_alert, resolve_alert
 from tests.support.api import get_error
+from tests.support.locations import build_point, upload_points
 
 
 async def test_new_alert_is_stored_as_sent_with_its_position(traveller, database):
@@ -89,16 +89,8 @@ async def test_tracking_returns_to_off_when_the_alert_closes(traveller, officer)
 
 async def test_later_emergency_point_updates_the_position(traveller, officer):
     alert = await raise_alert(traveller, lat=None, lng=None)
-    point = {
-        "id": str(uuid4()),
-        "lat": -1.3,
-        "lng": 36.9,
-        "accuracyM": 8,
-        "recordedAt": get_current_time().isoformat(),
-        "reason": "emergency",
-    }
 
-    await traveller.post("/locations", {"points": [point]})
+    await upload_points(traveller, build_point(lat=-1.3, lng=36.9, reason="emergency"))
 
     detail = await get_alert_detail(officer, alert)
     assert (detail["lat"], detail["lng"]) == (-1.3, 36.9)

@@ -45,9 +45,8 @@ async def test_detail_holds_the_traveller(traveller, officer):
     assert detail["traveller"]["mobile"] == traveller.account.mobile
 
 
-async def test_officer_lists_no_alert_of_another_client(traveller, factory):
+async def test_officer_lists_no_alert_of_another_client(traveller, other_officer):
     await raise_alert(traveller)
-    other_officer = await factory.create_officer(await factory.create_client())
 
     assert list_ids(await other_officer.get("/staff/alerts")) == []
 
@@ -58,9 +57,7 @@ async def test_operator_lists_alerts_of_any_client(traveller, operator):
     assert list_ids(await operator.get("/staff/alerts")) == [alert["id"]]
 
 
-async def test_colleague_cannot_cancel_an_alert(traveller, factory, client_company):
-    colleague = await factory.create_traveller(client_company)
-
+async def test_colleague_cannot_cancel_an_alert(traveller, colleague):
     response = await cancel_alert(colleague, await raise_alert(traveller))
 
     assert get_error(response) == (404, "not_found")

@@ -105,9 +105,8 @@ async def test_check_in_is_accepted_after_the_flag_is_switched_off(traveller, da
     assert (await send_check_in(traveller, timer)).json()["state"] == "checked_in"
 
 
-async def test_colleague_cannot_check_in(traveller, factory, client_company):
+async def test_colleague_cannot_check_in(traveller, colleague):
     timer = await start_timer(traveller)
-    colleague = await factory.create_traveller(client_company)
 
     assert get_error(await send_check_in(colleague, timer)) == (404, "not_found")
 

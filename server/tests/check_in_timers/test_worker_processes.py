@@ -1,46 +1,10 @@
 """Runs real `havenline run-worker` processes. There is no staff member, so they send no mail."""
 
-import asyncio
-import os
-import sys
-from pathlib import Path
-
-import pytest
-
+from benchmarks.support.processes import WorkerProcess, build_environment
+from benchmarks.support.waiting import wait_until
 from havenline.alerts.models import EmergencyAlert
 from havenline.check_in_timers.models import CheckInTimer
 from tests.support.check_in_timers import start_timer
-from tests.support.cli import build_environment
-
-EXECUTABLE_PATH = Path(sys.executable).with_name("havenline")
-WAIT_TIMEOUT_SECONDS = 60
-
-
-@pytest.fixture
-async def start_worker_process(settings, database):
-    processes = []
-
-    async def start_process():
-        process = await asyncio.create_subprocess_exec(
-            EXECUTABLE_PATH,
-            "run-worker",
-            env={"PATH": os.environ["PATH"], **build_environment(settings)},
-            stdout=asyncio.subprocess.PIPE,
-            stderr=asyncio.subprocess.STDOUT,
-        )
-        processes.append(process)
-        await asyncio.wait_for(process.stdout.readuntil(b"worker_started"), WAIT_TIMEOUT_SECONDS)
-        return process
-
-    yield start_process
-    for process in processes:
-        await kill_process(process)
-
-
-async def kill_process(process):
-    if process.returncode is None:
-        process.kill()
-    await process.communicate()
 
 
 async def make_timers_overdue(database):
@@ -48,34 +12,34 @@ async def make_timers_overdue(database):
 
 
 async def wait_until_timers_expire(database):
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
-        # Another process changes the rows, so there is no event to wait for.
-        while await database.list_rows(CheckInTimer, state="running"):  # noqa: ASYNC110
-            await asyncio.sleep(0.1)
+    async def are_all_timers_expired():
+        return not await database.list_rows(CheckInTimer, state="running")
+
+    await wait_until(are_all_timers_expired)
 
 
-async def test_two_workers_raise_one_alert_per_timer(
-    factory, client_company, database, start_worker_process
-):
+async def test_two_workers_raise_one_alert_per_timer(factory, client_company, database, settings):
     timer_count = 30
     for _index in range(timer_count):
         await start_timer(await factory.create_traveller(client_company))
-    await asyncio.gather(start_worker_process(), start_worker_process())
+    environment = build_environment(settings)
 
-    await make_timers_overdue(database)
-    await wait_until_timers_expire(database)
+    async with WorkerProcess(environment), WorkerProcess(environment):
+        await make_timers_overdue(database)
+        await wait_until_timers_expire(database)
 
-    assert len(await database.list_rows(EmergencyAlert)) == timer_count
+        assert len(await database.list_rows(EmergencyAlert)) == timer_count
 
 
 async def test_deadline_that_passes_during_a_restart_raises_one_alert(
-    traveller, database, start_worker_process
+    traveller, database, settings
 ):
     await start_timer(traveller)
-    await kill_process(await start_worker_process())
-    await make_timers_overdue(database)
 
-    await start_worker_process()
-    await wait_until_timers_expire(database)
+    async with WorkerProcess(build_environment(settings)) as worker_process:
+        await worker_process.kill()
+        await make_timers_overdue(database)
+        await worker_process.start()
+        await wait_until_timers_expire(database)
 
-    assert len(await database.list_rows(EmergencyAlert)) == 1
+        assert len(await database.list_rows(EmergencyAlert)) == 1

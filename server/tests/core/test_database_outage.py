@@ -55,7 +55,9 @@ async def alter_database(settings, clause):
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
-async def test_connection_terminated_during_a_statement(traveller, isolated_settings, method):
+async def test_connection_terminated_during_a_statement_gives_503(
+    traveller, isolated_settings, method
+):
     async with lock_table(isolated_settings, "emergency_alerts") as has_waiter:
         request = traveller.request(method, "/alerts", json=build_alert_request())
         response_task = asyncio.create_task(request)
@@ -66,7 +68,7 @@ async def test_connection_terminated_during_a_statement(traveller, isolated_sett
         assert get_error(await response_task) == UNAVAILABLE
 
 
-async def test_statement_without_an_answer(traveller, isolated_settings):
+async def test_statement_timeout_gives_503(traveller, isolated_settings):
     async with lock_table(isolated_settings, "emergency_alerts"):
         response = await traveller.post("/alerts", build_alert_request())
 
@@ -76,7 +78,9 @@ async def test_statement_without_an_answer(traveller, isolated_settings):
 @pytest.mark.parametrize(
     "clause", ["ALLOW_CONNECTIONS false", "SET default_transaction_read_only = on"]
 )
-async def test_database_that_refuses_connections_or_writes(traveller, isolated_settings, clause):
+async def test_database_that_refuses_connections_or_writes_gives_503(
+    traveller, isolated_settings, clause
+):
     await alter_database(isolated_settings, clause)
 
     response = await traveller.post("/alerts", build_alert_request())
@@ -84,7 +88,7 @@ async def test_database_that_refuses_connections_or_writes(traveller, isolated_s
     assert get_error(response) == UNAVAILABLE
 
 
-async def test_closed_database_port(settings):
+async def test_closed_database_port_gives_503(settings):
     database_url = f"postgresql://havenline@127.0.0.1:{find_free_port()}/havenline"
 
     async with serve_api(settings.model_copy(update={"database_url": database_url})) as http_client:

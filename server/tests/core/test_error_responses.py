@@ -11,10 +11,10 @@ async def test_each_response_has_its_own_request_id(anonymous):
 
 
 async def test_unexpected_exception_gives_a_json_error_without_its_message(traveller, monkeypatch):
-    async def raise_defect(*_arguments):
+    async def raise_runtime_error(*_arguments):
         raise RuntimeError("confidential")
 
-    monkeypatch.setattr("havenline.alerts.service.list_alerts", raise_defect)
+    monkeypatch.setattr("havenline.alerts.service.list_alerts", raise_runtime_error)
 
     response = await traveller.get("/alerts")
 

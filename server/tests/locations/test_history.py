@@ -32,8 +32,7 @@ async def test_summary_splits_days_at_local_midnight(traveller):
     assert list_ids(points) == [after_midnight["id"]]
 
 
-async def test_deleting_history_affects_only_the_caller(traveller, factory, client_company):
-    colleague = await factory.create_traveller(client_company)
+async def test_deleting_history_affects_only_the_caller(traveller, colleague):
     await share_point(traveller)
     await share_point(colleague)
 

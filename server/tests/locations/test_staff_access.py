@@ -71,10 +71,7 @@ async def test_traveller_of_an_inactive_client_shares_nothing(traveller, officer
     assert (await request_locations(officer, traveller)).json()["items"] == []
 
 
-async def test_open_alert_shares_only_its_own_traveller(
-    traveller, officer, factory, client_company
-):
-    colleague = await factory.create_traveller(client_company)
+async def test_open_alert_shares_only_its_own_traveller(traveller, officer, colleague):
     for account in (traveller, colleague):
         await share_point(account)
         await set_tracking(account, False)
@@ -86,9 +83,8 @@ async def test_open_alert_shares_only_its_own_traveller(
     assert (await request_locations(officer, colleague)).json()["items"] == []
 
 
-async def test_officer_of_another_client_sees_nothing(traveller, factory):
+async def test_officer_of_another_client_sees_nothing(traveller, other_officer):
     await share_point(traveller)
-    other_officer = await factory.create_officer(await factory.create_client())
 
     assert await list_travellers(other_officer) == []
     assert get_error(await request_locations(other_officer, traveller)) == (404, "not_found")

@@ -45,17 +45,16 @@ async def test_invalid_message_is_refused(traveller, fields):
     assert get_error(await send_message(traveller, **fields)) == (422, "validation_error")
 
 
-async def test_traveller_cannot_write_to_a_colleagues_thread(traveller, factory, client_company):
-    colleague = await factory.create_traveller(client_company)
+async def test_traveller_cannot_write_to_a_colleagues_thread(traveller, colleague):
     thread_id = (await send_message(colleague)).json()["threadId"]
 
     assert get_error(await send_message(traveller, threadId=thread_id)) == (404, "not_found")
 
 
 async def test_officer_cannot_start_another_clients_conversation(officer, factory, database):
-    stranger = await factory.create_traveller(await factory.create_client())
+    other_traveller = await factory.create_traveller(await factory.create_client())
 
-    assert get_error(await send_staff_message(officer, stranger)) == (404, "not_found")
+    assert get_error(await send_staff_message(officer, other_traveller)) == (404, "not_found")
     assert await database.list_rows(Thread) == []
 
 

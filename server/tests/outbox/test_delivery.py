@@ -21,6 +21,7 @@ async def test_delivered_entry_is_deleted(traveller, officer, worker, database):
 
     await worker.run_jobs()
 
+    assert len(worker.mails) == 1
     assert await database.list_rows(OutboxEntry) == []
 
 

@@ -40,12 +40,6 @@ def send_notice(settings):
     return send_notice
 
 
-@pytest.fixture
-async def sink():
-    async with SmtpSink() as sink:
-        yield sink
-
-
 async def test_plain_smtp_delivers_non_ascii_text(sink, send_notice):
     await send_notice(sink.url, subject="Notfall: Åsa")
 

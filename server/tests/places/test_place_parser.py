@@ -1,7 +1,5 @@
-from contextlib import suppress
-
 import pytest
-from hypothesis import given, settings
+from hypothesis import given, reject, settings
 from hypothesis import strategies as st
 
 from havenline.imports.files import InvalidFileError
@@ -137,7 +135,10 @@ def test_geojson_point_is_longitude_first():
 @settings(derandomize=True, deadline=None, database=None)
 @given(st.lists(st.text(max_size=8) | st.sampled_from(["office", "KE", "1,5"]), max_size=6))
 def test_arbitrary_cells_do_not_affect_a_valid_row(cells):
-    with suppress(InvalidFileError):
+    try:
         parsed = parse_lines(HEADER, "Valid;office;KE;1;36", ";".join(cells))
+    except InvalidFileError:
+        # Unlike a return, this fails the test if the parser refuses every example.
+        reject()
 
-        assert parsed.records[0].name == "Valid"
+    assert parsed.records[0].name == "Valid"

@@ -10,13 +10,6 @@ AREA = {"countryCode": "KE", "level": 4, "label": "Curfew", "polygon": [[0, 36],
 BODIES = {"places": PLACE, "areas": AREA}
 
 
-@pytest.fixture
-async def other_officer(factory):
-    return await factory.create_officer(
-        await factory.create_client(email_domains=["other.example"])
-    )
-
-
 async def create_record(staff, resource, **overrides):
     response = await staff.post(f"/staff/{resource}", BODIES[resource] | overrides)
     assert response.status_code == 201

@@ -1,14 +1,7 @@
 import pytest
 
 from benchmarks.support.processes import ServerProcess, WorkerProcess, build_environment
-from benchmarks.support.smtp_sink import SmtpSink
 from tests.support.api import ApiClient
-
-
-@pytest.fixture
-async def sink():
-    async with SmtpSink() as sink:
-        yield sink
 
 
 @pytest.fixture

@@ -120,7 +120,7 @@ async def test_revocation_during_authentication_closes_the_socket(officer, datab
         assert await socket.receive_close_code() == 4401
 
 
-async def test_delivery_resumes_after_the_database_connections_are_cut(
+async def test_delivery_resumes_after_the_database_connections_are_terminated(
     traveller, officer, database
 ):
     async with officer.open_authenticated_socket("/staff/realtime") as socket:

@@ -26,11 +26,6 @@ async def list_titles(caller, path="/services"):
     return [item["title"] for item in (await caller.get(path)).json()["items"]]
 
 
-@pytest.fixture
-async def other_officer(factory):
-    return await factory.create_officer(await factory.create_client())
-
-
 async def test_traveller_gets_only_the_services_of_their_client(traveller, officer, other_officer):
     await create_service(officer, title="Own")
     await create_service(other_officer, title="Foreign")

@@ -89,9 +89,8 @@ async def test_repeated_deletion_succeeds(traveller, factory, database):
 
 @pytest.mark.parametrize("method", ["GET", "PUT", "PATCH", "DELETE"])
 async def test_another_travellers_stay_is_not_found(
-    traveller, factory, client_company, database, method
+    traveller, colleague, factory, database, method
 ):
-    colleague = await factory.create_traveller(client_company)
     stay = await factory.create_stay(colleague, city="Kisumu")
 
     response = await traveller.request(method, f"/stays/{stay.id}", json=STAY)

@@ -17,8 +17,7 @@ from tests.support.messages import (
 )
 
 
-async def test_each_recipient_gets_a_private_thread(traveller, officer, factory, client_company):
-    colleague = await factory.create_traveller(client_company)
+async def test_each_recipient_gets_a_private_thread(traveller, officer, colleague):
     await send_warning(officer, traveller, colleague)
 
     await reply_to_latest_message(colleague, kind="safe")
@@ -40,9 +39,8 @@ def fail_after_first_recipient(user_ids):
 
 
 async def test_worker_completes_an_interrupted_delivery(
-    traveller, officer, factory, client_company, worker, monkeypatch
+    traveller, officer, colleague, worker, monkeypatch
 ):
-    colleague = await factory.create_traveller(client_company)
     with monkeypatch.context() as patch:
         patch.setattr(delivery, "split_into_batches", fail_after_first_recipient)
         await officer.post("/staff/warnings", build_warning_request(traveller, colleague))

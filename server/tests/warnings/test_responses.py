@@ -71,8 +71,8 @@ async def test_status_filter_limits_the_recipients(traveller, officer, factory, 
 
 
 async def test_officer_counts_own_recipients_only(traveller, officer, operator, factory):
-    stranger = await factory.create_traveller(await factory.create_client())
-    warning = await send_warning(operator, traveller, stranger)
+    other_traveller = await factory.create_traveller(await factory.create_client())
+    warning = await send_warning(operator, traveller, other_traveller)
     await reply_to_latest_message(traveller, kind="needs_help")
 
     counts = (await get_warning_detail(officer, warning))["counts"]
