@@ -11,7 +11,7 @@ import { createFakePush } from './fakePush';
 import { createFakeTokenStorage } from './fakeTokenStorage';
 import type { KeyValueStorage } from '../../src/services/KeyValueStorage';
 
-/** What differs between the browser preview and Jest. */
+/** The implementations that differ between the browser preview and Jest. */
 export interface FakeHost {
   transport: Transport;
   storage: KeyValueStorage;

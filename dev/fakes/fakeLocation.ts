@@ -36,17 +36,17 @@ export function createFakeLocation(device: FakeDevice): LocationService {
   let trackingListener: TrackedPositionListener | undefined;
   let stopTracker: (() => void) | undefined;
 
-  /** Returns the function that stops it. */
+  /** Returns the function that stops the tracker. */
   function startTracker({
     intervalSeconds,
     distanceMeters,
   }: TrackingOptions): () => void {
-    let lastReported: Coordinates | null = device.state.position;
+    let lastReportedPosition: Coordinates | null = device.state.position;
 
     function reportPosition(): void {
       const position = readPosition(device);
       if (position) {
-        lastReported = position;
+        lastReportedPosition = position;
         trackingListener?.(position);
       }
     }
@@ -55,8 +55,9 @@ export function createFakeLocation(device: FakeDevice): LocationService {
     const removeObserver = device.observeField('position', position => {
       if (
         position &&
-        (!lastReported ||
-          calculateDistanceMeters(lastReported, position) > distanceMeters)
+        (!lastReportedPosition ||
+          calculateDistanceMeters(lastReportedPosition, position) >
+            distanceMeters)
       ) {
         reportPosition();
       }

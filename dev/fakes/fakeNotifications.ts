@@ -52,12 +52,12 @@ export function createFakeNotifications(
     displayNotification,
     cancelNotification,
     async scheduleNotification(notification, displayTime) {
-      const others = device.state.scheduledNotifications.filter(
+      const otherNotifications = device.state.scheduledNotifications.filter(
         entry => entry.id !== notification.id,
       );
       device.updateState({
         scheduledNotifications: [
-          ...others,
+          ...otherNotifications,
           { ...notification, displayTime },
         ].sort((first, second) => first.displayTime - second.displayTime),
       });

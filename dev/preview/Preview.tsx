@@ -21,7 +21,7 @@ export function Preview({ controls }: PreviewProps): ReactElement {
   });
   const [panelName, setPanelName] =
     useState<(typeof PANEL_NAMES)[number]>('Officer');
-  // A wide window shows the panels regardless of this.
+  // A wide window shows the panels regardless of `arePanelsOpen`.
   const [arePanelsOpen, setArePanelsOpen] = useState(false);
 
   useEffect(() => {

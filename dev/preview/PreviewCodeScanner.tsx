@@ -18,7 +18,7 @@ async function decodeQrImage(url: string): Promise<string | undefined> {
     ?.data;
 }
 
-/** A camera that is pointed at the inbox. Like a real one, it reports a code once per frame. */
+/** Decodes the inbox's QR images. Like the native scanner, it calls `onScan` per frame. */
 export function PreviewCodeScanner({
   isActive,
   isTorchOn,

@@ -8,7 +8,7 @@ import { useInbox } from './useInbox';
 const BANNER_DURATION_MS = 5_000;
 const CODE_BANNER_DURATION_MS = 60_000;
 
-/** The newest mail, for a while after it arrived. */
+/** The newest mail, until its banner duration has elapsed. */
 function useNewMail(): ReceivedMail | undefined {
   const [newestMail] = useInbox();
   const [seenUntil, setSeenUntil] = useState(Date.now);
@@ -34,7 +34,7 @@ interface StatusBarButtonProps {
   onOpenMail(): void;
 }
 
-/** Opens the dev tools and announces new mail. It stays in the status bar, clear of the app. */
+/** Opens the dev tools and announces new mail. It is in the status bar and covers no app content. */
 export function StatusBarButton({
   isAirplaneMode,
   onOpenPanels,

@@ -15,7 +15,7 @@ export function grantRequestablePermissions(device: FakeDevice): void {
   ).forEach(name => device.setPermission(name, 'granted'));
 }
 
-/** A fake device whose settings survive a reload, which stands for a restart of the app. */
+/** A fake device whose settings persist across a reload, which simulates a restart of the app. */
 export function createBrowserDevice(): FakeDevice {
   const storedSettings = localStorage.getItem(STORAGE_KEY);
   const device = new FakeDevice({

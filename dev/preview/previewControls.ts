@@ -6,7 +6,7 @@ import { refreshPosition } from '../../src/store/thunks/positionThunks';
 import { startSession } from '../../src/store/thunks/sessionThunks';
 import type { FakeDevice } from '../fakes/FakeDevice';
 
-/** What the panels and the end-to-end tests operate. */
+/** The interface through which the panels and the end-to-end tests control the preview. */
 export interface PreviewControls {
   device: FakeDevice;
   runtime: Runtime;

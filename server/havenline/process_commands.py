@@ -30,7 +30,7 @@ logger = structlog.get_logger()
 
 
 async def check_schema(settings: Settings) -> None:
-    """Exit if migrations are pending. An outage is no reason to exit: the process reconnects."""
+    """Exit if migrations are pending. During an outage, continue: the process reconnects."""
     try:
         async with open_database(settings) as session_factory, session_factory() as db:
             is_outdated = await has_pending_migrations(db)

@@ -73,7 +73,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   return result;
 };
 
-/** `generatedApi.ts` adds the endpoints. Data that must last is kept in slices, not in this cache. */
+/** `generatedApi.ts` adds the endpoints. Persistent data is kept in slices, not in this cache. */
 export const baseApi = createApi({
   baseQuery,
   keepUnusedDataFor: 5,

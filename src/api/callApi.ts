@@ -34,7 +34,7 @@ export function callApi<Name extends EndpointName>(
         { subscribe: false, track: false },
       ),
     );
-    // Signing out resets the API state, which aborts requests without an error of ours.
+    // Signing out resets the API state, which aborts requests without an API error.
     return data && !error
       ? { data }
       : { error: { ...SESSION_CHANGED_ERROR, ...error } };

@@ -10,7 +10,7 @@ const ENDPOINT_NAMES = {
   areas: 'listAreas',
 } as const;
 
-/** These answers say that the country has no such document, which is worth caching too. */
+/** These error codes mean that the country has no such document. That result is cached too. */
 const NO_DOCUMENT_ERROR_CODES = ['not_assessed', 'no_advice'];
 
 /** Requests one resource of a country. If `cachedEtag` is current, the error is `not_modified`. */

@@ -32,7 +32,7 @@ export function useHoldGesture(onComplete: () => void): HoldGesture {
     }
   }, [dispatch]);
 
-  // The cleanup runs when a call comes in, another screen opens or the button unmounts.
+  // The cleanup runs on an incoming call, and when another screen opens or the button unmounts.
   useEffect(() => resetHold, [resetHold, isForeground, isFocused]);
 
   function completeHold(): void {
@@ -51,7 +51,7 @@ export function useHoldGesture(onComplete: () => void): HoldGesture {
     ];
     setStartedAt(Date.now());
     dispatch(holdChanged(true));
-    // A fix that arrives during the hold goes out with the alert.
+    // A fix that arrives during the hold is sent with the alert.
     dispatch(refreshPosition());
   }
 

@@ -20,7 +20,7 @@ const PASSED_OUTCOMES: CheckResult['outcome'][] = [
   'countriesDownloaded',
 ];
 
-/** The checklist for `results`, each failure with its fix. */
+/** The checklist for `results`, each failure with its recovery action. */
 export function useSelfTestSteps(
   results: CheckResults,
   runCheck: (name: CheckName) => void,
@@ -44,7 +44,10 @@ export function useSelfTestSteps(
       : '';
   }
 
-  function getFix(name: CheckName, { outcome }: CheckResult): TextLinkProps {
+  function getRecoveryAction(
+    name: CheckName,
+    { outcome }: CheckResult,
+  ): TextLinkProps {
     switch (outcome) {
       case 'positionDenied':
         return {
@@ -92,7 +95,7 @@ export function useSelfTestSteps(
       detail: t(`extras.selfTest.outcome.${result.outcome}.detail`, {
         value: formatValue(result),
       }),
-      action: hasPassed ? undefined : getFix(name, result),
+      action: hasPassed ? undefined : getRecoveryAction(name, result),
     };
   });
 }

@@ -17,7 +17,10 @@ interface SheetDrag {
   panHandlers: GestureResponderHandlers;
 }
 
-function slideToRest(translateY: Animated.Value, duration: number): void {
+function animateToOpenPosition(
+  translateY: Animated.Value,
+  duration: number,
+): void {
   // The drag sets `translateY` from JavaScript, so the animation runs there too.
   Animated.timing(translateY, {
     toValue: 0,
@@ -32,7 +35,10 @@ export function useSheetDrag(onDismiss: () => void): SheetDrag {
   const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
 
-  useEffect(() => slideToRest(translateY, duration), [translateY, duration]);
+  useEffect(
+    () => animateToOpenPosition(translateY, duration),
+    [translateY, duration],
+  );
 
   const { panHandlers } = useMemo(
     () =>
@@ -43,8 +49,9 @@ export function useSheetDrag(onDismiss: () => void): SheetDrag {
         onPanResponderRelease: (_event, { dy, vy }) =>
           dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY
             ? onDismiss()
-            : slideToRest(translateY, duration),
-        onPanResponderTerminate: () => slideToRest(translateY, duration),
+            : animateToOpenPosition(translateY, duration),
+        onPanResponderTerminate: () =>
+          animateToOpenPosition(translateY, duration),
       }),
     [translateY, duration, onDismiss],
   );

@@ -18,7 +18,7 @@ export function createMonitoredStorage(
 
   /**
    * A locked phone can refuse reads during a background start. In the foreground one retry is the
-   * limit, because an unreadable entry must not keep the traveller from the Emergency button.
+   * limit, because an unreadable entry must not block the start of the app.
    */
   async function getItem(key: string): Promise<string | null> {
     try {

@@ -15,7 +15,7 @@ export type AlertPhase =
   | 'cancelled'
   | 'resolved';
 
-/** What the screen may truthfully say about `alert` at time `now`. */
+/** The phase of `alert` at time `now`, which the screen displays. */
 export function getAlertPhase(alert: LocalAlert, now: number): AlertPhase {
   const state = alert.server?.state;
   if (state === 'cancelled' || state === 'resolved') {

@@ -16,7 +16,7 @@ function simplifyRing(ring: Coordinates[], tolerance: number): Coordinates[] {
   if (ring.length < MIN_SIMPLIFIED_VERTEX_COUNT) {
     return ring;
   }
-  // Retaining every `maxStep`th vertex keeps a ring that is smaller than `tolerance` a polygon.
+  // Every `maxStep`th vertex is retained, so a ring smaller than `tolerance` stays a polygon.
   const maxStep = Math.floor(ring.length / 4);
   let retainedVertex = ring[0]!;
   return ring.filter((vertex, index) => {
@@ -60,15 +60,15 @@ function findInteriorPoint(shape: AreaShape, lat: number): Coordinates {
   };
 }
 
-/** The most central interior point that passes `isFree`, or undefined. */
+/** The most central interior point that passes `isUnoccupied`, or undefined. */
 export function findLabelPoint(
   shape: AreaShape,
-  isFree: (point: Coordinates) => boolean,
+  isUnoccupied: (point: Coordinates) => boolean,
 ): Coordinates | undefined {
   const { south, north } = shape.bounds;
   for (const fraction of LABEL_HEIGHT_FRACTIONS) {
     const point = findInteriorPoint(shape, south + (north - south) * fraction);
-    if (isFree(point)) {
+    if (isUnoccupied(point)) {
       return point;
     }
   }

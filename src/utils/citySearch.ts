@@ -20,7 +20,7 @@ function getSearchIndex(countryCode: string): SearchEntry[] {
   return index;
 }
 
-/** The city named `text`. An exact spelling wins over one that differs in case or accents. */
+/** The city named `text`. An exact spelling takes precedence over a case or accent variant. */
 export function findCity(countryCode: string, text: string): City | undefined {
   const query = normalizeSearchText(text);
   const matches = getSearchIndex(countryCode)

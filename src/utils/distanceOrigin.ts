@@ -24,7 +24,7 @@ export function isPositionStale(position: Position, now: number): boolean {
   return now - position.recordedAt > MAX_CURRENT_POSITION_AGE_MS;
 }
 
-/** `stay` replaces a `position` that is over an hour old. Without a stay, a position lasts a day. */
+/** `stay` replaces a `position` that is over an hour old. Without `stay`, the limit is a day. */
 export function resolveDistanceOrigin(
   position: Position | null,
   stay: StayRead | undefined,

@@ -79,7 +79,7 @@ export function calculateAreaFrame(area: AreaRead): Bounds {
   return bounds ? scaleBounds(bounds, 1.6) : WORLD_BOUNDS;
 }
 
-/** Centres `point`. The frame is flat, so that only `lngSpan` determines the zoom. */
+/** Centres `point`. The latitude span is small, so that only `lngSpan` determines the zoom. */
 export function calculatePointFrame(
   point: Coordinates,
   lngSpan: number,

@@ -61,7 +61,7 @@ interface AreaLabelPosition {
   point: Coordinates;
 }
 
-/** Positions labels, highest level first, in the `areas` that have room for one beside `pins`. */
+/** Positions labels, highest level first, in the `areas` where one fits between `pins`. */
 export function positionAreaLabels(
   areas: AreaRead[],
   pins: Coordinates[],
@@ -71,7 +71,7 @@ export function positionAreaLabels(
   const occupiedPoints = [...pins];
   const width = zoomSpan * LABEL_WIDTH;
 
-  function isFree({ lat, lng }: Coordinates): boolean {
+  function isUnoccupied({ lat, lng }: Coordinates): boolean {
     const height = zoomSpan * LABEL_HEIGHT * getLongitudeScale(lat);
     return occupiedPoints.every(
       point =>
@@ -83,11 +83,12 @@ export function positionAreaLabels(
     (first, second) => second.level - first.level,
   )) {
     const shape = getAreaShape(area);
-    const hasRoom = shape && shape.bounds.east - shape.bounds.west >= width;
+    const isWideEnough =
+      shape && shape.bounds.east - shape.bounds.west >= width;
     const point =
-      hasRoom &&
+      isWideEnough &&
       labels.length < MAX_AREA_LABEL_COUNT &&
-      findLabelPoint(shape, isFree);
+      findLabelPoint(shape, isUnoccupied);
     if (point) {
       labels.push({ area, point });
       occupiedPoints.push(point);

@@ -129,7 +129,7 @@ test('a lost response gives one alert and one mail', async ({
   scenario,
   officerApi,
 }) => {
-  // The socket would confirm the alert too, so it is silenced to force the retry.
+  // The socket would confirm the alert too, so it is blocked to force the retry.
   await page.routeWebSocket('**/api/realtime', () => undefined);
   await phone.restartApp();
   let isResponseLost = false;

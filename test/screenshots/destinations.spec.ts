@@ -17,7 +17,7 @@ async function captureWithText(phone, text, name) {
   await captureScreen(phone.page, `destinations-${name}`);
 }
 
-function goBack(phone) {
+function pressBackButton(phone) {
   return phone.getButton(phone.t('common.back')).click();
 }
 
@@ -74,12 +74,12 @@ test.describe('Destinations', () => {
       phone.t('destinations.assessment.emptyTitle'),
       'not-assessed',
     );
-    await goBack(phone);
+    await pressBackButton(phone);
 
     await page.route('**/countries/FR/*', () => undefined);
     await openCountryByCode(phone, 'FR');
     await captureWithText(phone, phone.t('common.loading'), 'loading');
-    await goBack(phone);
+    await pressBackButton(phone);
 
     await phone.updateDevice({ isAirplaneMode: true });
     await page.getByRole('searchbox').fill('s');

@@ -129,7 +129,7 @@ test('after a lost response, the next 401 clears the phone', async () => {
   expect(await readStoredText(phone)).not.toMatch(PERSONAL_DATA_PATTERN);
 });
 
-test('a session that had already ended is not taken for a deletion', async () => {
+test('a session that had already ended does not count as a deletion', async () => {
   const phone = await startRegisteredPhone();
   phone.api.handleRoute('GET /me', () =>
     createErrorResponse(401, 'unauthorized'),

@@ -30,7 +30,7 @@ export const networkModeArbitrary = fc.constantFrom(
   ...Object.keys(NETWORK_MODES),
 );
 
-/** What happens to the phone between two actions of the traveller. */
+/** The fault that is injected between two actions of the traveller. */
 export const faultArbitrary = fc.record({
   waitMs: fc.constantFrom(0, 1_000, 11_000, 31_000),
   networkMode: networkModeArbitrary,

@@ -114,9 +114,9 @@ export function LeafletMapView({
     };
   }, [isInteractive]);
 
-  const followFrame = useEffectEvent(() => map && fitFrame(map, true));
+  const animateToFrame = useEffectEvent(() => map && fitFrame(map, true));
   useEffect(() => {
-    followFrame();
+    animateToFrame();
   }, [frame]);
 
   return (

@@ -5,7 +5,7 @@ import { projectToCanvas, type BasemapView, type Point } from './basemapView';
 
 const MIN_CITY_ZOOM = 10;
 const LARGE_CITY_POPULATION = 1_000_000;
-/** The space that a label needs to itself, in pixels. */
+/** The minimum distance between two labels, in pixels. */
 const LABEL_SPACING = { x: 100, y: 44 };
 
 interface CityLabel {
@@ -36,7 +36,7 @@ function drawLabel(
   const isCityZoom = zoom >= MIN_CITY_ZOOM;
   const fontSize =
     (city.population >= LARGE_CITY_POPULATION ? 13 : 11) + (isCityZoom ? 3 : 0);
-  // At city zoom the name stays clear of a pin on the city's centre.
+  // At city zoom the larger offset prevents an overlap with a pin on the city's centre.
   const textY = y + (isCityZoom ? 48 : 16);
   context.font = `600 ${fontSize}px 'Inter Variable', sans-serif`;
   context.textAlign = 'center';

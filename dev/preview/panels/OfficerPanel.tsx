@@ -9,14 +9,14 @@ interface OfficerPanelProps {
   staff: TestLogins['staff'];
 }
 
-/** Acts as an officer of the signed-in traveller's client, until another staff member is chosen. */
+/** Acts as an officer of the signed-in traveller's client, until other staff is selected. */
 export function OfficerPanel({
   staff,
 }: OfficerPanelProps): ReactElement | null {
   const client = useAppSelector(selectClient);
-  const [chosenName, setChosenName] = useState<string | null>(null);
+  const [selectedName, setSelectedName] = useState<string | null>(null);
   const member =
-    staff.find(({ name }) => name === chosenName) ??
+    staff.find(({ name }) => name === selectedName) ??
     staff.find(({ clientName }) => clientName === client?.name) ??
     staff[0];
   return member ? (
@@ -26,7 +26,7 @@ export function OfficerPanel({
           label={`Acting for ${member.clientName ?? 'the assistance provider'}`}
           value={member.name}
           options={staff.map(({ name }) => name)}
-          onChange={setChosenName}
+          onChange={setSelectedName}
         />
       </section>
       <StaffConsole key={member.token} token={member.token} />

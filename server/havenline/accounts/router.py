@@ -21,7 +21,7 @@ router = APIRouter(tags=["accounts"])
 
 @router.post("/invitations/resolve")
 async def resolve_invitation(lookup: InvitationLookup, db: Database) -> InvitationRead:
-    """Look up an invitation by its code or link, without using it up."""
+    """Look up an invitation by its code or link, without consuming it."""
     invitation = await invitations.lock_invitation(db, lookup.code)
     client = await invitations.get_active_client(db, invitation.client_id)
     return InvitationRead(status=invitation.status, client_name=client.name)

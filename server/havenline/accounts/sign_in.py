@@ -61,7 +61,7 @@ async def identify_invitee(db: AsyncSession, code: str, email: str, source: str)
     if not has_client_domain(client, email):
         raise ApiError(422, "domain_not_allowed", "email is not in one of the client's domains.")
     requester = Requester(f"invitation:{invitation.id}", str(invitation.id), source, invitation)
-    # Checked before the comparison, so that the invited address cannot be found by trial.
+    # Checked before the comparison, so that the invited address cannot be enumerated.
     await enforce_limits(db, GUESS_LIMITS, requester.subject, source)
     if email != invitation.email:
         error = ApiError(422, "email_mismatch", "email is not the invited address.")
@@ -92,7 +92,7 @@ async def consume_code(
     db: AsyncSession, settings: Settings, request: EmailCodeVerification, requester: Requester
 ) -> None:
     code = await one_time_codes.find_usable_code(db, request.email, requester.key)
-    # A code's first attempt is exempt, so that the failed guesses of others cannot void it.
+    # A code's first attempt is exempt, so that other callers' failures cannot invalidate it.
     if code is None or code.attempt_count > 0:
         await enforce_limits(db, GUESS_LIMITS, requester.subject, requester.source)
     if code is None:

@@ -1,4 +1,4 @@
-"""The record of what happened to an alert."""
+"""The event log of an alert."""
 
 from collections.abc import Sequence
 from uuid import UUID

@@ -1,4 +1,4 @@
-"""What a traveller does with a timer. Each request is safe to send twice."""
+"""A traveller's operations on a timer. Each one is idempotent."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta

@@ -1,4 +1,4 @@
-"""Enforces the functions that a client has switched on."""
+"""Enforces a client's feature flags."""
 
 from collections.abc import Collection
 

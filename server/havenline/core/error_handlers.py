@@ -26,7 +26,7 @@ def create_error_response(error: ApiError) -> JSONResponse:
 
 
 def convert_error(error: Exception) -> ApiError:
-    """Return what the caller is told about `error`, and log it if the operator must know."""
+    """Convert `error` for the response, and log it if it needs an operator's attention."""
     if isinstance(error, ApiError):
         return error
     if isinstance(error, ClientDisconnect):

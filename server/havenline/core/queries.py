@@ -1,4 +1,4 @@
-"""Building blocks for statements that run often or handle many rows."""
+"""Shared clauses for statements that run often or handle many rows."""
 
 from collections.abc import Iterable
 from typing import Any

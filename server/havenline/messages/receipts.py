@@ -1,4 +1,4 @@
-"""What a traveller's phone has received, and what the traveller has opened."""
+"""Delivery receipts and read receipts."""
 
 from datetime import timedelta
 from uuid import UUID

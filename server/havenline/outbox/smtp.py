@@ -63,5 +63,5 @@ async def send_mail(settings: Settings, mail: EmailMessage) -> None:
             raise PermanentDeliveryError(cause) from error
         raise TemporaryDeliveryError(cause) from error
     except OSError as error:
-        # Includes a refused login or sender: the mail goes out once the setting is corrected.
+        # Includes a refused login or sender: the mail is sent once the setting is corrected.
         raise TemporaryDeliveryError(f"SMTP failed with {type(error).__name__}") from error

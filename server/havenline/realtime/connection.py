@@ -1,4 +1,4 @@
-"""The life of one socket: authentication, then a reader and a writer until either side closes."""
+"""One socket's lifecycle: authentication, then a reader and a writer until either side closes."""
 
 import asyncio
 from collections.abc import Awaitable, Callable

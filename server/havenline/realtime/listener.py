@@ -68,7 +68,7 @@ class ChangeListener:
 
 
 async def monitor_connection(connection: asyncpg.Connection) -> None:
-    """Raise once `connection` is dead. An idle LISTEN connection does not report that itself."""
+    """Raise once `connection` is lost. An idle LISTEN connection does not report that itself."""
     while True:
         await asyncio.sleep(LIVENESS_INTERVAL_SECONDS)
         await connection.execute("SELECT 1", timeout=LIVENESS_TIMEOUT_SECONDS)

@@ -15,7 +15,7 @@ router = APIRouter(prefix="/test-alerts", tags=["alerts"])
 async def send_test_alert(
     values: AlertCreate, traveller: CurrentTraveller, db: Database
 ) -> SelfTestReceipt:
-    """Takes the body of a real alert, stores nothing and tells nobody.
+    """Takes the body of a real alert, stores nothing and sends no notice.
 
     It does not use the connection pool that is reserved for real alerts.
     """

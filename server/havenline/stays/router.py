@@ -31,7 +31,7 @@ async def get_stay(id: UUID, traveller: CurrentTraveller, db: Database) -> StayR
 async def save_stay(
     id: UUID, values: StayWrite, traveller: CurrentTraveller, db: Database
 ) -> StayRead:
-    """Create or replace the stay with this client-generated id. Safe to repeat."""
+    """Create or replace the stay with this client-generated id. Idempotent."""
     return StayRead.model_validate(await service.save_stay(db, traveller.user_id, id, values))
 
 
@@ -45,5 +45,5 @@ async def update_stay(
 
 @router.delete("/{id}", status_code=204)
 async def delete_stay(id: UUID, traveller: CurrentTraveller, db: Database) -> None:
-    """Safe to repeat: a stay that is already deleted also answers 204."""
+    """Idempotent: a stay that is already deleted also answers 204."""
     await service.delete_stay(db, traveller.user_id, id)

@@ -1,4 +1,4 @@
-"""Who has answered a warning, and how."""
+"""The response status of each recipient of a warning."""
 
 from sqlalchemy import Select, func
 from sqlalchemy.ext.asyncio import AsyncSession

@@ -8,7 +8,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
 
 const TOAST_DURATION_MS = 4_000;
-/** Clears the tab bar and a footer button. */
+/** Positions the toast above the tab bar and a footer button. */
 const BOTTOM_OFFSET = 84;
 
 export function Toast(): ReactElement | null {

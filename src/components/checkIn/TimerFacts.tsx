@@ -9,7 +9,7 @@ import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 
-/** What the traveller can rely on, given the phone's permissions and the tracking switch. */
+/** Lists the timer's guarantees, given the phone's permissions and the tracking switch. */
 export function TimerFacts(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -7,7 +7,7 @@ interface OfflineNoticeProps {
   fetchedAt: number;
 }
 
-/** Dates the cached data on screen. */
+/** Shows when the cached data was fetched. */
 export function OfflineNotice({ fetchedAt }: OfflineNoticeProps): ReactElement {
   const { t } = useTranslation();
   const time = useFormatters().formatDateTime(fetchedAt);

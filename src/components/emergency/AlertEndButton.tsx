@@ -16,7 +16,7 @@ interface AlertEndButtonProps {
   onClose(): void;
 }
 
-/** Cancel for 60 seconds, then "I'm safe now", and after either only a way off the screen. */
+/** Cancel for 60 seconds, then "I'm safe now", and after either only a close button. */
 export function AlertEndButton({
   alert,
   now,

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCountryContent } from '../../hooks/useCountryContent';
 import { useServerTime } from '../../hooks/useServerTime';
 import { findAreasAtPoint } from '../../utils/areaGeometry';
+import { formatRiskLevel } from '../../utils/areaWarningText';
 import type { Coordinates } from '../../utils/coordinates';
 import { Notice } from '../common/Notice';
-import { formatRiskLabel } from './areaText';
 
 interface ContainingAreaNoticeProps {
   point: Coordinates & { countryCode: string };
@@ -27,7 +27,7 @@ export function ContainingAreaNotice({
       icon="shield-alert"
       tone="warning"
       title={t('places.sheet.inArea')}
-      message={`${area.label} · ${formatRiskLabel(t, area.level)}`}
+      message={`${area.label} · ${formatRiskLevel(t, area.level)}`}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { CallHotlineButton } from '../emergency/CallHotlineButton';
 
 interface EmergencyCallButtonProps {
-  /** Without one, the button calls the hotline. */
+  /** If undefined, the button calls the hotline. */
   medicalNumber: MedicalNumber | undefined;
   variant: 'danger' | 'dangerOutline';
 }

@@ -31,8 +31,8 @@ import { MapSummaryPanel } from './MapSummaryPanel';
 const FILTERS: PlaceFilter[] = ['all', 'hospital', 'company', 'areas'];
 const CHIP_ROW_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const INITIAL_PANEL_HEIGHT = sizes.control + 2 * spacing.md;
-/** A panel over this share of the window's height leaves no room for the chips. */
-const MAX_PANEL_SHARE_WITH_CHIPS = 0.5;
+/** The chips are hidden once the panel reaches this fraction of the window's height. */
+const MAX_PANEL_FRACTION_WITH_CHIPS = 0.5;
 
 interface MapBrowserProps {
   requestedCountryCode: string | undefined;
@@ -57,7 +57,7 @@ export function MapBrowser({
   const [colocatedPlaces, setColocatedPlaces] = useState<PlaceRead[]>();
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
   const hasChips =
-    panelHeight < useWindowDimensions().height * MAX_PANEL_SHARE_WITH_CHIPS;
+    panelHeight < useWindowDimensions().height * MAX_PANEL_FRACTION_WITH_CHIPS;
 
   const { places, areas, stay } = content;
   const features = useMemo(
@@ -68,7 +68,7 @@ export function MapBrowser({
     feature => feature?.id === selectedId,
   );
 
-  // The sheet's height is known only after its layout, so that centres the selection again.
+  // `panelHeight` is known only after the sheet's layout, so its change centres the selection again.
   const showSelection = useEffectEvent(
     () => selectedFeature && camera.showFeature(selectedFeature),
   );

@@ -21,7 +21,7 @@ interface MapSummaryPanelProps {
   onHeightChange(height: number): void;
 }
 
-/** The country that the map shows, the state of its content, and the way to the list. */
+/** The country that the map shows, the state of its content, and a link to the list. */
 export function MapSummaryPanel({
   content,
   onCountryChange,

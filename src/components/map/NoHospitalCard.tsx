@@ -25,7 +25,7 @@ interface NoHospitalCardProps {
   search: HospitalSearch;
 }
 
-/** Says why no hospital is shown, and leads with the emergency number. */
+/** Explains `reason`. The first button calls the emergency number. */
 export function NoHospitalCard({
   reason,
   search: { countryCode, countryPlaces, medicalNumber },

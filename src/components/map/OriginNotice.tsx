@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLocateAction } from '../../hooks/useLocateAction';
 import { Notice } from '../common/Notice';
 
-/** Says what distances are measured from, unless it is the current position. */
+/** Names the `origin` of the distances, unless it is the current position. */
 export function OriginNotice({
   origin,
   isLocating,

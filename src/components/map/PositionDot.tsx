@@ -5,7 +5,7 @@ import { radii } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 
 interface PositionDotProps {
-  /** An old fix is grey and has no halo. */
+  /** A stale position is grey and has no halo. */
   isStale?: boolean;
 }
 

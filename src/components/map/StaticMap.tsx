@@ -41,7 +41,7 @@ interface StaticMapProps {
 }
 
 /**
- * A map that takes no touches, framed on `pins`, `paths` and `position`. It renders nothing on a
+ * A non-interactive map, framed on `pins`, `paths` and `position`. It renders nothing on a
  * device without a map.
  */
 export function StaticMap({

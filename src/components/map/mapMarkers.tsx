@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import type { AreaRead, PlaceRead } from '../../api/generatedApi';
 import type { MapMarker } from '../../services/MapService';
 import { PIN_COLORS } from '../../theme/mapColors';
+import { formatRiskLevel } from '../../utils/areaWarningText';
 import type { Coordinates } from '../../utils/coordinates';
 import { getStayName, type LocatedStay } from '../../utils/distanceOrigin';
 import type { MapFeature } from '../../utils/mapFeatures';
 import type { PlaceCluster } from '../../utils/placeClusters';
 import { AreaLabel } from './AreaLabel';
-import { formatRiskLabel } from './areaText';
 import { ClusterPin } from './ClusterPin';
 import { MapPin, type MapPinProps } from './MapPin';
 import {
@@ -98,10 +98,10 @@ export function buildAreaLabelMarker(
   coordinates: Coordinates,
 ): MapMarker {
   return {
-    key: `${area.id}:${formatRiskLabel(t, area.level)}`,
+    key: `${area.id}:${formatRiskLevel(t, area.level)}`,
     coordinates,
     content: <AreaLabel level={area.level} />,
-    accessibilityLabel: `${area.label}, ${formatRiskLabel(t, area.level)}`,
+    accessibilityLabel: `${area.label}, ${formatRiskLevel(t, area.level)}`,
     zIndex: Z_INDEXES.areaLabel,
     onPress: () => onFeaturePress(area),
   };

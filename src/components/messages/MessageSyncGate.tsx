@@ -9,7 +9,7 @@ import { fetchMissedEvents } from '../../store/thunks/messageSyncThunks';
 import { ErrorState } from '../common/ErrorState';
 import { Skeleton } from '../common/Skeleton';
 
-/** Shows `children`, an empty state, only once the server has confirmed that it is true. */
+/** Shows `children`, an empty state, only after a successful sync with the server. */
 export function MessageSyncGate({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
   const isLoaded = useAppSelector(selectAreMessagesLoaded);

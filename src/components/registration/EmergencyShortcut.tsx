@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { CallHotlineButton } from '../emergency/CallHotlineButton';
 import { EmergencyButton } from '../emergency/EmergencyButton';
 
-/** Keeps Emergency and the hotline within reach while a setup screen covers Home. */
+/** Keeps Emergency and the hotline accessible while a setup screen covers Home. */
 export function EmergencyShortcut(): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

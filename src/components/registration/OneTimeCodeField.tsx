@@ -9,7 +9,7 @@ import { FieldError } from '../common/FieldError';
 
 export const CODE_LENGTH = 6;
 
-/** A whole code in pasted text wins over digits that were typed before or that surround it. */
+/** A whole code in pasted text takes precedence over earlier and surrounding digits. */
 function extractDigits(text: string, previousDigits: string): string {
   const addedText = text.startsWith(previousDigits)
     ? text.slice(previousDigits.length)

@@ -15,7 +15,7 @@ interface SelfTestHeroProps {
   failureCount: number;
 }
 
-/** Navy and labelled in every phase, so that it cannot be taken for a real alert's header. */
+/** Navy and labelled in every phase, to distinguish it from a real alert's header. */
 export function SelfTestHero({
   phase,
   failureCount,

@@ -5,7 +5,7 @@ interface RefreshFailureNoticeProps {
   query: { error?: unknown; fulfilledTimeStamp?: number };
 }
 
-/** Dates the data on screen after a refresh has failed. */
+/** Shows when the displayed data was fetched, after a refresh has failed. */
 export function RefreshFailureNotice({
   query: { error, fulfilledTimeStamp },
 }: RefreshFailureNoticeProps): ReactElement | null {

@@ -27,7 +27,7 @@ export function CityField({
   const matches = searchCities(countryCode, field.value);
   const deferredQuery = useDeferredValue(field.value);
 
-  function getHint(): string | undefined {
+  function getPinHint(): string | undefined {
     if (isKnownCity) {
       return t('stays.form.cityWithPin');
     }
@@ -43,7 +43,7 @@ export function CityField({
         label={t('stays.form.city')}
         placeholder={t('stays.form.cityPlaceholder')}
         value={field.value}
-        hint={getHint()}
+        hint={getPinHint()}
         error={fieldState.error?.message}
         trailing={
           isKnownCity && (

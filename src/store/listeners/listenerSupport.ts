@@ -24,7 +24,7 @@ export function observeState<Value>(
   let isRunning = false;
 
   function runEffectIfChanged(): void {
-    // An effect that dispatches re-enters here; the loop below picks up what it changed.
+    // An effect that dispatches re-enters here; the loop below handles the new value.
     if (isRunning) {
       return;
     }

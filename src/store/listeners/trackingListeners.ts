@@ -29,7 +29,7 @@ import {
   type ListenerContext,
 } from './listenerSupport';
 
-/** Longer than the request timeout, so that retries on a dead link do not run back to back. */
+/** Longer than the request timeout, so that a pause follows each attempt that times out. */
 const UPLOAD_RETRY_INTERVAL_MS = 30_000;
 
 /** Undefined until the permissions are checked, so that a start does not stop a running tracker. */

@@ -48,7 +48,7 @@ const selectStoredMessages = createSelector([selectMessageChunks], chunks =>
   Object.values(chunks).flatMap(chunk => chunk.messages),
 );
 
-/** Stays the same array while other writes come and go, so that the threads are not rebuilt. */
+/** Keeps its reference while only other writes change, so that the threads are not rebuilt. */
 const selectMessageWrites = createSelector(
   [selectOwnWrites],
   writes => writes.filter(write => isWriteTo(write, 'sendMessage')),

@@ -67,7 +67,7 @@ export function selectStay(
   return selectStays(state).find(stay => stay.id === stayId);
 }
 
-/** The stay that covers the phone's local day at time `now`. The latest start wins. */
+/** The stay that covers the phone's local day at time `now`. The latest start has priority. */
 export function selectCurrentStay(
   state: RootState,
   now: number,

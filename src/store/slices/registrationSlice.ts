@@ -20,7 +20,7 @@ export interface PendingCode extends CodeRecipient {
 }
 
 interface RegistrationState {
-  /** Ties a sign-in code to this phone, so that nobody else can guess or replace it. */
+  /** Binds a sign-in code to this phone, so that nobody else can guess or replace it. */
   requesterId: string | null;
   pendingCode: PendingCode | null;
   /** From a registration link that no screen has handled yet. */

@@ -119,7 +119,7 @@ function applyResult(
   };
 }
 
-/** Sends the pending request of alert `id` and, once it is answered, the one behind it. */
+/** Sends the pending request of alert `id` and, once it is answered, the next queued one. */
 function deliverAlert(id: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const alert = selectAlertById(getState(), id);

@@ -1,4 +1,4 @@
-/** What the traveller does with an alert. Each takes effect on the phone before it is sent. */
+/** The traveller's actions on an alert. Each takes effect on the phone before it is sent. */
 import { v4 as createUuid } from 'uuid';
 import { createLocalAlert, getCancelSecondsLeft } from '../../utils/localAlert';
 import { selectAlertById } from '../selectors/alertSelectors';

@@ -19,7 +19,7 @@ const REMINDERS = [
   },
 ] as const;
 
-/** Hands the reminders to the system, which displays them even if the app is not running. */
+/** Schedules the reminders with the system, which displays them even if the app is not running. */
 export function updateCheckInReminders(): AppThunk {
   return (_dispatch, getState, { services, i18n }) => {
     const { notifications, locale } = services;

@@ -101,7 +101,7 @@ function revalidateContent(id: ContentId): AppThunk<Promise<void>> {
       return;
     }
     dispatch(contentRefreshStarted(id));
-    // Only a copy that is readable may offer its ETag.
+    // The ETag is sent only if its cached copy is readable.
     await dispatch(loadCountryContent(countryCode, resource));
     const cachedCopy = selectContentEntry(
       getState(),

@@ -1,4 +1,4 @@
-/** What the traveller does in a thread. Each takes effect on the phone before it is sent. */
+/** The traveller's actions in a thread. Each takes effect on the phone before it is sent. */
 import { v4 as createUuid } from 'uuid';
 import type { MessageCreate } from '../../api/generatedApi';
 import type { LocalAlert } from '../../utils/localAlert';

@@ -11,7 +11,7 @@ import { refreshStays } from './stayThunks';
 import { syncTracking } from './trackingThunks';
 import { flushWriteQueue } from './writeQueueThunks';
 
-/** How long a pending alert has a slow link to itself before the other requests start. */
+/** The maximum delay of the other requests, which gives a pending alert the whole bandwidth. */
 const ALERT_PRIORITY_TIMEOUT_MS = 2_000;
 
 const SYNC_TASKS: (() => AppThunk<Promise<unknown>>)[] = [

@@ -64,7 +64,7 @@ function requestAccountDeletion(): AppThunk<
   };
 }
 
-/** Resolves to null once the account is erased. Queued alerts, check-ins and writes go first. */
+/** Resolves to null after the erasure. Queued alerts, check-ins and writes are sent first. */
 export function unregisterAccount(): AppThunk<
   Promise<UnregistrationFailure | null>
 > {
