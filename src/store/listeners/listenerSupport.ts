@@ -23,6 +23,10 @@ export function observeState<Value>(
   let lastRun: { value: Value; cleanup: Cleanup } | undefined;
   let isRunning = false;
 
+  function hasValueChanged(): boolean {
+    return !lastRun || lastRun.value !== selector(store.getState());
+  }
+
   function runEffectIfChanged(): void {
     // An effect that dispatches re-enters here; the loop below handles the new value.
     if (isRunning) {
@@ -30,7 +34,7 @@ export function observeState<Value>(
     }
     isRunning = true;
     try {
-      while (!lastRun || lastRun.value !== selector(store.getState())) {
+      while (hasValueChanged()) {
         lastRun?.cleanup?.();
         lastRun = { value: selector(store.getState()), cleanup: undefined };
         lastRun.cleanup = effect(lastRun.value);
@@ -41,7 +45,7 @@ export function observeState<Value>(
   }
 
   store.dispatch(
-    addListener({ predicate: () => true, effect: runEffectIfChanged }),
+    addListener({ predicate: hasValueChanged, effect: runEffectIfChanged }),
   );
   runEffectIfChanged();
 }
