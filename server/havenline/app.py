@@ -10,6 +10,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import iter_route_contexts
 
+from havenline.alerts.receiver import AlertReceiver
 from havenline.core.database import open_database, open_engine
 from havenline.core.error_handlers import register_error_handlers
 from havenline.core.logging import configure_logging
@@ -40,7 +41,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         run_change_listener(app.state.settings) as change_listener,
     ):
         app.state.session_factory = session_factory
-        app.state.alert_engine = alert_engine
+        app.state.alert_receiver = AlertReceiver(alert_engine, app.state.settings)
         app.state.change_listener = change_listener
         logger.info("server_started")
         yield

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from havenline.accounts.models import User, UserSession
@@ -22,16 +22,24 @@ TOKEN_ALGORITHM = "HS256"
 
 IS_ENDED_SESSION = UserSession.superseded_at.is_not(None) & ~User.has_open_alert
 
+
+def select_session_user(session_id: ColumnElement[UUID]) -> Select[UUID, UUID]:
+    return (
+        select(User.id, User.client_id)
+        .join_from(UserSession, User)
+        .join(ClientCompany)
+        .where(UserSession.id == session_id, User.active, ~IS_ENDED_SESSION)
+    )
+
+
+def select_authorized_user(session_id: ColumnElement[UUID]) -> Select[UUID, UUID]:
+    """Select a row for exactly the sessions that `authenticate_traveller` accepts."""
+    return select_session_user(session_id).where(ClientCompany.active)
+
+
 # Built once, because every traveller request runs it.
-SESSION_QUERY = (
-    select(User.id, User.client_id, ClientCompany.feature_flags, ClientCompany.active)
-    .join_from(UserSession, User)
-    .join(ClientCompany)
-    .where(UserSession.id == bindparam("session_id"), User.active, ~IS_ENDED_SESSION)
-)
-# Has a row for exactly the sessions that `authenticate_traveller` accepts.
-AUTHORIZED_USER_QUERY = SESSION_QUERY.with_only_columns(User.id, User.client_id).where(
-    ClientCompany.active
+SESSION_QUERY = select_session_user(bindparam("session_id")).add_columns(
+    ClientCompany.feature_flags, ClientCompany.active
 )
 
 

@@ -1,7 +1,7 @@
-"""The statement that stores an alert with its thread, timeline and outbox entry.
+"""The statement that stores alerts, each with its thread, timeline and outbox entry.
 
 One statement is atomic without a transaction and takes one round trip. The dependent rows are
-selected from the inserted alert, so a duplicate id inserts nothing and returns no row.
+selected from the inserted alerts, so a duplicate id inserts nothing and returns no row.
 """
 
 from typing import Any
@@ -10,74 +10,100 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     CTE,
-    BindParameter,
+    JSON,
+    ColumnClause,
     ColumnElement,
     Select,
+    Text,
+    Uuid,
     bindparam,
+    cast,
+    column,
     func,
     literal,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import insert
 
-from havenline.accounts.sessions import AUTHORIZED_USER_QUERY
+from havenline.accounts.sessions import select_authorized_user
 from havenline.alerts.models import AlertEvent, EmergencyAlert
 from havenline.alerts.schemas import AlertRead
 from havenline.core.database import Base
 from havenline.messages.models import Thread, ThreadKind
 from havenline.outbox.models import OutboxEntry
 
-SENDER_PARAMETERS = ("user_id", "client_id")
-ALERT_PARAMETERS = (
+SENDER_FIELDS = ("user_id", "client_id")
+ALERT_FIELDS = (
     *("id", "thread_id", "kind", "state", "note"),
     *("lat", "lng", "accuracy_m", "position_recorded_at", "stay_city", "stay_country_code"),
     *("created_at", "received_at", "cancelled_at", "closed_at", "next_escalation_at"),
 )
-OUTBOX_PARAMETERS = ("queue", "task_name", "payload", "expires_at")
+OUTBOX_FIELDS = ("queue", "task_name", "payload", "expires_at")
 
 
-def bind_columns(model: type[Base], names: tuple[str, ...]) -> dict[str, BindParameter[Any]]:
-    return {name: bindparam(name, type_=model.__table__.columns[name].type) for name in names}
+def build_columns(model: type[Base], names: tuple[str, ...]) -> list[ColumnClause[Any]]:
+    return [column(name, model.__table__.columns[name].type) for name in names]
 
 
-def build_dependent_insert(model: type[Base], **columns: ColumnElement[Any]) -> CTE:
-    return insert(model).from_select(list(columns), select(*columns.values())).cte()
+# The parameter `records` is a JSON array with one object per alert.
+records = select(
+    func.json_to_recordset(cast(bindparam("records", type_=Text), JSON))
+    .table_valued(
+        *build_columns(EmergencyAlert, SENDER_FIELDS + ALERT_FIELDS),
+        *build_columns(OutboxEntry, OUTBOX_FIELDS),
+        column("event_types", ARRAY(AlertEvent.type.type)),
+        column("session_id", Uuid),
+    )
+    .render_derived(with_types=True)
+).cte()
 
 
-def build_insert_statement(sender: Select[UUID, UUID]) -> Select[Any]:
-    """`sender` selects the alert's `user_id` and `client_id`. Without a row, nothing is stored."""
-    values = bind_columns(EmergencyAlert, ALERT_PARAMETERS)
-    new_alert = (
+def build_dependent_insert(
+    model: type[Base], new_alerts: CTE, **columns: ColumnElement[Any]
+) -> CTE:
+    rows = select(*columns.values()).where(new_alerts.c.thread_id == records.c.thread_id)
+    return insert(model).from_select(list(columns), rows).cte()
+
+
+def build_insert_statement(sender_query: Select[UUID, UUID]) -> Select[Any]:
+    """`sender_query` selects a record's SENDER_FIELDS. Without a row, the record is not stored."""
+    # The limit makes PostgreSQL look up each record's sender, instead of hashing whole tables.
+    sender = sender_query.correlate(records).limit(1).lateral()
+    rows = select(sender, *records.c[ALERT_FIELDS]).join_from(records, sender, true())
+    new_alerts = (
         insert(EmergencyAlert)
-        .from_select([*SENDER_PARAMETERS, *values], sender.add_columns(*values.values()))
+        # One order prevents a deadlock between two statements with the same ids.
+        .from_select(SENDER_FIELDS + ALERT_FIELDS, rows.order_by(records.c.id))
         .on_conflict_do_nothing(index_elements=["id"])
         .returning(*(EmergencyAlert.__table__.columns[name] for name in AlertRead.model_fields))
         .cte()
     )
-    new_thread = build_dependent_insert(
+    new_threads = build_dependent_insert(
         Thread,
-        id=new_alert.c.thread_id,
-        user_id=new_alert.c.user_id,
-        client_id=new_alert.c.client_id,
+        new_alerts,
+        id=new_alerts.c.thread_id,
+        user_id=new_alerts.c.user_id,
+        client_id=new_alerts.c.client_id,
         kind=literal(ThreadKind.ALERT, Thread.kind.type),
-        created_at=new_alert.c.received_at,
+        created_at=new_alerts.c.received_at,
     )
     timeline_events = build_dependent_insert(
         AlertEvent,
-        alert_id=new_alert.c.id,
-        type=func.unnest(bindparam("event_types", type_=ARRAY(AlertEvent.type.type))),
-        occurred_at=new_alert.c.received_at,
+        new_alerts,
+        alert_id=new_alerts.c.id,
+        type=func.unnest(records.c.event_types),
+        occurred_at=new_alerts.c.received_at,
     )
-    staff_notice = build_dependent_insert(
+    staff_notices = build_dependent_insert(
         OutboxEntry,
-        **bind_columns(OutboxEntry, OUTBOX_PARAMETERS),
-        created_at=new_alert.c.received_at,
-        next_attempt_at=new_alert.c.received_at,
+        new_alerts,
+        **{name: records.c[name] for name in OUTBOX_FIELDS},
+        created_at=new_alerts.c.received_at,
+        next_attempt_at=new_alerts.c.received_at,
     )
-    return select(new_alert).add_cte(new_thread, timeline_events, staff_notice)
+    return select(new_alerts).add_cte(new_threads, timeline_events, staff_notices)
 
 
-INSERT_USER_ALERT = build_insert_statement(
-    select(*bind_columns(EmergencyAlert, SENDER_PARAMETERS).values())
-)
-INSERT_SESSION_ALERT = build_insert_statement(AUTHORIZED_USER_QUERY)
+INSERT_USER_ALERTS = build_insert_statement(select(records.c.user_id, records.c.client_id))
+INSERT_SESSION_ALERTS = build_insert_statement(select_authorized_user(records.c.session_id))

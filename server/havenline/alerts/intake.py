@@ -1,14 +1,15 @@
 """Stores new alerts. This is the hot path, so it uses Core statements and takes no row lock."""
 
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import Executable, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from havenline.accounts.sessions import authenticate_traveller, decode_session_token
 from havenline.alerts.escalation import get_escalation_time
-from havenline.alerts.insert_statement import INSERT_SESSION_ALERT, INSERT_USER_ALERT
+from havenline.alerts.insert_statement import INSERT_USER_ALERTS
 from havenline.alerts.models import AlertEventType, AlertKind, AlertState, EmergencyAlert
 from havenline.alerts.notices import build_notice_entry
 from havenline.alerts.schemas import AlertCreate, AlertRead
@@ -16,8 +17,9 @@ from havenline.alerts.transitions import is_within_cancel_window
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, IdConflictError
 from havenline.core.queries import list_row_dicts
-from havenline.core.settings import Settings
 from havenline.stays.service import select_current_stay
+
+AlertRecord = dict[str, Any]
 
 MAX_POSITION_AGE_SECONDS = timedelta(days=365).total_seconds()
 
@@ -83,15 +85,9 @@ def has_location(values: AlertCreate) -> bool:
     return values.lat is not None or bool(values.stay_city)
 
 
-async def insert_alert(
-    connection: AsyncConnection,
-    statement: Executable,
-    values: AlertCreate,
-    kind: AlertKind = AlertKind.EMERGENCY,
-    **sender_ids: UUID,
-) -> AlertRead | None:
+def build_record(values: AlertCreate, kind: AlertKind, **sender_ids: UUID) -> AlertRecord:
     received_at = get_current_time()
-    parameters = {
+    return {
         **vars(values),
         **build_initial_state(values, received_at),
         **sender_ids,
@@ -100,8 +96,16 @@ async def insert_alert(
         "received_at": received_at,
         "position_recorded_at": get_position_time(values, received_at),
     }
-    rows = list_row_dicts(await connection.execute(statement, parameters))
-    return AlertRead.model_validate(rows[0]) if rows else None
+
+
+async def insert_records(
+    connection: AsyncConnection, statement: Executable, records: list[AlertRecord]
+) -> list[AlertRead | None]:
+    """Return the alert of each of `records`, or None for a record that was not stored."""
+    result = await connection.execute(statement, {"records": to_json(records).decode()})
+    # Two records can have the same `id`, but not the same `thread_id`.
+    alerts = {row["thread_id"]: AlertRead.model_validate(row) for row in list_row_dicts(result)}
+    return [alerts.get(record["thread_id"]) for record in records]
 
 
 async def raise_alert(
@@ -113,25 +117,8 @@ async def raise_alert(
 ) -> AlertRead:
     if not has_location(values):
         values = await add_stay_city(connection, user_id, values)
-    alert = await insert_alert(
-        connection, INSERT_USER_ALERT, values, kind, user_id=user_id, client_id=client_id
-    )
+    record = build_record(values, kind, user_id=user_id, client_id=client_id)
+    [alert] = await insert_records(connection, INSERT_USER_ALERTS, [record])
     if alert is None:
         raise await create_conflict_error(connection, user_id, values.id)
     return alert
-
-
-async def authenticate_and_raise_alert(
-    connection: AsyncConnection, settings: Settings, token: str, values: AlertCreate
-) -> AlertRead:
-    """A valid session's new alert with a location takes one round trip.
-
-    In every other case the separate steps run, which add the stay or raise the specific error.
-    """
-    session_id = decode_session_token(settings, token)
-    if has_location(values):
-        alert = await insert_alert(connection, INSERT_SESSION_ALERT, values, session_id=session_id)
-        if alert is not None:
-            return alert
-    traveller = await authenticate_traveller(connection, settings, token)
-    return await raise_alert(connection, traveller.user_id, traveller.client_id, values)

@@ -3,7 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 
 from havenline.accounts.dependencies import CurrentTraveller
-from havenline.alerts import intake, service, transitions
+from havenline.alerts import service, transitions
+from havenline.alerts.receiver import AlertReceiver
 from havenline.alerts.schemas import AlertCancel, AlertCreate, AlertList, AlertRead
 from havenline.core.dependencies import BearerCredentials, Database
 from havenline.core.pagination import RequestedPage
@@ -16,12 +17,8 @@ async def raise_alert(
     values: AlertCreate, bearer: BearerCredentials, request: Request
 ) -> AlertRead:
     """An id that this traveller already sent answers 409 `duplicate_alert`."""
-    state = request.app.state
-    # This route has its own connection pool, so no other request can make an alert wait.
-    async with state.alert_engine.connect() as connection:
-        return await intake.authenticate_and_raise_alert(
-            connection, state.settings, bearer.credentials, values
-        )
+    receiver: AlertReceiver = request.app.state.alert_receiver
+    return await receiver.receive_alert(bearer.credentials, values)
 
 
 @router.get("")
