@@ -17,6 +17,8 @@ MAX_TIME = datetime.max.replace(tzinfo=UTC)
 
 # The first fix can be a cached one, and the clock correction includes the request's latency.
 START_TOLERANCE = timedelta(minutes=1)
+# That latency can also move a point past the switch-off. The app's request timeout bounds it.
+END_TOLERANCE = timedelta(seconds=15)
 
 
 class Period(NamedTuple):
@@ -28,11 +30,18 @@ def get_period_start(change: TrackingChange) -> datetime:
     return change.changed_at - START_TOLERANCE if change.has_device_time else change.changed_at
 
 
-async def list_opt_in_periods(db: AsyncSession, user: User) -> list[Period]:
+def get_period_end(change: TrackingChange, request: DeviceTimedRequest) -> datetime:
+    is_corrected = change.has_device_time and request.sent_at is not None
+    return change.changed_at + END_TOLERANCE if is_corrected else change.changed_at
+
+
+async def list_opt_in_periods(
+    db: AsyncSession, user: User, request: DeviceTimedRequest
+) -> list[Period]:
     query = select(TrackingChange).filter_by(user_id=user.id).order_by(TrackingChange.sequence)
     changes = (await db.scalars(query)).all()
     periods = [
-        Period(get_period_start(change), next_change.changed_at)
+        Period(get_period_start(change), get_period_end(next_change, request))
         for change, next_change in pairwise(changes)
         if change.is_enabled
     ]

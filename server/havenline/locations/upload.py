@@ -59,7 +59,7 @@ async def load_upload_context(
         received_at=now,
         max_age=min(now - deletion.deleted_at, RETENTION_PERIOD) if deletion else RETENTION_PERIOD,
         sharing_periods=[
-            *await list_opt_in_periods(db, user),
+            *await list_opt_in_periods(db, user, batch),
             *await list_alert_periods(db, user, batch, now),
         ],
         has_open_alert=user.has_open_alert,

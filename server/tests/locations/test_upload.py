@@ -147,3 +147,14 @@ async def test_older_point_does_not_replace_the_alert_position(traveller, office
     )
 
     assert (await get_alert_detail(officer, alert))["lat"] == 10
+
+
+async def test_slow_upload_keeps_a_point_recorded_just_before_the_switch_off(traveller):
+    await upload_changes(
+        traveller, build_change(True, seconds=600), build_change(False, seconds=300)
+    )
+    point = build_point(recordedAt=format_past_time(seconds=302))
+
+    result = await upload_points(traveller, point, sentAt=format_past_time(seconds=10))
+
+    assert result["acceptedCount"] == 1
