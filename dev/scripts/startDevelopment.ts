@@ -87,7 +87,7 @@ async function main(): Promise<void> {
   );
   if (
     !(await waitForApi(ports, () =>
-      server.commands.some(command => command.exited),
+      server.commands.some(command => command.state === 'exited'),
     ))
   ) {
     process.exit(await serverExitCode);
