@@ -13,6 +13,7 @@ from sqlalchemy import (
     text,
     true,
 )
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
@@ -49,9 +50,9 @@ class User(Base):
         expire_on_flush=False,
     )
 
-    @property
+    @hybrid_property
     def tracking_enabled(self) -> bool:
-        return self.tracking_opt_in or self.has_open_alert
+        return self.tracking_opt_in | self.has_open_alert
 
 
 # The arguments are SQL literals, because PostgreSQL cannot match bound parameters to an index.

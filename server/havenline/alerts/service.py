@@ -8,19 +8,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.accounts.schemas import TravellerRead
-from havenline.alerts.models import EmergencyAlert
+from havenline.alerts.models import OPEN_STATES, EmergencyAlert
 from havenline.alerts.position import redact_closed_position
-from havenline.alerts.schemas import StaffAlertDetail, StaffAlertRead
+from havenline.alerts.schemas import AlertRead, StaffAlertDetail, StaffAlertRead
 from havenline.alerts.timeline import list_events
 from havenline.core.errors import NotFoundError
 from havenline.core.pagination import Page, PageRequest, fetch_page
-from havenline.core.queries import build_id_filter
+from havenline.core.queries import RowDict, build_id_filter, list_field_columns, list_row_dicts
 from havenline.locations.access_log import record_position_reads
 from havenline.locations.models import AccessContext
 from havenline.staff.models import StaffMember
 from havenline.staff.service import build_client_filter
 
 AlertQuery = Select[EmergencyAlert]
+
+ALERT_COLUMNS = list_field_columns(EmergencyAlert, AlertRead)
 
 
 def select_user_alerts(user_id: UUID) -> AlertQuery:
@@ -31,10 +33,9 @@ def select_staff_alerts(staff: StaffMember) -> AlertQuery:
     return select(EmergencyAlert).where(build_client_filter(staff, EmergencyAlert.client_id))
 
 
-async def list_alerts(
-    db: AsyncSession, scope: AlertQuery, page: PageRequest
-) -> Page[EmergencyAlert]:
-    return await fetch_page(db, scope, EmergencyAlert.received_at, EmergencyAlert.id, page)
+async def list_alerts(db: AsyncSession, scope: AlertQuery, page: PageRequest) -> Page:
+    query = scope.with_only_columns(*ALERT_COLUMNS)
+    return await fetch_page(db, query, EmergencyAlert.received_at, EmergencyAlert.id, page)
 
 
 async def get_alert(db: AsyncSession, scope: AlertQuery, alert_id: UUID) -> EmergencyAlert:
@@ -50,25 +51,27 @@ async def lock_alert(db: AsyncSession, scope: AlertQuery, alert_id: UUID) -> Eme
 
 
 async def attach_travellers(
-    db: AsyncSession, alerts: Sequence[EmergencyAlert]
+    db: AsyncSession, alerts: Sequence[EmergencyAlert | RowDict]
 ) -> list[StaffAlertRead]:
-    user_ids = {alert.user_id for alert in alerts if alert.user_id}
-    users = await db.scalars(select(User).where(build_id_filter(User.id, user_ids)))
-    travellers = {user.id: TravellerRead.model_validate(user) for user in users}
     results = [redact_closed_position(StaffAlertRead.model_validate(alert)) for alert in alerts]
+    query = select(*list_field_columns(User, TravellerRead)).where(
+        build_id_filter(User.id, {result.user_id for result in results if result.user_id})
+    )
+    rows = list_row_dicts(await db.execute(query))
+    travellers = {row["id"]: TravellerRead.model_validate(row) for row in rows}
     for result in results:
-        result.traveller = travellers.get(result.user_id) if result.user_id else None
+        result.traveller = travellers.get(result.user_id)
     return results
 
 
 async def record_alert_reads(
-    db: AsyncSession, staff: StaffMember | None, alerts: Sequence[EmergencyAlert]
+    db: AsyncSession, staff: StaffMember | None, alerts: Sequence[EmergencyAlert | AlertRead]
 ) -> None:
     """Log that `staff`, or the webhook if None, saw the positions of the open `alerts`."""
     user_ids = {
         alert.user_id
         for alert in alerts
-        if alert.user_id and alert.is_open and alert.lat is not None
+        if alert.user_id and alert.state in OPEN_STATES and alert.lat is not None
     }
     context = AccessContext.ALERT if staff else AccessContext.WEBHOOK
     await record_position_reads(db, staff, user_ids, context)

@@ -27,8 +27,8 @@ async def list_staff_alerts(
         # Selects the partial index that omits closed alerts, which are the majority.
         scope = scope.where(IS_OPEN_ALERT)
     alerts = await service.list_alerts(db, scope, page)
-    await service.record_alert_reads(db, staff, alerts.items)
     items = await service.attach_travellers(db, alerts.items)
+    await service.record_alert_reads(db, staff, items)
     return StaffAlertList(items=items, next_cursor=alerts.next_cursor)
 
 

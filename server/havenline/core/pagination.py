@@ -1,10 +1,9 @@
 """Keyset pagination, newest first."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Query
@@ -14,9 +13,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from havenline.core.errors import ApiError
+from havenline.core.queries import RowDict, list_row_dicts
 from havenline.core.schemas import Timestamp
-
-Row = TypeVar("Row")
 
 CURSOR_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 
@@ -28,8 +26,8 @@ class PageRequest:
 
 
 @dataclass(frozen=True)
-class Page(Generic[Row]):
-    items: Sequence[Row]
+class Page:
+    items: list[RowDict]
     next_cursor: str | None
 
 
@@ -56,18 +54,18 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
 
 async def fetch_page(
     db: AsyncSession,
-    query: Select[Row],
+    query: Select[*tuple[Any, ...]],
     time_column: InstrumentedAttribute[datetime],
     id_column: InstrumentedAttribute[UUID],
     request: PageRequest,
-) -> Page[Row]:
+) -> Page:
     """Return one page of `query`, ordered by (`time_column`, `id_column`) descending."""
     if request.cursor:
         query = query.where(tuple_(time_column, id_column) < decode_cursor(request.cursor))
     query = query.order_by(time_column.desc(), id_column.desc()).limit(request.limit + 1)
-    rows = (await db.scalars(query)).all()
+    query = query.add_columns(time_column.label("cursor_time"), id_column.label("cursor_id"))
+    rows = list_row_dicts(await db.execute(query))
     if len(rows) <= request.limit:
         return Page(rows, None)
-    last_row = rows[request.limit - 1]
-    cursor = encode_cursor(getattr(last_row, time_column.key), getattr(last_row, id_column.key))
-    return Page(rows[: request.limit], cursor)
+    items = rows[: request.limit]
+    return Page(items, encode_cursor(items[-1]["cursor_time"], items[-1]["cursor_id"]))

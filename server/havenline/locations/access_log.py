@@ -7,11 +7,14 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from havenline.accounts.models import User
 from havenline.core.clock import get_current_time
 from havenline.core.pagination import Page, PageRequest, fetch_page
+from havenline.core.queries import list_field_columns
 from havenline.locations.models import AccessContext, LocationAccess
+from havenline.locations.schemas import LocationAccessRead
 from havenline.staff.models import StaffMember
 
 
@@ -58,8 +61,13 @@ async def record_position_reads(
     await (await db.connection()).execute(UPSERT_READS, parameters)
 
 
-async def list_accesses(db: AsyncSession, user_id: UUID, page: PageRequest) -> Page[LocationAccess]:
-    query = select(LocationAccess).where(LocationAccess.user_id == user_id)
+async def list_accesses(db: AsyncSession, user_id: UUID, page: PageRequest) -> Page:
+    staff = aliased(StaffMember, name="staff")
+    query = (
+        select(*list_field_columns(LocationAccess, LocationAccessRead), staff)
+        .outerjoin_from(LocationAccess, staff)
+        .where(LocationAccess.user_id == user_id)
+    )
     return await fetch_page(db, query, LocationAccess.hour_start, LocationAccess.id, page)
 
 

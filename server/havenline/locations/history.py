@@ -14,11 +14,12 @@ from havenline.alerts.position import EMPTY_POSITION
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError
 from havenline.core.pagination import Page, PageRequest, fetch_page
+from havenline.core.queries import list_field_columns
 from havenline.core.schemas import Timestamp
 from havenline.locations.access_log import get_last_read_time
 from havenline.locations.consent import lock_registered_user
 from havenline.locations.models import RETENTION_PERIOD, HistoryDeletion, LocationPoint
-from havenline.locations.schemas import HistoryDay, LocationSummary
+from havenline.locations.schemas import HistoryDay, LocationPointRead, LocationSummary
 
 
 @dataclass(frozen=True)
@@ -47,8 +48,9 @@ def build_history_filter(user_id: UUID) -> ColumnElement[bool]:
 
 async def list_points(
     db: AsyncSession, user_id: UUID, time_range: TimeRange, page: PageRequest
-) -> Page[LocationPoint]:
-    query = select(LocationPoint).where(build_history_filter(user_id))
+) -> Page:
+    columns = list_field_columns(LocationPoint, LocationPointRead)
+    query = select(*columns).where(build_history_filter(user_id))
     if time_range.since:
         query = query.where(LocationPoint.recorded_at >= time_range.since)
     if time_range.before:

@@ -3,10 +3,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from havenline.core.database import Base, PrimaryKey, UserReference
-from havenline.staff.models import StaffMember
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -98,5 +97,3 @@ class LocationAccess(Base):
     first_read_at: Mapped[datetime]
     last_read_at: Mapped[datetime]
     read_count: Mapped[int] = mapped_column(server_default="1")
-
-    staff: Mapped[StaffMember | None] = relationship(lazy="joined")

@@ -8,38 +8,43 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.accounts.service import get_user_for_staff
 from havenline.core.pagination import Page, PageRequest, fetch_page
-from havenline.core.queries import build_id_filter
+from havenline.core.queries import RowDict, build_id_filter, list_field_columns, list_row_dicts
 from havenline.locations.access_log import record_position_reads
 from havenline.locations.history import TimeRange, list_points
-from havenline.locations.models import AccessContext, LocationPoint
+from havenline.locations.models import AccessContext, LatestPosition
 from havenline.locations.schemas import LocationPointRead, StaffTravellerList, StaffTravellerRead
 from havenline.locations.shared_positions import IS_SHARING, select_shared_positions
 from havenline.staff.models import StaffMember
 from havenline.staff.service import build_client_filter
 
 
+async def fetch_shared_positions(db: AsyncSession, user_ids: list[UUID]) -> dict[UUID, RowDict]:
+    query = (
+        select_shared_positions()
+        .with_only_columns(*list_field_columns(LatestPosition, LocationPointRead))
+        .where(build_id_filter(User.id, user_ids))
+    )
+    return {row["user_id"]: row for row in list_row_dicts(await db.execute(query))}
+
+
 async def list_travellers(
     db: AsyncSession, staff: StaffMember, email: str | None, page: PageRequest
 ) -> StaffTravellerList:
-    query = select(User).where(build_client_filter(staff, User.client_id))
+    user_columns = list_field_columns(User, StaffTravellerRead)
+    query = select(*user_columns).where(build_client_filter(staff, User.client_id))
     if email:
         query = query.where(User.email == email)
-    users = await fetch_page(db, query, User.created_at, User.id, page)
-    travellers = {user.id: StaffTravellerRead.model_validate(user) for user in users.items}
+    travellers = await fetch_page(db, query, User.created_at, User.id, page)
 
-    position_query = select_shared_positions().where(build_id_filter(User.id, travellers))
-    positions = (await db.scalars(position_query)).all()
-    for position in positions:
-        travellers[position.user_id].position = LocationPointRead.model_validate(position)
-    await record_position_reads(
-        db, staff, [position.user_id for position in positions], AccessContext.TRAVELLER_LIST
-    )
-    return StaffTravellerList(items=list(travellers.values()), next_cursor=users.next_cursor)
+    positions = await fetch_shared_positions(db, [item["id"] for item in travellers.items])
+    await record_position_reads(db, staff, positions.keys(), AccessContext.TRAVELLER_LIST)
+    items = [item | {"position": positions.get(item["id"])} for item in travellers.items]
+    return StaffTravellerList(items=items, next_cursor=travellers.next_cursor)
 
 
 async def list_shared_points(
     db: AsyncSession, staff: StaffMember, user_id: UUID, time_range: TimeRange, page: PageRequest
-) -> Page[LocationPoint]:
+) -> Page:
     user = await get_user_for_staff(db, staff, user_id)
     if not await db.scalar(select(User.id).where(User.id == user.id, IS_SHARING)):
         return Page([], None)

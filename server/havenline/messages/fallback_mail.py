@@ -11,7 +11,7 @@ from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
 from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, Thread
 from havenline.messages.queries import MESSAGE_QUERY
-from havenline.messages.receipts import build_overdue_filter
+from havenline.messages.receipts import IS_RECEIPT_OVERDUE
 from havenline.outbox.channels import Channels
 from havenline.outbox.mail import format_time, render_mail
 from havenline.outbox.models import OutboxQueue
@@ -28,7 +28,7 @@ class FallbackMail(BaseModel):
 async def queue_fallback_mails(db: AsyncSession) -> None:
     overdue_ids = (
         select(Message.id)
-        .where(NEEDS_FALLBACK_MAIL, build_overdue_filter())
+        .where(NEEDS_FALLBACK_MAIL, IS_RECEIPT_OVERDUE)
         .limit(BATCH_SIZE)
         .with_for_update(key_share=True, skip_locked=True)
     )

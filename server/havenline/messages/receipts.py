@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Update, and_, func, select, update
+from sqlalchemy import ColumnElement, Update, and_, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
@@ -11,12 +11,12 @@ from havenline.messages.models import Message, SenderRole
 
 RECEIPT_TIMEOUT = timedelta(seconds=60)
 
-
-def build_overdue_filter() -> ColumnElement[bool]:
-    """Match the messages that no phone has confirmed within `RECEIPT_TIMEOUT`."""
-    return and_(
-        Message.received_at.is_(None), Message.sent_at <= get_current_time() - RECEIPT_TIMEOUT
-    )
+# Matches the messages that no phone has confirmed within `RECEIPT_TIMEOUT`.
+IS_RECEIPT_OVERDUE = and_(
+    Message.received_at.is_(None),
+    Message.sent_at
+    <= bindparam("receipt_cutoff", callable_=lambda: get_current_time() - RECEIPT_TIMEOUT),
+)
 
 
 def build_receipt_update(sequence: int, *conditions: ColumnElement[bool]) -> Update:

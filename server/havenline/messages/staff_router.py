@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from havenline.core.dependencies import Database
 from havenline.core.pagination import RequestedPage
-from havenline.messages import queries, service, threads
+from havenline.messages import queries, service, thread_summaries, threads
 from havenline.messages.models import Message, Thread, ThreadKind
 from havenline.messages.schemas import (
     MessageList,
@@ -36,7 +36,7 @@ async def list_staff_threads(
         scope = scope.where(Thread.warning_id.is_(None))
     if user_id:
         scope = scope.where(Thread.user_id == user_id)
-    return await threads.list_threads(db, scope, page)
+    return await thread_summaries.list_threads(db, scope, page)
 
 
 @router.get("/{id}/messages")

@@ -35,7 +35,7 @@ async def list_staff_areas(
     country_code: Annotated[CountryCode | None, Query(alias="countryCode")] = None,
 ) -> StaffAreaList:
     """Includes expired areas."""
-    query = select(SecurityArea)
+    query = select(*service.AREA_COLUMNS)
     if country_code:
         query = query.where(SecurityArea.country_code == country_code)
     areas = await fetch_page(db, query, SecurityArea.created_at, SecurityArea.id, page)

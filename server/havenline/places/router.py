@@ -14,8 +14,8 @@ router = APIRouter(prefix="/countries/{code}", tags=["places"])
 async def list_places(
     code: CountryCode, traveller: CurrentTraveller, db: Database, if_none_match: IfNoneMatch = ""
 ) -> Response:
-    places = await service.list_places(db, traveller.client_id, code)
-    return create_conditional_response(if_none_match, PlaceList(items=places))
+    place_list_json = await service.fetch_place_list_json(db, traveller.client_id, code)
+    return create_conditional_response(if_none_match, place_list_json)
 
 
 @router.get("/areas", response_model=AreaList)

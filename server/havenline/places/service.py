@@ -1,48 +1,62 @@
-from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 import structlog
 from pydantic import ValidationError
-from sqlalchemy import Select, or_, select
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Select, Text, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
-from havenline.core.queries import list_row_dicts
+from havenline.core.queries import RowDict, list_field_columns, list_row_dicts
 from havenline.core.records import insert_record
 from havenline.places.models import Place, PlaceSource, SecurityArea
 from havenline.places.schemas import AreaCreate, AreaRead, PlaceCreate, PlaceRead
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.service import resolve_client_id
 
+PLACE_COLUMNS = list_field_columns(Place, PlaceRead)
+AREA_COLUMNS = list_field_columns(SecurityArea, AreaRead)
+
 logger = structlog.get_logger()
 
 
-async def list_places(db: AsyncSession, client_id: UUID, country_code: str) -> list[dict[str, Any]]:
-    """Select columns instead of ORM objects, because a country can have thousands of places."""
-    columns = (Place.__table__.columns[name] for name in PlaceRead.model_fields)
-    is_visible = or_(Place.client_id.is_(None), Place.client_id == client_id)
-    query = select(*columns).where(Place.country_code == country_code, is_visible)
-    return list_row_dicts(await db.execute(query.order_by(Place.id)))
+async def fetch_place_list_json(db: AsyncSession, client_id: UUID, country_code: str) -> str:
+    """Return a `PlaceList`. PostgreSQL serializes it: thousands of places would block the process.
+
+    A place that was inserted with SQL is omitted if its coordinates are out of range or NaN.
+    """
+    places = (
+        select(*(column.label(to_camel(column.name)) for column in PLACE_COLUMNS))
+        .where(
+            Place.country_code == country_code,
+            or_(Place.client_id.is_(None), Place.client_id == client_id),
+            Place.lat.between(-90, 90),
+            Place.lng.between(-180, 180),
+        )
+        .subquery()
+    )
+    items = select(func.to_json(places.table_valued())).order_by(places.c.id)
+    place_list = func.json_build_object("items", func.array(items.scalar_subquery()))
+    return (await db.scalars(select(place_list.cast(Text)))).one()
 
 
-async def list_areas(db: AsyncSession, country_code: str) -> Sequence[SecurityArea]:
+async def list_areas(db: AsyncSession, country_code: str) -> list[RowDict]:
     is_valid = or_(
         SecurityArea.valid_until.is_(None), SecurityArea.valid_until > get_current_time()
     )
-    query = select(SecurityArea).where(SecurityArea.country_code == country_code, is_valid)
-    return (await db.scalars(query.order_by(SecurityArea.id))).all()
+    query = select(*AREA_COLUMNS).where(SecurityArea.country_code == country_code, is_valid)
+    return list_row_dicts(await db.execute(query.order_by(SecurityArea.id)))
 
 
-def convert_readable_areas(areas: Sequence[SecurityArea]) -> list[AreaRead]:
+def convert_readable_areas(areas: list[RowDict]) -> list[AreaRead]:
     """Omit an area whose rings, inserted with SQL, are not lists of numeric vertices."""
     results = []
     for area in areas:
         try:
             results.append(AreaRead.model_validate(area))
         except ValidationError:
-            logger.warning("area_polygon_invalid", area_id=area.id)
+            logger.warning("area_polygon_invalid", area_id=area["id"])
     return results
 
 

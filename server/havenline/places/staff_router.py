@@ -36,7 +36,7 @@ async def list_staff_places(
     client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
     place_type: Annotated[PlaceType | None, Query(alias="type")] = None,
 ) -> StaffPlaceList:
-    query = service.select_staff_places(staff)
+    query = service.select_staff_places(staff).with_only_columns(*service.PLACE_COLUMNS)
     if country_code:
         query = query.where(Place.country_code == country_code)
     if client_id:

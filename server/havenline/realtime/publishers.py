@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.alerts.models import EmergencyAlert
 from havenline.alerts.position import redact_closed_position
 from havenline.alerts.schemas import AlertRead
-from havenline.alerts.service import record_alert_reads
+from havenline.alerts.service import ALERT_COLUMNS, record_alert_reads
 from havenline.core.queries import list_row_dicts
 from havenline.messages.models import Message, Thread
 from havenline.messages.queries import MESSAGE_QUERY
@@ -21,7 +21,7 @@ from havenline.warnings.models import ThreatWarning, WarningClient
 
 Publisher = Callable[[AsyncSession, Hub, list[str]], Awaitable[None]]
 
-CHANGED_ALERTS_QUERY = select(EmergencyAlert).where(
+CHANGED_ALERTS_QUERY = select(*ALERT_COLUMNS).where(
     EmergencyAlert.id == any_(bindparam("alert_ids"))
 )
 CREATED_MESSAGES_QUERY = MESSAGE_QUERY.add_columns(Message.user_id, Thread.client_id).where(
@@ -30,14 +30,15 @@ CREATED_MESSAGES_QUERY = MESSAGE_QUERY.add_columns(Message.user_id, Thread.clien
 
 
 async def publish_alerts(db: AsyncSession, hub: Hub, alert_ids: list[str]) -> None:
-    alerts_by_recipient: defaultdict[StaffMember, list[EmergencyAlert]] = defaultdict(list)
-    for alert in await db.scalars(CHANGED_ALERTS_QUERY, {"alert_ids": alert_ids}):
-        content = AlertRead.model_validate(alert)
-        staff_frame = AlertStateFrame(data=redact_closed_position(content)).model_dump_json()
+    alerts_by_recipient: defaultdict[StaffMember, list[AlertRead]] = defaultdict(list)
+    connection = await db.connection()
+    result = await connection.execute(CHANGED_ALERTS_QUERY, {"alert_ids": alert_ids})
+    for alert in map(AlertRead.model_validate, list_row_dicts(result)):
+        staff_frame = AlertStateFrame(data=redact_closed_position(alert)).model_dump_json()
         for staff in hub.publish_to_staff([alert.client_id], staff_frame):
             alerts_by_recipient[staff].append(alert)
         if alert.user_id is not None:
-            hub.publish_to_traveller(alert.user_id, AlertStateFrame(data=content).model_dump_json())
+            hub.publish_to_traveller(alert.user_id, AlertStateFrame(data=alert).model_dump_json())
     for staff, alerts in alerts_by_recipient.items():
         await record_alert_reads(db, staff, alerts)
 

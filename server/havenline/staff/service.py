@@ -3,7 +3,7 @@ import secrets
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, select, true, update
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.clients.service import get_client
@@ -13,6 +13,7 @@ from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.schemas import StaffCreate
 
 ACTIVE_STAFF_QUERY = select(StaffMember).where(StaffMember.revoked_at.is_(None))
+TOKEN_OWNER_QUERY = ACTIVE_STAFF_QUERY.where(StaffMember.token_hash == bindparam("token_hash"))
 
 
 def generate_api_token() -> str:
@@ -72,9 +73,7 @@ async def revoke_staff(db: AsyncSession, email: str) -> None:
 
 
 async def authenticate_staff(db: AsyncSession, token: str) -> StaffMember:
-    staff = await db.scalar(
-        ACTIVE_STAFF_QUERY.where(StaffMember.token_hash == hash_api_token(token))
-    )
+    staff = await db.scalar(TOKEN_OWNER_QUERY, {"token_hash": hash_api_token(token)})
     if staff is None:
         raise UnauthorizedError
     return staff

@@ -6,12 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.core.pagination import PageRequest
 from havenline.messages.models import Thread
 from havenline.messages.schemas import ResponseStatus
-from havenline.messages.threads import (
-    build_status_column,
-    build_status_filter,
-    list_threads,
-    select_staff_threads,
-)
+from havenline.messages.thread_summaries import STATUS_COLUMN, build_status_filter, list_threads
+from havenline.messages.threads import select_staff_threads
 from havenline.staff.models import StaffMember
 from havenline.warnings.models import ThreatWarning
 from havenline.warnings.schemas import WarningDetail, WarningRead
@@ -34,9 +30,8 @@ async def build_warning_detail(
     page: PageRequest,
 ) -> WarningDetail:
     threads = select_recipient_threads(staff, warning)
-    status_column = build_status_column().label("status")
     counts = await db.execute(
-        threads.with_only_columns(status_column, func.count()).group_by(status_column)
+        threads.with_only_columns(STATUS_COLUMN, func.count()).group_by(STATUS_COLUMN)
     )
     if status:
         threads = threads.where(build_status_filter(status))

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Request
 
 from havenline.core.dependencies import Database
 from havenline.core.pagination import RequestedPage, fetch_page
+from havenline.core.queries import list_field_columns
 from havenline.messages.schemas import ResponseStatus
 from havenline.staff.dependencies import CurrentStaff
 from havenline.warnings import responses, service
@@ -38,9 +39,10 @@ async def send_warning(
 
 @router.get("")
 async def list_warnings(staff: CurrentStaff, page: RequestedPage, db: Database) -> WarningList:
-    scope = service.select_staff_warnings(staff)
+    columns = list_field_columns(ThreatWarning, WarningRead)
+    query = service.select_staff_warnings(staff).with_only_columns(*columns)
     return WarningList.model_validate(
-        await fetch_page(db, scope, ThreatWarning.created_at, ThreatWarning.id, page)
+        await fetch_page(db, query, ThreatWarning.created_at, ThreatWarning.id, page)
     )
 
 

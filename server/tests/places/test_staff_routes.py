@@ -32,6 +32,25 @@ async def test_traveller_sees_provider_and_own_company_places(
     assert {place["id"] for place in places} == {provider_place["id"], company_place["id"]}
 
 
+async def test_travellers_place_equals_the_staff_record(traveller, officer):
+    place = await create_record(
+        officer, "places", name='Café "Süd" \\ 病院', lat=-1.2345678901234567
+    )
+
+    assert await list_items(traveller, "/countries/KE/places") == [place]
+
+
+async def test_country_without_places_has_an_empty_list(traveller):
+    assert await list_items(traveller, "/countries/KE/places") == []
+
+
+async def test_place_with_invalid_stored_coordinates_is_omitted(traveller, officer, database):
+    await create_record(officer, "places")
+    await database.execute_sql("UPDATE places SET lat = 'NaN'")
+
+    assert await list_items(traveller, "/countries/KE/places") == []
+
+
 async def test_officer_cannot_create_a_provider_place(officer):
     place = await create_record(officer, "places", source="provider", clientId=None)
 
