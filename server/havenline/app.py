@@ -1,6 +1,5 @@
 """The ASGI application."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -11,19 +10,22 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import iter_route_contexts
 
 from havenline.alerts.receiver import AlertReceiver
-from havenline.core.database import open_database, open_engine
+from havenline.core.database import fill_pool, open_database, open_engine
 from havenline.core.error_handlers import register_error_handlers
+from havenline.core.garbage_collection import (
+    collect_garbage_periodically,
+    configure_garbage_collector,
+)
 from havenline.core.logging import configure_logging
 from havenline.core.request_context import RequestContextMiddleware
 from havenline.core.request_limits import RequestLimitMiddleware
 from havenline.core.schemas import ErrorResponse
 from havenline.core.settings import Settings
+from havenline.core.tasks import run_in_background
 from havenline.realtime.listener import run_change_listener
 from havenline.routers import ROUTERS
 from havenline.staff.dependencies import require_staff_token
 
-# Python's default of 700 lets one broadcast trigger a full collection, which pauses every socket.
-GC_ALLOCATION_THRESHOLD = 10_000
 ALERT_POOL_SIZE = 5
 # The app retries an alert at this interval, and the retry needs a working connection.
 ALERT_STATEMENT_TIMEOUT_SECONDS = 10
@@ -39,7 +41,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
             app.state.settings, ALERT_POOL_SIZE, "AUTOCOMMIT", ALERT_STATEMENT_TIMEOUT_SECONDS
         ) as alert_engine,
         run_change_listener(app.state.settings) as change_listener,
+        run_in_background(collect_garbage_periodically()),
     ):
+        await fill_pool(alert_engine, ALERT_POOL_SIZE)
         app.state.session_factory = session_factory
         app.state.alert_receiver = AlertReceiver(alert_engine, app.state.settings)
         app.state.change_listener = change_listener
@@ -82,6 +86,5 @@ def create_app_from_environment() -> FastAPI:
     app = create_app(Settings())
     # FastAPI otherwise prepares the routes during the first request, which blocks the event loop.
     list(iter_route_contexts(app.routes))
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    configure_garbage_collector()
     return app

@@ -1,8 +1,9 @@
 """Engine construction and the declarative base of all models."""
 
+import asyncio
 import enum
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
@@ -21,6 +22,7 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from havenline.core.clock import get_current_time
+from havenline.core.database_errors import is_database_unavailable
 from havenline.core.settings import DatabaseSettings
 
 REQUEST_POOL_SIZE = 10
@@ -30,6 +32,12 @@ STATEMENT_TIMEOUT_SECONDS = 120
 # JIT compilation takes longer than the statements run. The default page cost models a rotating
 # disk, and makes PostgreSQL scan whole tables for a few hundred ids.
 PLANNER_SETTINGS = "SET jit = off; SET random_page_cost = 1.1"
+ARRAY_TYPE_NAMES = ("uuid[]", "varchar[]")
+ENUM_TYPE_NAMES_QUERY = """
+SELECT ARRAY(
+    SELECT oid::regtype::text FROM pg_type WHERE typtype = 'e' AND pg_type_is_visible(oid)
+)
+"""
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -82,6 +90,17 @@ async def open_connection(
     return connection
 
 
+async def open_pooled_connection(
+    settings: DatabaseSettings, timeout_seconds: float | None
+) -> asyncpg.Connection:
+    """Load all types at once. asyncpg otherwise runs a slow query at the first use of each."""
+    connection = await open_connection(settings, timeout_seconds)
+    async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+        type_names = [*ARRAY_TYPE_NAMES, *await connection.fetchval(ENUM_TYPE_NAMES_QUERY)]
+        await connection.fetch("SELECT " + ", ".join(f"NULL::{name}" for name in type_names))
+    return connection
+
+
 def reject_closed_connection(
     _connection: object, entry: ConnectionPoolEntry, _proxy: object
 ) -> None:
@@ -102,7 +121,7 @@ async def open_engine(
 ) -> AsyncIterator[AsyncEngine]:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: open_connection(settings, timeout_seconds),
+        async_creator=lambda: open_pooled_connection(settings, timeout_seconds),
         isolation_level=isolation_level,
         pool_size=pool_size,
         max_overflow=0,
@@ -114,6 +133,17 @@ async def open_engine(
         yield engine
     finally:
         await engine.dispose()
+
+
+async def fill_pool(engine: AsyncEngine, connection_count: int) -> None:
+    """Connect ahead of the first requests. During an outage, leave that to the requests."""
+    try:
+        async with AsyncExitStack() as connections:
+            for _ in range(connection_count):
+                await connections.enter_async_context(engine.connect())
+    except Exception as error:
+        if not is_database_unavailable(error):
+            raise
 
 
 @asynccontextmanager

@@ -2,13 +2,15 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
 
 import asyncpg
 import structlog
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
-from havenline.core.database import SessionFactory, open_connection, open_database
+from havenline.core.database import SessionFactory, fill_pool, open_connection, open_engine
 from havenline.core.settings import Settings
+from havenline.core.tasks import run_in_background
 from havenline.realtime.hub import Hub
 from havenline.realtime.publishers import PUBLISHERS
 
@@ -77,12 +79,8 @@ async def monitor_connection(connection: asyncpg.Connection) -> None:
 @asynccontextmanager
 async def run_change_listener(settings: Settings) -> AsyncIterator[ChangeListener]:
     # The publishers have their own connection pool, so that slow requests delay no frame.
-    async with open_database(settings, pool_size=len(PUBLISHERS)) as session_factory:
-        listener = ChangeListener(settings, session_factory)
-        task = asyncio.create_task(listener.listen_forever())
-        try:
+    async with open_engine(settings, len(PUBLISHERS), "AUTOCOMMIT") as engine:
+        await fill_pool(engine, len(PUBLISHERS))
+        listener = ChangeListener(settings, async_sessionmaker(engine))
+        async with run_in_background(listener.listen_forever()):
             yield listener
-        finally:
-            task.cancel()
-            with suppress(asyncio.CancelledError):
-                await task
