@@ -27,6 +27,10 @@ INSERT_FIRST_REVISION_ROWS = """
     INSERT INTO emergency_alerts (thread_id, user_id, client_id, note, created_at)
     SELECT id, user_id, client_id, 'Third floor', now() FROM thread
 """
+INSERT_MESSAGE = """
+    INSERT INTO messages (thread_id, sender_role, body)
+    SELECT id, 'officer', 'Stay inside.' FROM threads
+"""
 
 
 @pytest.fixture
@@ -91,11 +95,19 @@ async def test_upgrade_keeps_existing_rows(upgraded_database):
     assert (alert.note, alert.state) == ("Third floor", "sent")
 
 
+async def test_sequence_of_the_first_release_continues(empty_database):
+    await migrate_database(empty_database, "0002")
+    await empty_database.execute_sql(INSERT_FIRST_REVISION_ROWS)
+    await empty_database.execute_sql(INSERT_MESSAGE)
+
+    await migrate_database(empty_database)
+    await empty_database.execute_sql(INSERT_MESSAGE)
+
+    assert {message.sequence for message in await empty_database.list_rows(Message)} == {1, 2}
+
+
 async def test_existing_thread_accepts_messages_after_the_upgrade(upgraded_database):
-    await upgraded_database.execute_sql(
-        "INSERT INTO messages (thread_id, sender_role, body) "
-        "SELECT id, 'officer', 'Stay inside.' FROM threads"
-    )
+    await upgraded_database.execute_sql(INSERT_MESSAGE)
 
     assert [message.sequence for message in await upgraded_database.list_rows(Message)] == [1]
 

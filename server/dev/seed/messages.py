@@ -13,7 +13,8 @@ from havenline.messages.models import Message, SenderRole, Severity
 from havenline.messages.threads import create_missing_conversation
 from havenline.staff.models import StaffMember
 from havenline.staff.service import authenticate_staff
-from havenline.warnings.broadcast import open_threads
+from havenline.warnings.audience import Recipients
+from havenline.warnings.delivery import WarningDelivery
 from havenline.warnings.schemas import Audience, WarningCreate
 from havenline.warnings.service import create_warning
 
@@ -56,7 +57,8 @@ async def seed_warning(
     db: AsyncSession, officer: StaffMember, user_ids: list[UUID], content: dict[str, str]
 ) -> None:
     values = WarningCreate(id=uuid4(), audience=Audience(user_ids=user_ids), **content)
-    await open_threads(db, await create_warning(db, officer, values), user_ids)
+    warning = await create_warning(db, officer, values)
+    await WarningDelivery(warning, Recipients()).deliver_batch(db, user_ids)
 
 
 async def seed_messages(db: AsyncSession) -> None:

@@ -87,7 +87,10 @@ class Thread(Base):
 
 
 class Message(Base):
-    """A trigger sets `user_id` and `sequence`, also for a row that a console inserts with SQL."""
+    """A trigger sets `user_id` and `sequence`, also for a row that a console inserts with SQL.
+
+    Only a broadcast provides both itself, from the SQL function that the trigger calls.
+    """
 
     __tablename__ = "messages"
     __table_args__ = (

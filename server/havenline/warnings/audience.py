@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
-from havenline.core.queries import build_id_filter
+from havenline.core.queries import fetch_ids
 from havenline.locations.models import LatestPosition
 from havenline.locations.shared_positions import select_shared_positions
 from havenline.messages.models import Thread
@@ -35,22 +35,22 @@ class Recipients:
     located_user_ids: set[UUID] = field(default_factory=set)
 
 
-def build_candidate_filter(warning: ThreatWarning) -> ColumnElement[bool]:
-    """Match the active travellers whom the sender may warn and who have no thread of `warning`."""
+def build_eligibility_filter(warning: ThreatWarning) -> ColumnElement[bool]:
+    """Match the active travellers whom the sender of `warning` may warn."""
     client_ids = select(ClientCompany.id).where(ClientCompany.active)
     if warning.client_id is not None:
         client_ids = client_ids.where(ClientCompany.id == warning.client_id)
+    return and_(User.active, User.unregistered_at.is_(None), User.client_id.in_(client_ids))
+
+
+def build_candidate_filter(warning: ThreatWarning) -> ColumnElement[bool]:
+    """Match the eligible travellers who have no thread of `warning`."""
     # The table statistics do not know a new warning. With NOT EXISTS or `=`, PostgreSQL can then
     # scan all of its threads once per traveller, instead of using the index on `user_id`.
     thread_id = select(Thread.id).where(
         Thread.user_id == User.id, Thread.warning_id.is_not_distinct_from(warning.id)
     )
-    return and_(
-        User.active,
-        User.unregistered_at.is_(None),
-        User.client_id.in_(client_ids),
-        thread_id.scalar_subquery().is_(None),
-    )
+    return and_(build_eligibility_filter(warning), thread_id.scalar_subquery().is_(None))
 
 
 def select_staying_users(warning: ThreatWarning, country_code: str) -> Select[UUID]:
@@ -125,9 +125,9 @@ async def find_country_recipients(
         SecurityArea.country_code == country_code,
     )
     located_user_ids.update(
-        await db.scalars(sharing_users.where(LatestPosition.country_code == country_code))
+        await fetch_ids(db, sharing_users.where(LatestPosition.country_code == country_code))
     )
-    staying_user_ids = set(await db.scalars(select_staying_users(warning, country_code)))
+    staying_user_ids = await fetch_ids(db, select_staying_users(warning, country_code))
     return combine_recipients(staying_user_ids, located_user_ids)
 
 
@@ -139,7 +139,7 @@ async def find_area_recipients(
     staying_users = select_staying_users(warning, area.country_code)
     staying_user_ids = await find_users_in_areas(db, staying_users, Stay, area_filter)
     staying_user_ids.update(
-        await db.scalars(staying_users.where(or_(Stay.lat.is_(None), Stay.lng.is_(None))))
+        await fetch_ids(db, staying_users.where(or_(Stay.lat.is_(None), Stay.lng.is_(None))))
     )
     located_user_ids = await find_users_in_areas(
         db, select_sharing_users(warning), LatestPosition, area_filter
@@ -149,10 +149,8 @@ async def find_area_recipients(
 
 async def find_recipients(db: AsyncSession, warning: ThreatWarning) -> Recipients:
     if warning.pending_user_ids:
-        listed_users = select(User.id).where(build_id_filter(User.id, warning.pending_user_ids))
-        return Recipients(
-            set(await db.scalars(listed_users.where(build_candidate_filter(warning))))
-        )
+        # `build_thread_insert` skips those who are not eligible or have the warning.
+        return Recipients(set(warning.pending_user_ids))
     if warning.country_code:
         return await find_country_recipients(db, warning, warning.country_code)
     if warning.area_id and (area := await db.get(SecurityArea, warning.area_id)):

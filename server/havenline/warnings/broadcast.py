@@ -1,25 +1,18 @@
-"""Inserts a warning's threads and messages, in one statement each for any number of recipients."""
+"""Inserts a warning's threads and messages, in one statement for any number of recipients."""
 
 from collections.abc import Sequence
 from typing import Any, TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Row,
-    Select,
-    func,
-    literal,
-    select,
-)
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import CTE, ColumnElement, Select, any_, bindparam, func, select, type_coerce
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.core.clock import get_current_time
 from havenline.core.database import Base
-from havenline.core.queries import build_id_filter
 from havenline.messages.models import Message, MessageKind, SenderRole, Thread, ThreadKind
+from havenline.warnings.audience import build_eligibility_filter
 from havenline.warnings.models import ThreatWarning
 
 Columns = TypeVarTuple("Columns")
@@ -27,24 +20,22 @@ Columns = TypeVarTuple("Columns")
 
 def bind_values(model: type[Base], **values: object) -> dict[str, ColumnElement[Any]]:
     columns = model.__table__.columns
-    return {name: literal(value, columns[name].type) for name, value in values.items()}
+    return {name: type_coerce(value, columns[name].type) for name, value in values.items()}
 
 
 def lock_registered_users(query: Select[*Columns]) -> Select[*Columns]:
     """Skip a traveller who unregisters concurrently, instead of violating a foreign key."""
-    return query.where(User.unregistered_at.is_(None)).with_for_update(
-        read=True, key_share=True, of=User
+    return (
+        query.where(User.unregistered_at.is_(None))
+        .order_by(User.id)
+        .with_for_update(read=True, key_share=True, of=User)
     )
 
 
-async def insert_messages(
-    db: AsyncSession,
-    warning: ThreatWarning,
-    kind: MessageKind,
-    *thread_filters: ColumnElement[bool],
-    **overrides: object,
-) -> None:
-    """Add the text of `warning` to each matching thread. `overrides` replace column values."""
+def build_message_insert(
+    threads: CTE, warning: ThreatWarning, kind: MessageKind, **overrides: object
+) -> Insert:
+    """`threads` has the columns `id` and `user_id`, and at most one row per traveller."""
     defaults = {
         "kind": kind,
         "sender_role": SenderRole.OFFICER,
@@ -54,38 +45,54 @@ async def insert_messages(
         "sent_at": get_current_time(),
     }
     values = bind_values(Message, **defaults | overrides)
-    rows = (
-        select(Thread.id, *values.values())
+    user_ids = func.array(select(threads.c.user_id).correlate(None).scalar_subquery())
+    counters = func.increment_message_counters(user_ids).table_valued("user_id", "last_sequence")
+    rows = select(threads.c.id, *counters.columns, *values.values())
+    # Every row has a match. A full join rules out a nested loop, which would take quadratic time.
+    rows = rows.join_from(threads, counters, threads.c.user_id == counters.c.user_id, full=True)
+    return insert(Message).from_select(["thread_id", "user_id", "sequence", *values], rows)
+
+
+async def insert_messages(
+    db: AsyncSession,
+    warning: ThreatWarning,
+    kind: MessageKind,
+    *thread_filters: ColumnElement[bool],
+    **overrides: object,
+) -> None:
+    """Add the text of `warning` to each of its matching threads. `overrides` replace columns."""
+    threads = (
+        select(Thread.id, Thread.user_id)
         .join_from(Thread, User)
-        .where(*thread_filters)
-        # The trigger locks each traveller's counter. One order prevents deadlocks of broadcasts.
-        .order_by(Thread.user_id)
+        .where(Thread.warning_id == warning.id, *thread_filters)
     )
-    await db.execute(
-        insert(Message).from_select(["thread_id", *values], lock_registered_users(rows))
-    )
+    locked_threads = lock_registered_users(threads).cte()
+    await db.execute(build_message_insert(locked_threads, warning, kind, **overrides))
 
 
-async def open_threads(
-    db: AsyncSession, warning: ThreatWarning, user_ids: list[UUID]
-) -> Sequence[Row[UUID, UUID, UUID]]:
-    """Give each of `user_ids` one thread that starts with `warning`, and return the new threads."""
-    now = get_current_time()
+def build_thread_insert(warning: ThreatWarning) -> Select[UUID, Sequence[UUID]]:
+    """Give each eligible traveller of the parameter `user_ids` one thread of `warning`.
+
+    The parameter `now` dates the thread and its first message. Each row of the result has a client
+    id, and the ids of that client's travellers who had no such thread before.
+    """
+    now = bindparam("now", type_=Thread.created_at.type)
     values = bind_values(
         Thread, kind=ThreadKind.WARNING, warning_id=warning.id, created_at=now, last_message_at=now
     )
-    rows = (
-        select(func.gen_random_uuid(), User.id, User.client_id, *values.values())
-        .where(build_id_filter(User.id, user_ids))
-        .order_by(User.id)
+    rows = select(func.gen_random_uuid(), User.id, User.client_id, *values.values()).where(
+        User.id == any_(bindparam("user_ids")), build_eligibility_filter(warning)
     )
-    result = await db.execute(
+    threads = (
         insert(Thread)
         .from_select(["id", "user_id", "client_id", *values], lock_registered_users(rows))
         .on_conflict_do_nothing(index_elements=["user_id", "warning_id"])
         .returning(Thread.id, Thread.user_id, Thread.client_id)
+        .cte()
     )
-    threads = result.all()
-    is_new = build_id_filter(Thread.id, [thread.id for thread in threads])
-    await insert_messages(db, warning, MessageKind.WARNING, is_new, sent_at=now)
-    return threads
+    messages = build_message_insert(threads, warning, MessageKind.WARNING, sent_at=now)
+    return (
+        select(threads.c.client_id, func.array_agg(threads.c.user_id))
+        .group_by(threads.c.client_id)
+        .add_cte(messages.cte())
+    )

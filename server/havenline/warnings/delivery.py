@@ -6,18 +6,20 @@ inserted. Runs can overlap or be interrupted: the worker's next run completes th
 
 import asyncio
 from collections.abc import Iterator
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
+from havenline.core.clock import get_current_time
 from havenline.core.database import SessionFactory
 from havenline.locations.access_log import record_position_reads
 from havenline.locations.models import AccessContext
 from havenline.staff.models import StaffMember
-from havenline.warnings.audience import find_recipients
-from havenline.warnings.broadcast import open_threads
+from havenline.warnings.audience import Recipients, find_recipients
+from havenline.warnings.broadcast import build_thread_insert
 from havenline.warnings.models import ThreatWarning, build_active_filter
 from havenline.warnings.notices import add_affected_clients
 
@@ -34,20 +36,34 @@ def split_into_batches(user_ids: list[UUID]) -> Iterator[list[UUID]]:
         yield user_ids[start : start + BATCH_SIZE]
 
 
-async def deliver_batch(
-    db: AsyncSession, warning_id: UUID, user_ids: list[UUID], located_user_ids: set[UUID]
-) -> None:
-    # Closing waits for this shared lock, so every recipient also gets the all-clear.
-    warning = await db.scalar(select_active_warning(warning_id).with_for_update(read=True))
-    if warning is None:
-        return
-    threads = await open_threads(db, warning, user_ids)
-    if located_ids := located_user_ids.intersection(thread.user_id for thread in threads):
-        # The list of recipients tells the sender where these travellers are.
-        sender = await db.get_one(StaffMember, warning.sender_id)
-        await record_position_reads(db, sender, located_ids, AccessContext.WARNING)
-    if warning.client_id is None and threads:
-        await add_affected_clients(db, warning, {thread.client_id for thread in threads})
+class WarningDelivery:
+    """One run. Its writers share the remaining batches and one statement."""
+
+    def __init__(self, warning: ThreatWarning, recipients: Recipients) -> None:
+        self.warning = warning
+        self.located_user_ids = recipients.located_user_ids
+        # Adjacent ids share index pages, so a sorted batch writes fewer of them.
+        self.batches = split_into_batches(sorted(recipients.user_ids))
+        self.thread_insert = build_thread_insert(warning)
+
+    async def deliver_batch(self, db: AsyncSession, user_ids: list[UUID]) -> None:
+        # Closing waits for this shared lock, so every recipient also gets the all-clear.
+        if not await db.scalar(select_active_warning(self.warning.id).with_for_update(read=True)):
+            return
+        parameters = {"user_ids": user_ids, "now": get_current_time()}
+        recipient_ids_by_client = dict((await db.execute(self.thread_insert, parameters)).all())
+        recipient_ids = chain.from_iterable(recipient_ids_by_client.values())
+        if located_ids := self.located_user_ids.intersection(recipient_ids):
+            # The list of recipients tells the sender where these travellers are.
+            sender = await db.get_one(StaffMember, self.warning.sender_id)
+            await record_position_reads(db, sender, located_ids, AccessContext.WARNING)
+        if self.warning.client_id is None and recipient_ids_by_client:
+            await add_affected_clients(db, self.warning, set(recipient_ids_by_client))
+
+    async def deliver_remaining_batches(self, session_factory: SessionFactory) -> None:
+        for user_ids in self.batches:
+            async with session_factory.begin() as db:
+                await self.deliver_batch(db, user_ids)
 
 
 async def deliver_warning(session_factory: SessionFactory, warning_id: UUID) -> None:
@@ -56,16 +72,10 @@ async def deliver_warning(session_factory: SessionFactory, warning_id: UUID) -> 
         warning = await db.scalar(query)
         if warning is None:
             return
-        recipients = await find_recipients(db, warning)
-    # Adjacent ids share index pages, so a sorted batch writes fewer of them.
-    batches = split_into_batches(sorted(recipients.user_ids))
-
-    async def deliver_remaining_batches() -> None:
-        for user_ids in batches:
-            async with session_factory.begin() as db:
-                await deliver_batch(db, warning_id, user_ids, recipients.located_user_ids)
-
-    await asyncio.gather(*(deliver_remaining_batches() for _ in range(WRITER_COUNT)))
+        delivery = WarningDelivery(warning, await find_recipients(db, warning))
+    await asyncio.gather(
+        *(delivery.deliver_remaining_batches(session_factory) for _ in range(WRITER_COUNT))
+    )
     if warning.pending_user_ids:
         async with session_factory.begin() as db:
             await db.execute(

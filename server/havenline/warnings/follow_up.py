@@ -42,7 +42,6 @@ async def insert_due_reminders(db: AsyncSession, warning: ThreatWarning) -> None
         db,
         warning,
         MessageKind.REMINDER,
-        Thread.warning_id == warning.id,
         Thread.reply_kind.is_(None),
         Thread.created_at <= get_current_time() - REMINDER_DELAY,
         reminder_count.scalar_subquery() == 0,

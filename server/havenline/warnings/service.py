@@ -2,15 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Select, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.core.clock import get_current_time
 from havenline.core.errors import ApiError, NotFoundError
-from havenline.core.queries import build_id_filter
-from havenline.messages.models import MessageKind, SenderRole, Severity, Thread
+from havenline.core.queries import bind_ids, fetch_ids
+from havenline.messages.models import MessageKind, SenderRole, Severity
 from havenline.places.models import SecurityArea
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.service import build_client_filter
@@ -45,13 +45,9 @@ async def check_audience(db: AsyncSession, staff: StaffMember, audience: Audienc
     if audience.area_id and await db.get(SecurityArea, audience.area_id) is None:
         raise NotFoundError("Security area", audience.area_id)
     if audience.user_ids:
-        known_ids = await db.scalars(
-            select(User.id).where(
-                build_id_filter(User.id, audience.user_ids),
-                build_client_filter(staff, User.client_id),
-            )
-        )
-        if unknown_ids := set(audience.user_ids).difference(known_ids):
+        listed_id = func.unnest(bind_ids(audience.user_ids)).column_valued()
+        is_known = exists().where(User.id == listed_id, build_client_filter(staff, User.client_id))
+        if unknown_ids := await fetch_ids(db, select(listed_id).where(~is_known)):
             raise NotFoundError("Traveller", min(unknown_ids))
 
 
@@ -117,7 +113,6 @@ async def close_warning(
             db,
             warning,
             MessageKind.ALL_CLEAR,
-            Thread.warning_id == warning.id,
             sender_role=SenderRole.OFFICER if body else SenderRole.SYSTEM,
             sender_name=staff.name,
             body=body or ALL_CLEAR_BODY,

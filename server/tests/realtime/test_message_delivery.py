@@ -19,6 +19,24 @@ async def test_row_inserted_with_sql_is_delivered(traveller, database):
         assert (await socket.receive_event("message:new"))["body"] == "From the console"
 
 
+async def test_sequence_given_with_sql_is_replaced(traveller, database):
+    await send_message(traveller)
+    await database.execute_sql(
+        "INSERT INTO messages (thread_id, sender_role, body, sequence) "
+        "SELECT id, 'officer', 'From the console', 0 FROM threads"
+    )
+
+    assert [message["sequence"] for message in await list_messages(traveller)] == [1, 2]
+
+
+async def test_warnings_and_replies_share_one_sequence(traveller, officer):
+    await send_message(traveller)
+    await send_warning(officer, traveller)
+    await send_message(traveller)
+
+    assert [message["sequence"] for message in await list_messages(traveller)] == [1, 2, 3]
+
+
 async def test_warning_frame_equals_the_listed_message(traveller, officer):
     async with traveller.open_authenticated_socket("/realtime") as socket:
         await send_warning(officer, traveller)
