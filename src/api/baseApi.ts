@@ -42,6 +42,8 @@ async function sendRequest(
       adapter: services.network.httpAdapter,
       timeout: REQUEST_TIMEOUT_MS,
       validateStatus: () => true,
+      // The API uses no cookies, and axios would delay the request to read one.
+      withXSRFToken: false,
     });
   } catch {
     return null;
