@@ -1,17 +1,19 @@
 /** Land and borders from Natural Earth (public domain). */
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { MultiPolygon, Polygon } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 import detailedAtlasUrl from 'world-atlas/countries-10m.json?url';
 import overviewAtlasUrl from 'world-atlas/countries-110m.json?url';
 import { calculateBounds, unwrapLongitudes } from '../../../src/utils/bounds';
+import type { Coordinates } from '../../../src/utils/coordinates';
 import { projectToWorld } from '../../../src/utils/mercator';
 import { projectToCanvas, type BasemapView, type Point } from './basemapView';
 
 const MIN_DETAILED_ZOOM = 4.5;
 
 interface LandRing {
-  points: Point[];
+  vertices: Coordinates[];
   topLeft: Point;
   bottomRight: Point;
 }
@@ -21,13 +23,20 @@ export interface Land {
   detailedRings: LandRing[];
 }
 
-function projectRing(positions: number[][]): LandRing {
-  const ring = unwrapLongitudes(
-    positions.map(([lng = 0, lat = 0]) => ({ lat, lng })),
-  );
-  const { south, west, north, east } = calculateBounds(ring);
+function convertPosition([lng = 0, lat = 0]: number[]): Coordinates {
+  return { lat, lng };
+}
+
+/** The atlas has half a million vertices, so a ring is projected when it first becomes visible. */
+const projectVertices = weakMapMemoize((vertices: Coordinates[]) =>
+  vertices.map(projectToWorld),
+);
+
+function createRing(positions: number[][]): LandRing {
+  const vertices = unwrapLongitudes(positions.map(convertPosition));
+  const { south, west, north, east } = calculateBounds(vertices);
   return {
-    points: ring.map(projectToWorld),
+    vertices,
     topLeft: projectToWorld({ lat: north, lng: west }),
     bottomRight: projectToWorld({ lat: south, lng: east }),
   };
@@ -42,7 +51,7 @@ async function fetchRings(url: string): Promise<LandRing[]> {
     .flatMap(({ type, coordinates }) =>
       type === 'Polygon' ? coordinates : coordinates.flat(),
     )
-    .map(projectRing);
+    .map(createRing);
 }
 
 export async function fetchLand(): Promise<Land> {
@@ -59,7 +68,7 @@ export function buildLandPath(view: BasemapView, land: Land): Path2D {
   const rings =
     view.zoom < MIN_DETAILED_ZOOM ? land.overviewRings : land.detailedRings;
   for (const {
-    points,
+    vertices,
     topLeft: [left, top],
     bottomRight: [right, bottom],
   } of rings) {
@@ -72,7 +81,7 @@ export function buildLandPath(view: BasemapView, land: Land): Path2D {
       offset++
     ) {
       const ringPath = new Path2D();
-      points.forEach(([x, y]) =>
+      projectVertices(vertices).forEach(([x, y]) =>
         ringPath.lineTo(...projectToCanvas(view, [x + offset, y])),
       );
       path.addPath(ringPath);
