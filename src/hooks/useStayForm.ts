@@ -42,7 +42,10 @@ export function useStayForm(params: RootRoutes['StayForm']): StayForm {
   const [stayId] = useState(() => stay?.id ?? createUuid());
   const [isFinished, setIsFinished] = useState(false);
   const { control, handleSubmit } = useForm<StayFormValues>({
-    resolver: yupResolver(createStaySchema(t)),
+    resolver: yupResolver(createStaySchema(t), {
+      abortEarly: false,
+      disableStackTrace: true,
+    }),
     defaultValues: {
       countryCode: stay?.countryCode ?? params?.countryCode ?? '',
       city: stay?.city ?? '',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useFormState, type Control } from 'react-hook-form';
 import type { StayFormValues } from '../../utils/stayForm';
 import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
@@ -13,6 +13,7 @@ export function StayDiscardGuard({
   control,
   isFinished,
 }: StayDiscardGuardProps): ReactElement {
-  const { isDirty } = useFormState({ control });
+  // Switching the guard renders the navigator again, which must not delay a keystroke.
+  const isDirty = useDeferredValue(useFormState({ control }).isDirty);
   return <DiscardChangesGuard hasUnsavedChanges={isDirty && !isFinished} />;
 }
