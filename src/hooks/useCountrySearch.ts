@@ -7,9 +7,9 @@ interface CountrySearch {
   query: string;
   setQuery(query: string): void;
   /** Lags behind `query` while the traveller types, so that rendering rows never delays a keystroke. */
+  deferredQuery: string;
+  /** The matches of `deferredQuery`. */
   countryCodes: string[];
-  /** Whether `countryCodes` is the result of a query rather than the complete list. */
-  isFiltered: boolean;
 }
 
 export function useCountrySearch(): CountrySearch {
@@ -20,5 +20,5 @@ export function useCountrySearch(): CountrySearch {
     () => searchCountries(deferredQuery, language),
     [deferredQuery, language],
   );
-  return { query, setQuery, countryCodes, isFiltered: deferredQuery !== '' };
+  return { query, setQuery, deferredQuery, countryCodes };
 }

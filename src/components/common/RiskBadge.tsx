@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
@@ -12,7 +12,7 @@ interface RiskBadgeProps {
   level: number | null;
 }
 
-export function RiskBadge({ level }: RiskBadgeProps): ReactElement {
+function RiskBadgeView({ level }: RiskBadgeProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!isRiskLevel(level)) {
@@ -41,6 +41,8 @@ export function RiskBadge({ level }: RiskBadgeProps): ReactElement {
     </View>
   );
 }
+
+export const RiskBadge = memo(RiskBadgeView);
 
 const styles = StyleSheet.create({
   badge: {

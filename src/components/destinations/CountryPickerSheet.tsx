@@ -1,6 +1,7 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCountrySearch } from '../../hooks/useCountrySearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/metrics';
@@ -9,6 +10,7 @@ import { CountryFlag } from '../common/CountryFlag';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { RowGroupCell } from '../common/RowGroupCell';
+import { SearchResultList } from '../common/SearchResultList';
 import { SearchField } from '../common/SearchField';
 import { NoCountryFound } from './NoCountryFound';
 
@@ -28,7 +30,7 @@ export function CountryPickerSheet({
 }: CountryPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatCountryName } = useFormatters();
-  const { query, setQuery, countryCodes } = useCountrySearch();
+  const { query, setQuery, deferredQuery, countryCodes } = useCountrySearch();
 
   const renderRow = useCallback<ListRenderItem<string>>(
     ({ item: countryCode, index }) => (
@@ -63,15 +65,12 @@ export function CountryPickerSheet({
           onChangeText={setQuery}
         />
       </View>
-      <FlatList
+      <SearchResultList
+        query={deferredQuery}
         data={countryCodes}
+        keyExtractor={countryCode => countryCode}
         renderItem={renderRow}
-        keyExtractor={String}
         ListEmptyComponent={NoCountryFound}
-        initialNumToRender={12}
-        maxToRenderPerBatch={5}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </BottomSheetFrame>

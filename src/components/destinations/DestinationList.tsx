@@ -1,13 +1,8 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlatList,
-  Keyboard,
-  StyleSheet,
-  View,
-  type ListRenderItem,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   useDestinationItems,
   type DestinationItem,
@@ -17,6 +12,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { refreshDestinations } from '../../store/thunks/destinationThunks';
 import { spacing } from '../../theme/metrics';
 import { RowGroupCell } from '../common/RowGroupCell';
+import { SearchResultList } from '../common/SearchResultList';
 import { SectionTitle } from '../common/SectionTitle';
 import { CountryListNotice } from './CountryListNotice';
 import { CountryRow } from './CountryRow';
@@ -24,26 +20,21 @@ import { NoCountryFound } from './NoCountryFound';
 
 interface DestinationListProps {
   countryCodes: string[];
-  isFiltered: boolean;
+  /** The text that `countryCodes` match. */
+  query: string;
 }
 
 function DestinationListView({
   countryCodes,
-  isFiltered,
+  query,
 }: DestinationListProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const items = useDestinationItems(countryCodes, isFiltered);
+  const items = useDestinationItems(countryCodes, query !== '');
   const refreshControl = useRefreshControl(() =>
     dispatch(refreshDestinations()),
   );
-  const listRef = useRef<FlatList<DestinationItem>>(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [countryCodes]);
 
   const openCountry = useCallback(
     (countryCode: string) => {
@@ -72,20 +63,15 @@ function DestinationListView({
   );
 
   return (
-    <FlatList
-      ref={listRef}
+    <SearchResultList
+      query={query}
       data={items}
-      // Rows have no state, and with index keys a search updates them instead of remounting them.
-      keyExtractor={(_item, index) => String(index)}
+      keyExtractor={item => item.key}
+      getItemType={item => ('groupName' in item ? 'title' : 'row')}
       renderItem={renderItem}
       ListHeaderComponent={CountryListNotice}
       ListEmptyComponent={NoCountryFound}
       refreshControl={refreshControl}
-      initialNumToRender={12}
-      maxToRenderPerBatch={5}
-      windowSize={3}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />
   );

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { MapContent } from '../../hooks/useMapContent';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -8,6 +8,7 @@ import { spacing } from '../../theme/metrics';
 import { filterFeatures, type PlaceFilter } from '../../utils/mapFeatures';
 import { buildListItems, searchListItems } from '../../utils/placeListItems';
 import { RowGroupCell } from '../common/RowGroupCell';
+import { SearchResultList } from '../common/SearchResultList';
 import { FeatureRow } from './FeatureRow';
 import { PlaceListHeader } from './PlaceListHeader';
 import { PlaceListPlaceholder } from './PlaceListPlaceholder';
@@ -48,11 +49,11 @@ function PlaceListView({
   }, [sortedItems, query, t]);
 
   return (
-    <FlatList
+    <SearchResultList
       key={`${countryCode}:${filter}`}
+      query={query}
       data={items}
-      // Rows have no state, and with index keys a search updates them instead of remounting them.
-      keyExtractor={(_item, index) => String(index)}
+      keyExtractor={item => item.feature.id}
       renderItem={({ item, index }) => (
         <RowGroupCell index={index} rowCount={items.length}>
           <FeatureRow item={item} onSelect={onSelect} />
@@ -70,9 +71,6 @@ function PlaceListView({
           onClearFilters={onClearFilters}
         />
       }
-      windowSize={3}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.list, { paddingBottom }]}
     />

@@ -13,7 +13,7 @@ import { spacing } from '../../theme/metrics';
 /** Holds the query, so that a keystroke does not render the screen around it. */
 function SearchableList(): ReactElement {
   const { t } = useTranslation();
-  const { query, setQuery, countryCodes, isFiltered } = useCountrySearch();
+  const { query, setQuery, deferredQuery, countryCodes } = useCountrySearch();
   return (
     <>
       <View style={styles.search}>
@@ -23,7 +23,7 @@ function SearchableList(): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <DestinationList countryCodes={countryCodes} isFiltered={isFiltered} />
+      <DestinationList countryCodes={countryCodes} query={deferredQuery} />
     </>
   );
 }
