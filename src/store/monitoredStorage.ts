@@ -15,6 +15,7 @@ export function createMonitoredStorage(
 ): Storage {
   const latestValues = new Map<string, string>();
   const unsavedKeys = new Set<string>();
+  const unreadKeys = new Set<string>();
 
   /**
    * A locked phone can refuse reads during a background start. In the foreground one retry is the
@@ -25,7 +26,10 @@ export function createMonitoredStorage(
       return await storage.getItem(key);
     } catch {
       if (lifecycle.isForeground()) {
-        return storage.getItem(key);
+        return storage.getItem(key).catch(error => {
+          unreadKeys.add(key);
+          throw error;
+        });
       }
       await waitForDelay(READ_RETRY_DELAY_MS);
       return getItem(key);
@@ -33,6 +37,10 @@ export function createMonitoredStorage(
   }
 
   async function setItem(key: string, value: string): Promise<void> {
+    // The first write after a failed read holds the initial state. The next start reads again.
+    if (unreadKeys.delete(key)) {
+      return;
+    }
     latestValues.set(key, value);
     try {
       await storage.setItem(key, value);

@@ -54,3 +54,25 @@ it('starts in the foreground although an entry is unreadable', async () => {
 
   expect(selectUserId(phone.state)).toBe('maya');
 });
+
+describe('after a start that could not read the alerts', () => {
+  beforeEach(async () => {
+    await phone.dispatchAction(raiseAlert('Before the failed read'));
+    phone.storage.unreadableKeys = ['persist:alerts'];
+    await phone.restartApp();
+    await jest.advanceTimersByTimeAsync(1_000);
+    phone.storage.unreadableKeys = [];
+  });
+
+  it('finds the queued alert at the next start', async () => {
+    await phone.restartApp();
+
+    expect(selectHasUndeliveredAlert(phone.state)).toBe(true);
+  });
+
+  it('stores a new alert', async () => {
+    const alertId = await phone.dispatchAction(raiseAlert());
+
+    expect(phone.storage.entries.get('persist:alerts')).toContain(alertId);
+  });
+});
