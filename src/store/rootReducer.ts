@@ -25,7 +25,10 @@ import { trackingReducer } from './slices/trackingSlice';
 import { unregistrationReducer } from './slices/unregistrationSlice';
 import { writeQueueReducer } from './slices/writeQueueSlice';
 
-/** Raise it, and add a redux-persist migration, when the shape of a persisted slice changes. */
+/**
+ * Raise it, and add a redux-persist migration, when the shape of a persisted slice changes. It also
+ * covers stored country content, which is read only through the `contentIndex` slice.
+ */
 export const STORAGE_VERSION = 1;
 
 /** Each has its own storage entry. All of them load before the first screen, so keep them small. */
