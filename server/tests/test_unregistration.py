@@ -53,6 +53,21 @@ async def test_unregistering_leaves_no_personal_data(traveller, closed_alert, da
     assert await find_personal_data(database, traveller) == []
 
 
+@pytest.mark.parametrize("has_open_alert", [False, True])
+async def test_repeated_request_confirms_the_deletion(traveller, has_open_alert):
+    if has_open_alert:
+        await raise_alert(traveller)
+    await traveller.delete("/me")
+
+    assert (await traveller.delete("/me")).status_code == 204
+
+
+async def test_ended_session_of_an_existing_account_is_refused(traveller, database):
+    await database.execute_sql("DELETE FROM user_sessions")
+
+    assert get_error(await traveller.delete("/me")) == (401, "unauthorized")
+
+
 async def test_unregistering_revokes_the_token(traveller):
     await traveller.delete("/me")
 

@@ -129,6 +129,51 @@ test('after a lost response, the next 401 clears the phone', async () => {
   expect(await readStoredText(phone)).not.toMatch(PERSONAL_DATA_PATTERN);
 });
 
+describe('when the session ends an hour after a lost response', () => {
+  let phone;
+
+  const refuseToken = () => createErrorResponse(401, 'unauthorized');
+
+  beforeEach(async () => {
+    phone = await startRegisteredPhone();
+    phone.api.handleRoute('DELETE /me', failRequest);
+    await phone.dispatchAction(unregisterAccount());
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    phone.api.handleRoute('POST /auth/refresh', refuseToken);
+  });
+
+  test('an account that still exists is not reported as deleted', async () => {
+    phone.api.handleRoute('DELETE /me', refuseToken);
+
+    await phone.restartApp();
+
+    expect(phone.state.feedback.toast.message).toMatch(/^Nothing was deleted/);
+  });
+
+  test('the token is kept for the check', async () => {
+    await phone.restartApp();
+
+    expect(await phone.runtime.sessionToken.readToken()).not.toBeNull();
+  });
+
+  test('the token is discarded after the check', async () => {
+    phone.api.handleRoute('DELETE /me', refuseToken);
+
+    await phone.restartApp();
+
+    expect(await phone.keychain.getAllKeys()).toEqual([]);
+  });
+
+  test('the phone is cleared once the server confirms the deletion', async () => {
+    await phone.restartApp();
+
+    phone.api.handleRoute('DELETE /me', () => ({ status: 204 }));
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await readStoredText(phone)).not.toMatch(PERSONAL_DATA_PATTERN);
+  });
+});
+
 test('a session that had already ended does not count as a deletion', async () => {
   const phone = await startRegisteredPhone();
   phone.api.handleRoute('GET /me', () =>

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 import jwt
@@ -58,12 +59,19 @@ class Traveller:
     feature_flags: list[str]
 
 
-def encode_session_token(settings: Settings, session_id: UUID) -> str:
-    claims = {"sid": str(session_id), "exp": get_current_time() + TOKEN_LIFETIME}
+class TokenClaims(NamedTuple):
+    session_id: UUID
+    # None in a token that version 1.0.0 issued.
+    user_id: UUID | None
+
+
+def encode_session_token(settings: Settings, session_id: UUID, user_id: UUID) -> str:
+    expires_at = get_current_time() + TOKEN_LIFETIME
+    claims = {"sid": str(session_id), "sub": str(user_id), "exp": expires_at}
     return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def decode_session_token(settings: Settings, token: str) -> UUID:
+def decode_session_token(settings: Settings, token: str) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
@@ -73,7 +81,7 @@ def decode_session_token(settings: Settings, token: str) -> UUID:
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
-    return UUID(claims["sid"])
+    return TokenClaims(UUID(claims["sid"]), UUID(claims["sub"]) if "sub" in claims else None)
 
 
 async def create_session(db: AsyncSession, settings: Settings, user: User) -> SessionRead:
@@ -110,7 +118,7 @@ async def issue_token(
 ) -> SessionRead:
     user = await db.get_one(User, user_id, populate_existing=True)
     return SessionRead(
-        token=encode_session_token(settings, session_id),
+        token=encode_session_token(settings, session_id, user_id),
         user=UserRead.model_validate(user),
         client=ClientRead.model_validate(await get_client(db, user.client_id)),
     )
@@ -119,7 +127,7 @@ async def issue_token(
 async def authenticate_traveller(
     db: AsyncSession | AsyncConnection, settings: Settings, token: str
 ) -> Traveller:
-    session_id = decode_session_token(settings, token)
+    session_id = decode_session_token(settings, token).session_id
     row = (await db.execute(SESSION_QUERY, {"session_id": session_id})).first()
     if row is None:
         raise UnauthorizedError

@@ -68,7 +68,7 @@ class AlertReceiver:
         return alert or await self.store_separately(token, values)
 
     async def store_in_batch(self, token: str, values: AlertCreate) -> AlertRead | None:
-        session_id = decode_session_token(self.settings, token)
+        session_id = decode_session_token(self.settings, token).session_id
         record = intake.build_record(values, AlertKind.EMERGENCY, session_id=session_id)
         if self.batch is None or not self.batch.is_open:
             self.batch = AlertBatch(self.engine)

@@ -63,6 +63,10 @@ async def defer_erasure(db: AsyncSession, user: User, open_alerts: list[Emergenc
         await announce_event(db, alert.id, AlertEventType.UNREGISTERED)
 
 
+async def is_user_registered(db: AsyncSession, user_id: UUID) -> bool:
+    return await db.scalar(select(User.id).filter_by(id=user_id, unregistered_at=None)) is not None
+
+
 async def unregister_user(db: AsyncSession, user_id: UUID) -> None:
     email = await db.scalar(select(User.email).filter_by(id=user_id))
     if email is None:

@@ -1,4 +1,5 @@
 import { baseApi } from '../../api/baseApi';
+import { selectNeedsDeletionCheck } from '../selectors/sessionSelectors';
 import {
   registrationChanged,
   selectPendingCode,
@@ -18,9 +19,17 @@ export function startSessionListeners({
   sessionToken,
 }: ListenerContext): void {
   // At start this also discards a token from an earlier install, which the iOS keychain keeps.
+  observeState(
+    store,
+    state => selectUserId(state) !== null || selectNeedsDeletionCheck(state),
+    isTokenNeeded => {
+      if (!isTokenNeeded) {
+        sessionToken.endSession();
+      }
+    },
+  );
   observeState(store, selectUserId, userId => {
     if (userId === null) {
-      sessionToken.endSession();
       store.dispatch(baseApi.util.resetApiState());
     }
   });

@@ -1,37 +1,32 @@
-import { REQUEST_TIMEOUT_MS } from '../../api/baseApi';
+import {
+  selectIsDeletionInFlight,
+  selectNeedsDeletionCheck,
+} from '../selectors/sessionSelectors';
 import { accountReceived } from '../slices/sessionSlice';
 import { unregistrationFailed } from '../slices/unregistrationSlice';
-import { eraseLocalData } from '../thunks/unregistrationThunks';
-import type { RootState } from '../types';
+import { checkAccountDeletion } from '../thunks/unregistrationThunks';
 import {
   observeAction,
   observeState,
+  startInterval,
   type ListenerContext,
 } from './listenerSupport';
 
-function selectIsDeletionConfirmed({
-  unregistration,
-  session,
-}: RootState): boolean {
-  return (
-    unregistration.requestedAt !== null &&
-    session.lastEnd?.reason === 'unauthorized'
-  );
-}
+const CHECK_INTERVAL_MS = 30_000;
 
 /** Determines the outcome of a DELETE /me whose response did not arrive. */
 export function startUnregistrationListeners({ store }: ListenerContext): void {
-  observeState(store, selectIsDeletionConfirmed, isConfirmed => {
-    if (isConfirmed) {
-      store.dispatch(eraseLocalData());
+  observeState(store, selectNeedsDeletionCheck, needsCheck => {
+    if (needsCheck) {
+      store.dispatch(checkAccountDeletion());
+      return startInterval(
+        () => store.dispatch(checkAccountDeletion()),
+        CHECK_INTERVAL_MS,
+      );
     }
   });
   observeAction(store, accountReceived.match, () => {
-    const { requestedAt } = store.getState().unregistration;
-    if (
-      requestedAt !== null &&
-      Math.abs(Date.now() - requestedAt) > REQUEST_TIMEOUT_MS
-    ) {
+    if (!selectIsDeletionInFlight(store.getState(), Date.now())) {
       store.dispatch(unregistrationFailed());
     }
   });

@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { accountErased, sessionStarted } from './sessionSlice';
 
 interface UnregistrationState {
-  /** When a DELETE /me was sent whose outcome is unknown. A 401 then means that it succeeded. */
+  /** When a DELETE /me was sent whose outcome is unknown. */
   requestedAt: number | null;
 }
 

@@ -3,6 +3,7 @@ import { callApi } from '../../api/callApi';
 import { formatPhoneNumber } from '../../utils/formatPhoneNumber';
 import { removeStorageKeys } from '../removeStorageKeys';
 import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
+import { selectIsDeletionInFlight } from '../selectors/sessionSelectors';
 import { handOffFailed, toastShown } from '../slices/feedbackSlice';
 import {
   accountErased,
@@ -22,7 +23,7 @@ export type UnregistrationFailure =
   'alertUndelivered' | 'unreachable' | 'unconfirmed';
 
 /** Clears the phone, once the server has erased the account. */
-export function eraseLocalData(): AppThunk<Promise<void>> {
+function eraseLocalData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, i18n }) => {
     const state = getState();
     const client = selectClient(state);
@@ -49,6 +50,22 @@ export function eraseLocalData(): AppThunk<Promise<void>> {
   };
 }
 
+/** A session that ends later than the request may have another cause, so the server is asked. */
+export function checkAccountDeletion(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { i18n }) => {
+    if (selectIsDeletionInFlight(getState(), Date.now())) {
+      return dispatch(eraseLocalData());
+    }
+    const { error } = await dispatch(callApi('deleteAccount', undefined));
+    if (!error) {
+      await dispatch(eraseLocalData());
+    } else if (error.code === 'unauthorized') {
+      dispatch(unregistrationFailed());
+      dispatch(toastShown(i18n.t('settings.unregister.sessionEnded')));
+    }
+  };
+}
+
 function requestAccountDeletion(): AppThunk<
   Promise<UnregistrationFailure | null>
 > {
@@ -70,7 +87,7 @@ export function unregisterAccount(): AppThunk<
 > {
   return async (dispatch, getState, { i18n }) => {
     await dispatch(deliverAlerts());
-    // A valid session at this point lets a later 401 count as confirmation of the deletion.
+    // A valid session at this point lets a 401 during the deletion count as its confirmation.
     const { error } = await dispatch(callApi('getAccount', undefined));
     if (!error) {
       await dispatch(deliverCheckIn());
