@@ -4,7 +4,6 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@rapideditor',
   '@reduxjs',
-  '@shopify',
   'immer',
   'react-redux',
   'uuid',
@@ -14,10 +13,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
-  setupFilesAfterEnv: [
-    '@shopify/flash-list/jestSetup',
-    '<rootDir>/test/support/setup.ts',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,

@@ -11,12 +11,10 @@ import { useCurrentTime } from './useCurrentTime';
 type GroupName = 'current' | 'pinned' | 'all';
 
 interface TitleItem {
-  key: string;
   groupName: GroupName;
 }
 
 interface CountryItem {
-  key: string;
   countryCode: string;
   index: number;
   rowCount: number;
@@ -41,9 +39,8 @@ export function useDestinationItems(
   const stays = useAppSelector(state => selectUnfinishedStays(state, now));
 
   return useMemo(() => {
-    function createRows(groupName: GroupName, codes: string[]): CountryItem[] {
+    function createRows(codes: string[]): CountryItem[] {
       return codes.map((countryCode, index) => ({
-        key: `${groupName}:${countryCode}`,
         countryCode,
         index,
         rowCount: codes.length,
@@ -55,13 +52,11 @@ export function useDestinationItems(
       groupName: GroupName,
       codes: string[],
     ): DestinationItem[] {
-      return codes.length > 0
-        ? [{ key: groupName, groupName }, ...createRows(groupName, codes)]
-        : [];
+      return codes.length > 0 ? [{ groupName }, ...createRows(codes)] : [];
     }
 
     return isFiltered
-      ? createRows('all', countryCodes)
+      ? createRows(countryCodes)
       : [
           ...createGroup('current', currentCode ? [currentCode] : []),
           ...createGroup(

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+export const MIN_ROW_HEIGHT = 56;
 const MIN_TEXT_WIDTH = 104;
 
 interface ListRowProps {
@@ -68,7 +69,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
+    minHeight: MIN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,7 +1,6 @@
-import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useCountrySearch } from '../../hooks/useCountrySearch';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/metrics';
@@ -68,7 +67,6 @@ export function CountryPickerSheet({
       <SearchResultList
         query={deferredQuery}
         data={countryCodes}
-        keyExtractor={countryCode => countryCode}
         renderItem={renderRow}
         ListEmptyComponent={NoCountryFound}
         contentContainerStyle={styles.list}

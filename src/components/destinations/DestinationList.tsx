@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ListRenderItem } from 'react-native';
 import {
   useDestinationItems,
   type DestinationItem,
@@ -66,8 +65,6 @@ function DestinationListView({
     <SearchResultList
       query={query}
       data={items}
-      keyExtractor={item => item.key}
-      getItemType={item => ('groupName' in item ? 'title' : 'row')}
       renderItem={renderItem}
       ListHeaderComponent={CountryListNotice}
       ListEmptyComponent={NoCountryFound}

@@ -53,7 +53,6 @@ function PlaceListView({
       key={`${countryCode}:${filter}`}
       query={query}
       data={items}
-      keyExtractor={item => item.feature.id}
       renderItem={({ item, index }) => (
         <RowGroupCell index={index} rowCount={items.length}>
           <FeatureRow item={item} onSelect={onSelect} />
