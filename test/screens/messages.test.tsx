@@ -28,6 +28,21 @@ function isPopUpVisible() {
 }
 
 describe('the critical pop-up', () => {
+  it('closes an open sheet when "I need help" opens Emergency', async () => {
+    fireEvent.press(screen.getByRole('switch'));
+    await advanceTime();
+    expect(screen.getByText('Share your location?')).toBeVisible();
+    await receiveMessage();
+
+    await pressButton('I need help');
+
+    expect(
+      screen.queryByText('Share your location?', {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+  });
+
   it('leaves the warning unread when it is dismissed', async () => {
     await receiveMessage();
 

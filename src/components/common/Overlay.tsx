@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -30,6 +36,14 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const screenNavigation = useContext(NavigationContext);
+
+  // An overlay would cover a screen that opens above its own, such as Emergency.
+  useEffect(
+    () => screenNavigation?.addListener('blur', () => onClose()),
+    [screenNavigation, onClose],
+  );
+
   const layer = (
     <KeyboardAvoidingView
       behavior="padding"
