@@ -1,13 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { accountReceived } from '../../src/store/slices/sessionSlice';
+import {
+  accountReceived,
+  sessionEnded,
+} from '../../src/store/slices/sessionSlice';
+import { setTrackingOptIn } from '../../src/store/thunks/trackingThunks';
 import {
   handleTimerRoutes,
   startPhoneWithTimerFeature,
 } from '../support/checkInTimers';
-import { createErrorResponse } from '../support/FakeApi';
+import { createErrorResponse, failRequest } from '../support/FakeApi';
 import { renderApp } from '../support/renderApp';
 import { buildSession } from '../support/TestPhone';
-import { pressButton } from '../support/userActions';
+import { pressButton, updateDevice } from '../support/userActions';
 
 let phone;
 let server;
@@ -59,6 +63,36 @@ it('keeps the note when the server refuses the timer', async () => {
 
   expect(screen.getByText('The timer has not started')).toBeVisible();
   expect(screen.getByDisplayValue('Taxi')).toBeVisible();
+});
+
+it('says that a timer may be running when its response is lost', async () => {
+  phone.api.handleRoute('POST /check-in-timers', failRequest);
+  await pressButton(/Check-in timer/);
+
+  await pressButton('Start timer');
+
+  expect(
+    screen.getByText(/If it did start, your officers are alerted at/),
+  ).toBeVisible();
+});
+
+it('promises no position before one is shared', async () => {
+  await updateDevice(phone, { position: null });
+  await act(() => phone.dispatchAction(setTrackingOptIn(true)));
+
+  await pressButton(/Check-in timer/);
+
+  expect(screen.getByText('No position yet')).toBeVisible();
+});
+
+it('warns of a running timer when the session ends', async () => {
+  await pressButton(/Check-in timer/);
+  await pressButton('Start timer');
+
+  await act(() => phone.dispatchAction(sessionEnded('unauthorized')));
+
+  expect(screen.getByText(/You had a check-in timer for/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Call hotline' })).toBeVisible();
 });
 
 it('accepts a check-in on Home after the flag is switched off', async () => {

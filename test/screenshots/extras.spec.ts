@@ -188,3 +188,37 @@ test('a test alert that waits for a position', async ({ phone, scenario }) => {
     'self-test-running',
   );
 });
+
+test('a check-in timer whose response is lost', async ({
+  page,
+  phone,
+  scenario,
+}) => {
+  await phone.openSignedIn(scenario.session);
+  await openTimerForm(phone);
+  await page.route('**/api/check-in-timers', route => route.abort());
+  await phone.getButton(phone.t('extras.checkIn.form.start')).click();
+  await captureWithText(
+    phone,
+    phone.t('extras.checkIn.form.unconfirmed'),
+    'check-in-unconfirmed',
+  );
+});
+
+test('a session that ends during a check-in timer', async ({
+  phone,
+  scenario,
+  database,
+}) => {
+  await phone.openSignedIn(scenario.session);
+  await openTimerForm(phone);
+  await submitTimerForm(phone);
+  await database.query('DELETE FROM user_sessions WHERE user_id = $1', [
+    scenario.session.user.id,
+  ]);
+  await captureWithText(
+    phone,
+    phone.t('registration.interruptedTimer.message'),
+    'check-in-signed-out',
+  );
+});

@@ -1,13 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectTrackingReason } from '../../store/selectors/trackingSelectors';
+import {
+  selectLastSharedAt,
+  selectTrackingReason,
+} from '../../store/selectors/trackingSelectors';
 import { selectPermission } from '../../store/slices/deviceSlice';
 import { requestPermissionOrOpenSettings } from '../../store/thunks/permissionThunks';
+import type { RootState } from '../../store/types';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
+
+function selectPositionFact(
+  state: RootState,
+): 'position' | 'nothingShared' | 'noPosition' {
+  if (selectTrackingReason(state) === null) {
+    return 'noPosition';
+  }
+  return selectLastSharedAt(state) === null ? 'nothingShared' : 'position';
+}
 
 /** Lists the timer's guarantees, given the phone's permissions and the tracking switch. */
 export function TimerFacts(): ReactElement {
@@ -16,8 +29,8 @@ export function TimerFacts(): ReactElement {
   const canNotify = useAppSelector(
     state => selectPermission(state, 'notifications') === 'granted',
   );
-  const isSharing = useAppSelector(selectTrackingReason) !== null;
-  const position = isSharing ? 'position' : 'noPosition';
+  const positionFact = useAppSelector(selectPositionFact);
+  const hasPosition = positionFact === 'position';
   return (
     <RowGroup>
       <ListRow
@@ -49,12 +62,12 @@ export function TimerFacts(): ReactElement {
       <ListRow
         leading={
           <IconTile
-            icon={isSharing ? 'map-marker-outline' : 'map-marker-off-outline'}
-            tone={isSharing ? 'info' : 'neutral'}
+            icon={hasPosition ? 'map-marker-outline' : 'map-marker-off-outline'}
+            tone={hasPosition ? 'info' : 'neutral'}
           />
         }
-        title={t(`extras.checkIn.fact.${position}.title`)}
-        subtitle={t(`extras.checkIn.fact.${position}.detail`)}
+        title={t(`extras.checkIn.fact.${positionFact}.title`)}
+        subtitle={t(`extras.checkIn.fact.${positionFact}.detail`)}
       />
     </RowGroup>
   );

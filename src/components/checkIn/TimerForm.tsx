@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ApiError } from '../../api/apiError';
+import { UNREACHABLE_ERROR, type ApiError } from '../../api/apiError';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
@@ -20,8 +20,8 @@ import { Notice } from '../common/Notice';
 import { TextField } from '../common/TextField';
 import { DeadlineStepper } from './DeadlineStepper';
 import { DurationChips } from './DurationChips';
-import { TimerChangeError } from './TimerChangeError';
 import { TimerFacts } from './TimerFacts';
+import { TimerStartError } from './TimerStartError';
 
 const MAX_NOTE_LENGTH = 4000;
 
@@ -36,11 +36,17 @@ export function TimerForm(): ReactElement {
   const [note, setNote] = useState('');
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
+  const [unconfirmedDueAt, setUnconfirmedDueAt] = useState<number | null>(null);
   const dueAt = resolveDeadline(selection, now);
 
   async function submitTimer(): Promise<void> {
     setIsSubmitting(true);
-    setError(await dispatch(startCheckInTimer(dueAt, note)));
+    const requestError = await dispatch(startCheckInTimer(dueAt, note));
+    if (isOnline && requestError?.code === UNREACHABLE_ERROR.code) {
+      // Only one timer can run, so the first such request determines the deadline.
+      setUnconfirmedDueAt(unconfirmedDueAt ?? dueAt);
+    }
+    setError(requestError);
     setIsSubmitting(false);
   }
 
@@ -57,10 +63,7 @@ export function TimerForm(): ReactElement {
   const footer = (
     <>
       {error && (
-        <TimerChangeError
-          title={t('extras.checkIn.form.failed')}
-          error={error}
-        />
+        <TimerStartError error={error} unconfirmedDueAt={unconfirmedDueAt} />
       )}
       <Button
         label={t('extras.checkIn.form.start')}

@@ -20,6 +20,9 @@ export const extras = {
         'Sie sind offline. Ein Timer läuft erst, wenn Havenline ihn erhalten hat.',
       start: 'Timer starten',
       failed: 'Der Timer läuft nicht',
+      unconfirmed: 'Der Timer ist nicht bestätigt',
+      unconfirmedDetail:
+        'Verlassen Sie sich nicht darauf. Falls er läuft, wird Ihr Team um {{time}} alarmiert. Prüfen Sie die Verbindung.',
     },
     note: {
       label: 'Notiz für Ihr Sicherheitsteam',
@@ -43,6 +46,11 @@ export const extras = {
       position: {
         title: 'Mit Ihrem Standort',
         detail: 'Der Alarm enthält Ihren zuletzt geteilten Standort.',
+      },
+      nothingShared: {
+        title: 'Noch kein Standort',
+        detail:
+          'Die Standortfreigabe ist an, hat aber noch nichts gesendet. Prüfen Sie sie auf der Startseite.',
       },
       noPosition: {
         title: 'Ohne Ihren Standort',

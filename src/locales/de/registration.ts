@@ -45,6 +45,11 @@ export const registration = {
         'Er wurde zugestellt, aber Antworten erreichen dieses Telefon nicht mehr. Rufen Sie die Hotline an, wenn Sie noch Hilfe brauchen.',
     },
   },
+  interruptedTimer: {
+    title: 'Sie hatten einen Check-in-Timer bis {{time}}',
+    message:
+      'Er kann Ihr Team noch alarmieren, und dieses Telefon kann nicht einchecken. Sagen Sie der Hotline, ob Sie in Sicherheit sind.',
+  },
   invitation: { caption: 'Los geht’s', title: 'Ihre Einladung' },
   scanner: {
     title: 'Code scannen',

@@ -19,6 +19,9 @@ export const extras = {
       offline: 'You are offline. A timer starts only once Havenline has it.',
       start: 'Start timer',
       failed: 'The timer has not started',
+      unconfirmed: 'The timer is not confirmed',
+      unconfirmedDetail:
+        'Do not rely on it. If it did start, your officers are alerted at {{time}}. Check your connection and try again.',
     },
     note: {
       label: 'Note for your officers',
@@ -42,6 +45,11 @@ export const extras = {
       position: {
         title: 'Your position is included',
         detail: 'The alert has the last position you shared.',
+      },
+      nothingShared: {
+        title: 'No position yet',
+        detail:
+          'Location sharing is on, but has not sent a position. Check it on Home.',
       },
       noPosition: {
         title: 'No position is included',

@@ -45,6 +45,11 @@ export const registration = {
         'It was delivered, but replies no longer reach this phone. Call the hotline if you still need help.',
     },
   },
+  interruptedTimer: {
+    title: 'You had a check-in timer for {{time}}',
+    message:
+      'It can still alert your officers, and this phone cannot check in. Tell the hotline whether you are safe.',
+  },
   invitation: { caption: 'Get started', title: 'Your invitation' },
   scanner: {
     title: 'Scan registration code',

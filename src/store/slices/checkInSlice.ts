@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CheckInDelivery, LocalTimer } from '../../utils/checkInTimer';
-import { accountErased, sessionEnded } from './sessionSlice';
+import { accountErased, sessionEnded, sessionStarted } from './sessionSlice';
 
 interface CheckInState {
   /** The timer that awaits a check-in. Only a response of the server sets or clears it. */
@@ -10,6 +10,8 @@ interface CheckInState {
   isStale: boolean;
   /** The timer whose check-in was unsent when the session ended. Only its owner receives it again. */
   interruptedTimerId: string | null;
+  /** The deadline of the timer that was running when the session ended. */
+  interruptedDueAt: number | null;
 }
 
 const initialState: CheckInState = {
@@ -17,6 +19,7 @@ const initialState: CheckInState = {
   delivery: null,
   isStale: false,
   interruptedTimerId: null,
+  interruptedDueAt: null,
 };
 
 const checkInSlice = createSlice({
@@ -45,17 +48,25 @@ const checkInSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(sessionEnded, ({ timer, delivery, interruptedTimerId }) => ({
-        ...initialState,
-        interruptedTimerId:
-          timer && delivery ? timer.server.id : interruptedTimerId,
-      }))
+      .addCase(
+        sessionEnded,
+        ({ timer, delivery, interruptedTimerId, interruptedDueAt }) => ({
+          ...initialState,
+          interruptedTimerId:
+            timer && delivery ? timer.server.id : interruptedTimerId,
+          interruptedDueAt: timer?.dueAt ?? interruptedDueAt,
+        }),
+      )
+      .addCase(sessionStarted, state => {
+        state.interruptedDueAt = null;
+      })
       .addCase(accountErased, () => initialState),
   selectors: {
     selectCheckInTimer: state => state.timer,
     selectCheckInDelivery: state => state.delivery,
     selectHasPendingCheckIn: state => state.delivery !== null,
     selectIsTimerStale: state => state.isStale,
+    selectInterruptedDueAt: state => state.interruptedDueAt,
   },
 });
 
@@ -71,4 +82,5 @@ export const {
   selectCheckInDelivery,
   selectHasPendingCheckIn,
   selectIsTimerStale,
+  selectInterruptedDueAt,
 } = checkInSlice.selectors;
