@@ -3,7 +3,6 @@ import type { Step } from '../components/common/StepList';
 import { buildAlertSteps } from '../components/emergency/alertSteps';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import {
-  isBlockingProblem,
   selectLastSharedAt,
   selectLocationProblem,
   selectTrackingReason,
@@ -13,17 +12,23 @@ import { resolveLocationProblem } from '../store/thunks/positionThunks';
 import type { LocalAlert } from '../utils/localAlert';
 import { useFormatters } from './useFormatters';
 
-export function useAlertSteps(alert: LocalAlert, now: number): Step[] {
+export function useAlertSteps(
+  alert: LocalAlert,
+  now: number,
+  isConnectionLost: boolean,
+): Step[] {
   const dispatch = useAppDispatch();
   const locationProblem = useAppSelector(selectLocationProblem);
   return buildAlertSteps({
     alert,
     now,
     isSaved: !useAppSelector(state => selectIsSliceUnsaved(state, 'alerts')),
-    isLocationDenied: isBlockingProblem(locationProblem),
+    isConnectionLost,
+    locationProblem,
     lastSharedAt: useAppSelector(selectLastSharedAt),
     trackingReason: useAppSelector(selectTrackingReason),
-    onAllowLocation: () => dispatch(resolveLocationProblem(locationProblem)),
+    onResolveLocationProblem: () =>
+      dispatch(resolveLocationProblem(locationProblem)),
     t: useTranslation().t,
     formatters: useFormatters(),
   });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAppSelector } from '../store/hooks';
 import {
   selectAlertById,
-  selectLatestOpenAlert,
+  selectCurrentAlert,
 } from '../store/selectors/alertSelectors';
 import type { LocalAlert } from '../utils/localAlert';
 
@@ -13,7 +13,7 @@ interface BannerAlert {
 
 /** The open alert, or the one that closed while in the banner, until it is viewed or dismissed. */
 export function useBannerAlert(isBannerAllowed: boolean): BannerAlert {
-  const openAlertId = useAppSelector(state => selectLatestOpenAlert(state)?.id);
+  const openAlertId = useAppSelector(state => selectCurrentAlert(state)?.id);
   const [shownAlertId, setShownAlertId] = useState<string>();
   const alertId = isBannerAllowed ? (openAlertId ?? shownAlertId) : undefined;
   if (alertId !== shownAlertId) {

@@ -62,6 +62,43 @@ test('an alert cancelled in airplane mode', async ({
   await capturePhase(phone, 'cancelled');
 });
 
+test('an alert without background location, then without a connection', async ({
+  page,
+  phone,
+  scenario,
+}) => {
+  await page.clock.install();
+  await phone.openSignedIn(scenario.session, {
+    permissions: { location: 'granted', backgroundLocation: 'requestable' },
+  });
+  await phone.holdEmergencyButton();
+  await expect(
+    phone.getText(phone.t('emergency.step.locationProblem.foregroundOnly')),
+  ).toBeVisible();
+  await captureScreen(page, 'emergency-foreground-only');
+
+  await phone.updateDevice({ isAirplaneMode: true });
+  await captureScreen(page, 'emergency-connection-lost');
+
+  await page.clock.fastForward('02:01');
+  await expect(
+    phone.getText(phone.t('emergency.summary.unansweredOffline')),
+  ).toBeVisible();
+  await captureScreen(page, 'emergency-unanswered-offline');
+});
+
+test('a second alert that is cancelled', async ({ page, phone, scenario }) => {
+  await phone.openSignedIn(scenario.session);
+  await phone.holdEmergencyButton();
+  await phone.getButton(phone.t('emergency.minimise')).click();
+  await phone.holdEmergencyButton();
+  await phone.getButton(phone.t('emergency.cancel')).click();
+  await expect(
+    phone.getHeading(phone.t('emergency.title.cancelled')),
+  ).toBeVisible();
+  await captureScreen(page, 'emergency-other-alert');
+});
+
 test('a hold in progress', async ({ page, phone, scenario }) => {
   await page.clock.install();
   await phone.openSignedIn(scenario.session);

@@ -106,11 +106,11 @@ it('raises one alert for a repeated "I need help"', async () => {
   expect(phone.api.listRequests('POST /alerts')).toHaveLength(1);
 });
 
-it('leaves an open alert unchanged on "I\'m safe"', async () => {
+it('leaves an open alert unchanged on "I\'m safe" to a warning', async () => {
   await phone.dispatchAction(raiseAlert());
   const expectedAlerts = selectOwnAlerts(phone.state);
 
-  await phone.dispatchAction(replySafe('alert-thread'));
+  await phone.dispatchAction(replySafe('protest'));
 
   expect(selectOwnAlerts(phone.state)).toEqual(expectedAlerts);
 });

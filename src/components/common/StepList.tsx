@@ -10,6 +10,7 @@ import { TextLink, type TextLinkProps } from './TextLink';
 const STATUS_ICONS = {
   done: { name: 'check-circle', color: 'successText' },
   running: { name: 'sync', color: 'warningText' },
+  limited: { name: 'alert-circle-outline', color: 'warningText' },
   failed: { name: 'alert-circle', color: 'dangerText' },
   upcoming: { name: 'circle-outline', color: 'controlBorder' },
 } as const;

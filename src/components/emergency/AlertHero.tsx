@@ -43,6 +43,9 @@ export function AlertHero({
     if (phase === 'sent' && server?.positionRecordedAt) {
       return t('emergency.summary.sentWithPosition');
     }
+    if (phase === 'unanswered' && !isOnline) {
+      return t('emergency.summary.unansweredOffline');
+    }
     return t(
       `emergency.summary.${phase === 'notDelivered' && !isOnline ? 'offline' : phase}`,
     );

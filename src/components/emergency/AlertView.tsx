@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsConnectionLost } from '../../store/selectors/alertSelectors';
 import { selectLatestOfficerMessage } from '../../store/selectors/messageSelectors';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
 import { cancelAlert, reportSafe } from '../../store/thunks/alertThunks';
@@ -22,6 +23,7 @@ import { CallHotlineButton } from './CallHotlineButton';
 import { LocalHelpRows } from './LocalHelpRows';
 import { NearestHospitalButton } from './NearestHospitalButton';
 import { OfficerReplyCard } from './OfficerReplyCard';
+import { OtherAlertNotices } from './OtherAlertNotices';
 import { PHASE_APPEARANCES } from './phaseAppearance';
 
 interface AlertViewProps {
@@ -38,7 +40,10 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
   const reply = useAppSelector(state =>
     selectLatestOfficerMessage(state, threadId),
   );
-  const steps = useAlertSteps(alert, now);
+  const isConnectionLost = useAppSelector(state =>
+    selectIsConnectionLost(state, alert, now),
+  );
+  const steps = useAlertSteps(alert, now, isConnectionLost);
   const phase = getAlertPhase(alert, now);
   const isCallUrgent =
     phase === 'sending' || phase === 'notDelivered' || phase === 'unanswered';
@@ -54,6 +59,14 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
 
   const callButton = (
     <CallHotlineButton variant={isAlertOpen(alert) ? 'primary' : 'secondary'} />
+  );
+  const smsButton = (alert.deliveredAt === null || isConnectionLost) && (
+    <Button
+      label={t('emergency.textHotline')}
+      icon="message-alert-outline"
+      variant="secondary"
+      onPress={() => dispatch(composeAlertSms(alert))}
+    />
   );
   const messageButton = threadId && (
     <Button
@@ -71,7 +84,7 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
         <AlertHero
           alert={alert}
           phase={phase}
-          isOnline={isOnline}
+          isOnline={isOnline && !isConnectionLost}
           onMinimise={navigation.goBack}
         />
       }
@@ -86,17 +99,11 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
       }
     >
       {isCallFirst && callButton}
+      <OtherAlertNotices displayedAlertId={alert.id} now={now} />
       {reply && <OfficerReplyCard message={reply} onReply={openThread} />}
       {isCallUrgent ? (
         <>
-          {alert.deliveredAt === null && (
-            <Button
-              label={t('emergency.textHotline')}
-              icon="message-alert-outline"
-              variant="secondary"
-              onPress={() => dispatch(composeAlertSms(alert))}
-            />
-          )}
+          {smsButton}
           {messageButton}
           <StepList steps={steps} />
           <LocalHelpRows />
@@ -105,6 +112,7 @@ export function AlertView({ alert }: AlertViewProps): ReactElement {
         <>
           <StepList steps={steps} />
           {!isCallFirst && callButton}
+          {isConnectionLost && smsButton}
           <ButtonRow>
             {messageButton}
             <NearestHospitalButton />

@@ -1,28 +1,21 @@
 /** The rows of the Emergency screen's progress card. Each states only what is confirmed. */
-import type { TFunction } from 'i18next';
-import type { LocationReason } from '../../api/generatedApi';
 import { formatCoordinates } from '../../utils/coordinates';
 import type { Formatters } from '../../utils/formatters';
 import {
   getPendingRequestType,
   isAlertOpen,
   RETRY_INTERVAL_MS,
-  type LocalAlert,
 } from '../../utils/localAlert';
-import { MINUTE_MS } from '../../utils/time';
 import type { Step } from '../common/StepList';
+import {
+  buildSharingStep,
+  buildTrackingOutcomeStep,
+  CURRENT_POSITION_MAX_AGE_MS,
+  type SharingStepInput,
+} from './sharingSteps';
 
-const CURRENT_POSITION_MAX_AGE_MS = 5 * MINUTE_MS;
-
-export interface AlertStepInput {
-  alert: LocalAlert;
-  now: number;
+interface AlertStepInput extends SharingStepInput {
   isSaved: boolean;
-  isLocationDenied: boolean;
-  lastSharedAt: number | null;
-  trackingReason: LocationReason | null;
-  onAllowLocation(): void;
-  t: TFunction;
   formatters: Formatters;
 }
 
@@ -96,45 +89,22 @@ function buildDeliveryStep(input: AlertStepInput): Step {
   };
 }
 
-function buildSharingStep(input: AlertStepInput): Step | null {
-  const { alert, now, isLocationDenied, lastSharedAt, onAllowLocation, t } =
-    input;
-  // After a late cancellation the alert stays open, and so sharing continues.
-  const isEnding =
-    alert.cancelledAt !== null && !alert.server?.cancelRequestedAt;
-  if (!isAlertOpen(alert) || isEnding) {
-    return null;
-  }
-  if (isLocationDenied) {
-    return {
-      status: 'failed',
-      title: t('emergency.step.noPermission'),
-      detail: t('emergency.step.noPermissionDetail'),
-      action: {
-        label: t('emergency.step.allowLocation'),
-        onPress: onAllowLocation,
-      },
-    };
-  }
-  if (alert.deliveredAt === null) {
-    return null;
-  }
-  return lastSharedAt !== null &&
-    now - lastSharedAt < CURRENT_POSITION_MAX_AGE_MS
+function buildConnectionStep({
+  isConnectionLost,
+  t,
+}: AlertStepInput): Step | null {
+  return isConnectionLost
     ? {
-        status: 'done',
-        title: t('emergency.step.sharing'),
-        detail: t('emergency.step.sharingDetail'),
+        status: 'failed',
+        title: t('emergency.step.connectionLost'),
+        detail: t('emergency.step.connectionLostDetail'),
       }
-    : {
-        status: 'running',
-        title: t('emergency.step.locating'),
-        detail: t('emergency.step.locatingDetail'),
-      };
+    : null;
 }
 
 function buildOfficerStep({
   alert,
+  isConnectionLost,
   t,
   formatters,
 }: AlertStepInput): Step | null {
@@ -152,7 +122,8 @@ function buildOfficerStep({
   }
   return alert.deliveredAt !== null &&
     isAlertOpen(alert) &&
-    alert.cancelledAt === null
+    alert.cancelledAt === null &&
+    !isConnectionLost
     ? {
         status: 'upcoming',
         title: t('emergency.step.waiting'),
@@ -226,30 +197,10 @@ function buildResolutionStep({
     : null;
 }
 
-function buildTrackingOutcomeStep({
-  alert,
-  trackingReason,
-  t,
-}: AlertStepInput): Step | null {
-  if (isAlertOpen(alert)) {
-    return null;
-  }
-  return trackingReason
-    ? {
-        status: 'done',
-        title: t('emergency.step.sharingContinues'),
-        detail: t(`emergency.step.sharingContinuesDetail.${trackingReason}`),
-      }
-    : {
-        status: 'done',
-        title: t('emergency.step.sharingEnded'),
-        detail: t('emergency.step.sharingEndedDetail'),
-      };
-}
-
 export function buildAlertSteps(input: AlertStepInput): Step[] {
   return [
     buildDeliveryStep(input),
+    buildConnectionStep(input),
     buildSharingStep(input),
     buildOfficerStep(input),
     buildTravellerUpdateStep(input),

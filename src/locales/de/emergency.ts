@@ -33,6 +33,8 @@ export const emergency = {
       'Sie haben Ihren Check-in verpasst. Wir haben Ihr Sicherheitsteam alarmiert.',
     unanswered:
       'Ihr Alarm wurde zugestellt, aber noch nicht beantwortet. Rufen Sie jetzt die Hotline an.',
+    unansweredOffline:
+      'Ihr Alarm wurde zugestellt, aber ohne Verbindung erreicht Sie keine Antwort. Rufen Sie jetzt die Hotline an.',
     acknowledged: '{{name}} hat um {{time}} geantwortet.',
     cancellationPending:
       'Ihr Team weiß noch nicht, dass es ein Fehlalarm war. Wir versuchen es weiter.',
@@ -60,9 +62,15 @@ export const emergency = {
     sharingDetail: 'Ihr Team sieht, wo Sie sind',
     locating: 'Standort wird gesucht',
     locatingDetail: 'Wir senden ihn, sobald er vorliegt',
-    noPermission: 'Ihr Team sieht nicht, wo Sie sind',
-    noPermissionDetail: 'Havenline darf Ihren Standort nicht nutzen',
-    allowLocation: 'Standort erlauben',
+    notSharing: 'Ihr Team sieht nicht, wo Sie sind',
+    locationProblem: {
+      servicesOff: 'Die Ortung ist auf diesem Telefon ausgeschaltet',
+      noPermission: 'Havenline darf Ihren Standort nicht nutzen',
+      foregroundOnly: 'Nur solange diese App geöffnet ist',
+      approximate: 'Ihr Team sieht nur einen ungefähren Standort',
+    },
+    connectionLost: 'Zurzeit keine Verbindung',
+    connectionLostDetail: 'Antworten und neue Standorte kommen nicht an',
     waiting: 'Warten auf Ihr Team',
     waitingDetail: 'Die Antwort erscheint hier',
     responding: 'Ihr Team reagiert',
@@ -80,6 +88,10 @@ export const emergency = {
       tracking: 'Sie können das auf der Startseite ausschalten',
       emergency: 'Ein weiterer Alarm ist noch offen',
     },
+  },
+  otherAlert: {
+    title: 'Ihr Alarm von {{time}} ist noch offen',
+    action: 'Diesen Alarm anzeigen',
   },
   officer: 'Sicherheitsteam',
   unnamedOfficer: 'Ihr Sicherheitsteam',

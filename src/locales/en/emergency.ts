@@ -32,6 +32,8 @@ export const emergency = {
       'You missed your check-in, so we alerted your security team.',
     unanswered:
       'Your alert was delivered, but no officer has answered. Call the hotline now.',
+    unansweredOffline:
+      'Your alert was delivered, but an answer cannot reach you without a connection. Call the hotline now.',
     acknowledged: '{{name}} answered at {{time}}.',
     cancellationPending:
       'Your team does not know yet that it was a false alarm. We keep trying.',
@@ -59,9 +61,15 @@ export const emergency = {
     sharingDetail: 'Your team can follow where you are',
     locating: 'Looking for your position',
     locatingDetail: 'We send it as soon as we have it',
-    noPermission: 'Your team cannot follow you',
-    noPermissionDetail: 'Havenline is not allowed to use your location',
-    allowLocation: 'Allow location',
+    notSharing: 'Your team cannot follow you',
+    locationProblem: {
+      servicesOff: 'Location is switched off on this phone',
+      noPermission: 'Havenline is not allowed to use your location',
+      foregroundOnly: 'Only while this app is open',
+      approximate: 'Your team sees only a rough position',
+    },
+    connectionLost: 'No connection now',
+    connectionLostDetail: 'Replies and new positions cannot get through',
     waiting: 'Waiting for an officer',
     waitingDetail: 'You will see their reply here',
     responding: 'Officer responding',
@@ -79,6 +87,10 @@ export const emergency = {
       tracking: 'You can switch it off on Home',
       emergency: 'Another alert is still open',
     },
+  },
+  otherAlert: {
+    title: 'Your alert from {{time}} is still open',
+    action: 'Open that alert',
   },
   officer: 'Safety officer',
   unnamedOfficer: 'A safety officer',

@@ -5,15 +5,15 @@ import type { LocalAlert } from '../../utils/localAlert';
 import { isUnopened } from '../../utils/messageThreads';
 import { formatIsoTime } from '../../utils/time';
 import {
-  selectHasOpenAlert,
-  selectLatestOpenAlert,
+  selectCurrentAlert,
+  selectOpenAlerts,
 } from '../selectors/alertSelectors';
 import { selectThread } from '../selectors/messageSelectors';
 import { toastShown } from '../slices/feedbackSlice';
 import { messagesChanged } from '../slices/messagesSlice';
 import { routeRequested } from '../slices/navigationSlice';
 import type { AppThunk } from '../types';
-import { raiseAlert } from './alertThunks';
+import { raiseAlert, reportSafe } from './alertThunks';
 import { cancelThreadNotifications } from './messageNotificationThunks';
 import { enqueueWrite } from './writeQueueThunks';
 
@@ -66,7 +66,14 @@ export function sendMessage(
 export function replySafe(threadId: string): AppThunk {
   return (dispatch, getState, { i18n }) => {
     dispatch(sendMessage(threadId, i18n.t('messages.reply.safe'), 'safe'));
-    if (selectHasOpenAlert(getState())) {
+    const openAlerts = selectOpenAlerts(getState());
+    const threadAlert = openAlerts.find(
+      alert => alert.server?.threadId === threadId,
+    );
+    if (threadAlert) {
+      dispatch(reportSafe(threadAlert.id));
+    }
+    if (openAlerts.length > 0) {
       dispatch(toastShown(i18n.t('messages.reply.alertStaysOpen')));
     }
   };
@@ -85,7 +92,7 @@ function isAwaitingOfficer(alert: LocalAlert): boolean {
 /** Raises an emergency alert, opens its screen and tells the thread. */
 export function replyNeedsHelp(threadId: string): AppThunk {
   return (dispatch, getState, { i18n }) => {
-    const openAlert = selectLatestOpenAlert(getState());
+    const openAlert = selectCurrentAlert(getState());
     const title = selectThread(getState(), threadId)?.title;
     const note = title ? i18n.t('messages.reply.alertNote', { title }) : null;
     const alertId =
