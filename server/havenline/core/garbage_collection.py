@@ -9,8 +9,9 @@ import gc
 
 ALLOCATION_THRESHOLD = 10_000
 YOUNG_COLLECTION_THRESHOLD = 3
-# These two count the middle generation's collections. The second bounds the memory of garbage.
+# A full collection is due after this many collections of the middle generation.
 SCHEDULED_FULL_COLLECTION_THRESHOLD = 25
+# After this many, Python runs it without waiting for the next check.
 AUTOMATIC_FULL_COLLECTION_THRESHOLD = 100
 CHECK_INTERVAL_SECONDS = 300
 

@@ -117,11 +117,12 @@ async def exchange_frames(
             subscriber.close_request,
         ]
         try:
-            finished, _pending = await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
-            await asyncio.gather(*finished)
+            await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
+            await asyncio.gather(*(future for future in futures if future.done()))
         finally:
-            for future in futures:
-                future.cancel()
+            # A failed task references this frame. The cycle would last until a full collection.
+            while futures:
+                futures.pop().cancel()
 
 
 async def close_socket(websocket: WebSocket, code: int, reason: str) -> None:
