@@ -149,7 +149,7 @@ async def find_area_recipients(
 
 async def find_recipients(db: AsyncSession, warning: ThreatWarning) -> Recipients:
     if warning.pending_user_ids:
-        # `build_thread_insert` skips those who are not eligible or have the warning.
+        # The delivery skips those who are not eligible or have the warning.
         return Recipients(set(warning.pending_user_ids))
     if warning.country_code:
         return await find_country_recipients(db, warning, warning.country_code)

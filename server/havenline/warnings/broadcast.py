@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any, TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Select, any_, bindparam, func, select, type_coerce
+from sqlalchemy import CTE, ColumnElement, Select, any_, bindparam, func, select, true, type_coerce
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,7 +24,10 @@ def bind_values(model: type[Base], **values: object) -> dict[str, ColumnElement[
 
 
 def lock_registered_users(query: Select[*Columns]) -> Select[*Columns]:
-    """Skip a traveller who unregisters concurrently, instead of violating a foreign key."""
+    """Skip a traveller who unregisters concurrently, instead of violating a foreign key.
+
+    The rows are locked in id order, which prevents deadlocks.
+    """
     return (
         query.where(User.unregistered_at.is_(None))
         .order_by(User.id)
@@ -50,6 +53,9 @@ def build_message_insert(
     rows = select(threads.c.id, *counters.columns, *values.values())
     # Every row has a match. A full join rules out a nested loop, which would take quadratic time.
     rows = rows.join_from(threads, counters, threads.c.user_id == counters.c.user_id, full=True)
+    # For this transaction, the trigger on `messages` then keeps the given sequence numbers.
+    broadcast_setting = select(func.set_config("havenline.is_broadcast", "on", true()))
+    rows = rows.where(broadcast_setting.scalar_subquery() == "on")
     return insert(Message).from_select(["thread_id", "user_id", "sequence", *values], rows)
 
 
@@ -70,7 +76,7 @@ async def insert_messages(
     await db.execute(build_message_insert(locked_threads, warning, kind, **overrides))
 
 
-def build_thread_insert(warning: ThreatWarning) -> Select[UUID, Sequence[UUID]]:
+def build_delivery_statement(warning: ThreatWarning) -> Select[UUID, Sequence[UUID]]:
     """Give each eligible traveller of the parameter `user_ids` one thread of `warning`.
 
     The parameter `now` dates the thread and its first message. Each row of the result has a client

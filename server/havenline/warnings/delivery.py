@@ -19,7 +19,7 @@ from havenline.locations.access_log import record_position_reads
 from havenline.locations.models import AccessContext
 from havenline.staff.models import StaffMember
 from havenline.warnings.audience import Recipients, find_recipients
-from havenline.warnings.broadcast import build_thread_insert
+from havenline.warnings.broadcast import build_delivery_statement
 from havenline.warnings.models import ThreatWarning, build_active_filter
 from havenline.warnings.notices import add_affected_clients
 
@@ -44,14 +44,14 @@ class WarningDelivery:
         self.located_user_ids = recipients.located_user_ids
         # Adjacent ids share index pages, so a sorted batch writes fewer of them.
         self.batches = split_into_batches(sorted(recipients.user_ids))
-        self.thread_insert = build_thread_insert(warning)
+        self.statement = build_delivery_statement(warning)
 
     async def deliver_batch(self, db: AsyncSession, user_ids: list[UUID]) -> None:
         # Closing waits for this shared lock, so every recipient also gets the all-clear.
         if not await db.scalar(select_active_warning(self.warning.id).with_for_update(read=True)):
             return
         parameters = {"user_ids": user_ids, "now": get_current_time()}
-        recipient_ids_by_client = dict((await db.execute(self.thread_insert, parameters)).all())
+        recipient_ids_by_client = dict((await db.execute(self.statement, parameters)).all())
         recipient_ids = chain.from_iterable(recipient_ids_by_client.values())
         if located_ids := self.located_user_ids.intersection(recipient_ids):
             # The list of recipients tells the sender where these travellers are.

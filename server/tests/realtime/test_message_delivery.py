@@ -22,8 +22,8 @@ async def test_row_inserted_with_sql_is_delivered(traveller, database):
 async def test_sequence_given_with_sql_is_replaced(traveller, database):
     await send_message(traveller)
     await database.execute_sql(
-        "INSERT INTO messages (thread_id, sender_role, body, sequence) "
-        "SELECT id, 'officer', 'From the console', 0 FROM threads"
+        "INSERT INTO messages (thread_id, sender_role, body, kind, sequence) "
+        "SELECT id, 'officer', 'From the console', 'reminder', 0 FROM threads"
     )
 
     assert [message["sequence"] for message in await list_messages(traveller)] == [1, 2]

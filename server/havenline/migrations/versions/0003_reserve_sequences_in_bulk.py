@@ -27,9 +27,10 @@ BEGIN
 END $$
 """
 
+# Without the setting, a given sequence is replaced, because the counter would not cover it.
 ASSIGN_SEQUENCE_TRIGGER = """
 CREATE OR REPLACE TRIGGER assign_sequence BEFORE INSERT ON messages FOR EACH ROW
-WHEN (NEW.sequence IS NULL OR NEW.kind NOT IN ('warning', 'reminder', 'all_clear'))
+WHEN (NEW.sequence IS NULL OR current_setting('havenline.is_broadcast', true) IS DISTINCT FROM 'on')
 EXECUTE FUNCTION assign_message_sequence()
 """
 
