@@ -106,6 +106,19 @@ async def test_sequence_of_the_first_release_continues(empty_database):
     assert {message.sequence for message in await empty_database.list_rows(Message)} == {1, 2}
 
 
+@pytest.mark.parametrize("column", ["lat", "accuracy_m"])
+async def test_alert_with_an_invalid_position_stays_resolvable(empty_database, column):
+    await migrate_database(empty_database, "0002")
+    await empty_database.execute_sql(INSERT_FIRST_REVISION_ROWS)
+    await empty_database.execute_sql(f"UPDATE emergency_alerts SET {column} = 'NaN'")
+
+    await migrate_database(empty_database)
+    await empty_database.execute_sql("UPDATE emergency_alerts SET state = 'resolved'")
+
+    [alert] = await empty_database.list_rows(EmergencyAlert)
+    assert (alert.state, getattr(alert, column)) == ("resolved", None)
+
+
 async def test_existing_thread_accepts_messages_after_the_upgrade(upgraded_database):
     await upgraded_database.execute_sql(INSERT_MESSAGE)
 

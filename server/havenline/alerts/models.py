@@ -2,10 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, literal_column
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
-from havenline.core.database import Base, ClientReference, InsertTime, PrimaryKey
+from havenline.core.database import (
+    ARE_COORDINATES_VALID,
+    Base,
+    ClientReference,
+    InsertTime,
+    PrimaryKey,
+)
 
 
 class AlertState(StrEnum):
@@ -47,6 +53,9 @@ class EmergencyAlert(Base):
 
     __tablename__ = "emergency_alerts"
     __table_args__ = (
+        CheckConstraint(
+            f"{ARE_COORDINATES_VALID} AND abs(accuracy_m) < 'Infinity'", name="position_range"
+        ),
         Index(None, "user_id", "received_at"),
         Index(None, "client_id", "received_at"),
     )

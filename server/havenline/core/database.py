@@ -39,6 +39,9 @@ SELECT ARRAY(
 )
 """
 
+# For check constraints. PostgreSQL sorts NaN above every number, so this excludes it too.
+ARE_COORDINATES_VALID = "lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180"
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 # Server defaults let a console insert rows with plain SQL.
@@ -78,6 +81,17 @@ class Base(DeclarativeBase):
     )
 
 
+@asynccontextmanager
+async def guard_connection_setup(connection: asyncpg.Connection) -> AsyncIterator[None]:
+    """Close `connection` if the block fails or times out, because no caller receives it then."""
+    try:
+        async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+            yield
+    except BaseException:
+        connection.terminate()
+        raise
+
+
 async def open_connection(
     settings: DatabaseSettings, timeout_seconds: float | None = STATEMENT_TIMEOUT_SECONDS
 ) -> asyncpg.Connection:
@@ -85,8 +99,9 @@ async def open_connection(
     connection = await asyncpg.connect(
         str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=timeout_seconds
     )
-    # A connection pooler would refuse these settings as startup parameters.
-    await connection.execute(PLANNER_SETTINGS, timeout=CONNECT_TIMEOUT_SECONDS)
+    async with guard_connection_setup(connection):
+        # A connection pooler would refuse these settings as startup parameters.
+        await connection.execute(PLANNER_SETTINGS)
     return connection
 
 
@@ -95,7 +110,7 @@ async def open_pooled_connection(
 ) -> asyncpg.Connection:
     """Load all types at once. asyncpg otherwise runs a slow query at the first use of each."""
     connection = await open_connection(settings, timeout_seconds)
-    async with asyncio.timeout(CONNECT_TIMEOUT_SECONDS):
+    async with guard_connection_setup(connection):
         type_names = [*ARRAY_TYPE_NAMES, *await connection.fetchval(ENUM_TYPE_NAMES_QUERY)]
         await connection.fetch("SELECT " + ", ".join(f"NULL::{name}" for name in type_names))
     return connection

@@ -5,7 +5,13 @@ from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from havenline.core.database import Base, ClientReference, InsertTime, PrimaryKey
+from havenline.core.database import (
+    ARE_COORDINATES_VALID,
+    Base,
+    ClientReference,
+    InsertTime,
+    PrimaryKey,
+)
 
 # A ring of [lat, lng] vertices.
 Ring = list[list[float]]
@@ -30,6 +36,7 @@ class Place(Base):
     __tablename__ = "places"
     __table_args__ = (
         CheckConstraint("source = 'provider' OR client_id IS NOT NULL", name="company_has_client"),
+        CheckConstraint(ARE_COORDINATES_VALID, name="position_range"),
         Index(None, "created_at", "id"),
         Index(None, "client_id", "created_at", "id"),
     )

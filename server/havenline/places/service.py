@@ -22,17 +22,12 @@ logger = structlog.get_logger()
 
 
 async def fetch_place_list_json(db: AsyncSession, client_id: UUID, country_code: str) -> str:
-    """Return a `PlaceList`. PostgreSQL serializes it: thousands of places would block the process.
-
-    A place that was inserted with SQL is omitted if its coordinates are out of range or NaN.
-    """
+    """Return a `PlaceList`. PostgreSQL serializes it, as a long list would block this process."""
     places = (
         select(*(column.label(to_camel(column.name)) for column in PLACE_COLUMNS))
         .where(
             Place.country_code == country_code,
             or_(Place.client_id.is_(None), Place.client_id == client_id),
-            Place.lat.between(-90, 90),
-            Place.lng.between(-180, 180),
         )
         .subquery()
     )
