@@ -41,9 +41,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
             app.state.settings, ALERT_POOL_SIZE, "AUTOCOMMIT", ALERT_STATEMENT_TIMEOUT_SECONDS
         ) as alert_engine,
         run_change_listener(app.state.settings) as change_listener,
+        run_in_background(fill_pool(alert_engine, ALERT_POOL_SIZE)),
         run_in_background(collect_garbage_periodically()),
     ):
-        await fill_pool(alert_engine, ALERT_POOL_SIZE)
         app.state.session_factory = session_factory
         app.state.alert_receiver = AlertReceiver(alert_engine, app.state.settings)
         app.state.change_listener = change_listener
@@ -77,6 +77,7 @@ def build_api() -> FastAPI:
 def create_app(settings: Settings) -> FastAPI:
     app = build_api()
     app.state.settings = settings
+    app.state.is_schema_checked = False
     return app
 
 

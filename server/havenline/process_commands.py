@@ -11,12 +11,13 @@ import uvicorn
 
 from havenline.core.commands import (
     OUTDATED_SCHEMA_MESSAGE,
+    exit_with_database_error,
     exit_with_error,
     load_settings,
     run_in_transaction,
 )
 from havenline.core.database import open_database
-from havenline.core.database_errors import is_database_unavailable
+from havenline.core.database_errors import is_database_unavailable, is_database_url_invalid
 from havenline.core.http_protocol import HttpProtocol
 from havenline.core.logging import configure_logging
 from havenline.core.request_limits import MAX_FRAME_BYTES
@@ -30,13 +31,13 @@ logger = structlog.get_logger()
 
 
 async def check_schema(settings: Settings) -> None:
-    """Exit if migrations are pending. During an outage, continue: the process reconnects."""
+    """Exit if DATABASE_URL is wrong or migrations are pending. During an outage, continue."""
     try:
         async with open_database(settings) as session_factory, session_factory() as db:
             is_outdated = await has_pending_migrations(db)
     except Exception as error:
-        if not is_database_unavailable(error):
-            raise
+        if is_database_url_invalid(error) or not is_database_unavailable(error):
+            exit_with_database_error(error)
         logger.exception("database_unavailable")
         return
     if is_outdated:

@@ -52,6 +52,7 @@ class User(Base):
 
     @hybrid_property
     def tracking_enabled(self) -> bool:
+        # Unlike `or`, `|` also works when this is evaluated as an SQL expression.
         return self.tracking_opt_in | self.has_open_alert
 
 

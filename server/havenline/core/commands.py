@@ -29,6 +29,10 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(1)
 
 
+def exit_with_database_error(error: Exception) -> NoReturn:
+    exit_with_error(f"cannot use the database at DATABASE_URL: {get_driver_error(error)!r}")
+
+
 def load_settings(settings_class: type[Model]) -> Model:
     try:
         return settings_class()
@@ -63,7 +67,7 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -
         if is_schema_missing(error):
             exit_with_error(f"{get_driver_error(error)}: {OUTDATED_SCHEMA_MESSAGE}")
         if is_database_unavailable(error):
-            exit_with_error(f"cannot use the database at DATABASE_URL: {get_driver_error(error)!r}")
+            exit_with_database_error(error)
         if get_sqlstate(error):
             exit_with_error(f"the database refused the command: {get_driver_error(error)}")
         raise

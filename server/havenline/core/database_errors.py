@@ -4,12 +4,15 @@ import asyncpg
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+REFUSED_LOGIN_SQLSTATE_PREFIXES = (
+    "28",  # invalid authorization
+    "3D",  # the database does not exist
+)
 UNAVAILABLE_SQLSTATE_PREFIXES = (
+    *REFUSED_LOGIN_SQLSTATE_PREFIXES,
     "08",  # connection exception
     "25006",  # read-only transaction, as on a former primary
     "25P03",  # idle-in-transaction timeout
-    "28",  # invalid authorization
-    "3D",  # the database does not exist
     "40",  # deadlock or serialization failure
     "53",  # insufficient resources
     "55",  # the database accepts no connections, or a lock timed out
@@ -54,6 +57,11 @@ def is_database_unavailable(error: BaseException) -> bool:
         or isinstance(get_driver_error(error), CONNECTION_ERROR_CLASSES)
         or get_sqlstate(error).startswith(UNAVAILABLE_SQLSTATE_PREFIXES)
     )
+
+
+def is_database_url_invalid(error: BaseException) -> bool:
+    is_login_refused = get_sqlstate(error).startswith(REFUSED_LOGIN_SQLSTATE_PREFIXES)
+    return is_login_refused or isinstance(get_driver_error(error), asyncpg.ClientConfigurationError)
 
 
 def is_value_invalid(error: BaseException) -> bool:

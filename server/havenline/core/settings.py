@@ -4,10 +4,10 @@ from ipaddress import ip_network
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     AnyHttpUrl,
     AnyUrl,
     BeforeValidator,
-    Field,
     IPvAnyNetwork,
     PostgresDsn,
     SecretStr,
@@ -16,6 +16,14 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from havenline.core.schemas import SenderAddress
+
+MIN_SECRET_KEY_LENGTH = 32
+
+
+def check_key_length(key: SecretStr) -> SecretStr:
+    if len(key) < MIN_SECRET_KEY_LENGTH:
+        raise ValueError(f"must have at least {MIN_SECRET_KEY_LENGTH} characters")
+    return key
 
 
 def split_comma_separated(value: object) -> object:
@@ -39,7 +47,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     """Settings of the API server and the worker."""
 
-    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    secret_key: Annotated[SecretStr, AfterValidator(check_key_length)]
     smtp_url: SmtpUrl
     mail_from: SenderAddress
     # X-Forwarded-For gives the client address only on a connection from one of these networks.

@@ -80,7 +80,9 @@ async def monitor_connection(connection: asyncpg.Connection) -> None:
 async def run_change_listener(settings: Settings) -> AsyncIterator[ChangeListener]:
     # The publishers have their own connection pool, so that slow requests delay no frame.
     async with open_engine(settings, len(PUBLISHERS), "AUTOCOMMIT") as engine:
-        await fill_pool(engine, len(PUBLISHERS))
         listener = ChangeListener(settings, async_sessionmaker(engine))
-        async with run_in_background(listener.listen_forever()):
+        async with (
+            run_in_background(listener.listen_forever()),
+            run_in_background(fill_pool(engine, len(PUBLISHERS))),
+        ):
             yield listener

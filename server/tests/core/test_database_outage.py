@@ -103,3 +103,12 @@ async def test_first_alert_after_an_outage_is_stored(traveller, isolated_setting
     response = await traveller.post("/alerts", build_alert_request())
 
     assert response.status_code == 201
+
+
+async def test_health_reports_an_outdated_schema(isolated_settings):
+    async with open_database(isolated_settings) as session_factory:
+        database = DatabaseProbe(session_factory)
+        await database.execute_sql("UPDATE alembic_version SET version_num = '0002'")
+
+    async with serve_api(isolated_settings) as http_client:
+        assert get_error(await http_client.get("/health")) == UNAVAILABLE

@@ -44,6 +44,15 @@ async def test_process_refuses_an_unmigrated_database(
             pass
 
 
+@pytest.mark.parametrize("url_suffix", ["_missing", "?sslmode=unknown", "?connect_timeout=5"])
+async def test_worker_refuses_a_wrong_database_url(environment, url_suffix):
+    database_url = environment["DATABASE_URL"] + url_suffix
+
+    with pytest.raises(RuntimeError, match="code 1:\nError: cannot use the database"):
+        async with WorkerProcess(environment | {"DATABASE_URL": database_url}):
+            pass
+
+
 async def test_command_on_an_unmigrated_database_names_the_remedy(cli, empty_database_url):
     cli.environment["DATABASE_URL"] = empty_database_url
 
