@@ -9,9 +9,13 @@ export function useInbox(): ReceivedMail[] {
   const [mails, setMails] = useState<ReceivedMail[]>([]);
 
   useEffect(() => {
+    // Parallel end-to-end tests share the sink, so each limits its inbox to one domain, or to none.
+    const params = { domain: localStorage.getItem('inbox-domain') };
+    if (params.domain === '') {
+      return;
+    }
+
     async function loadMails(): Promise<void> {
-      // Parallel end-to-end tests share the sink, so each limits its inbox to one domain.
-      const params = { domain: localStorage.getItem('inbox-domain') };
       const response = await axios
         .get<ReceivedMail[]>('/mail-api/mails', { params })
         .catch(() => null);

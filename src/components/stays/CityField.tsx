@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { findCity, searchCities } from '../../utils/citySearch';
@@ -23,15 +23,20 @@ export function CityField({
 }: CityFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'city' });
-  const isKnownCity = findCity(countryCode, field.value) !== undefined;
-  const matches = searchCities(countryCode, field.value);
-  const deferredQuery = useDeferredValue(field.value);
+  const query = useDeferredValue(field.value);
+  const { isKnownCity, matches } = useMemo(
+    () => ({
+      isKnownCity: findCity(countryCode, query) !== undefined,
+      matches: searchCities(countryCode, query),
+    }),
+    [countryCode, query],
+  );
 
   function getPinHint(): string | undefined {
     if (isKnownCity) {
       return t('stays.form.cityWithPin');
     }
-    return countryCode && field.value && matches.length === 0
+    return countryCode && query && matches.length === 0
       ? t('stays.form.cityWithoutPin')
       : undefined;
   }
@@ -59,8 +64,8 @@ export function CityField({
         enterKeyHint="done"
       />
       <CitySuggestions
-        countryCode={countryCode}
-        query={deferredQuery}
+        matches={matches}
+        query={query}
         onSelect={field.onChange}
       />
     </>

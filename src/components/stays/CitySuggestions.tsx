@@ -2,29 +2,28 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { searchCities } from '../../utils/citySearch';
+import type { City } from '../../utils/cities';
 import { Chip } from '../common/Chip';
 
 const MAX_SUGGESTION_COUNT = 8;
 
 interface CitySuggestionsProps {
-  countryCode: string;
+  matches: City[];
   query: string;
   onSelect(name: string): void;
 }
 
 function CitySuggestionsView({
-  countryCode,
+  matches,
   query,
   onSelect,
 }: CitySuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const matches = searchCities(countryCode, query);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: 0, animated: false });
-  }, [countryCode, query]);
+  }, [matches]);
 
   function selectCity(name: string): void {
     Keyboard.dismiss();

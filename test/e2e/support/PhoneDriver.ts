@@ -7,8 +7,8 @@ import { createI18n } from '../../../src/locales/createI18n';
 export class PhoneDriver {
   /** Translates to the language of the browser context. */
   readonly t;
-  /** The preview shows only the mail to this domain. Set it before `openApp`. */
-  inboxDomain = 'empty.invalid';
+  /** The preview shows only the mail to this domain, if any. Set it before `openApp`. */
+  inboxDomain = '';
 
   constructor(
     readonly page: Page,
