@@ -42,10 +42,7 @@ export function useStayForm(params: RootRoutes['StayForm']): StayForm {
   const [stayId] = useState(() => stay?.id ?? createUuid());
   const [isFinished, setIsFinished] = useState(false);
   const { control, handleSubmit } = useForm<StayFormValues>({
-    resolver: yupResolver(createStaySchema(t), {
-      abortEarly: false,
-      disableStackTrace: true,
-    }),
+    resolver: yupResolver(createStaySchema(t)),
     defaultValues: {
       countryCode: stay?.countryCode ?? params?.countryCode ?? '',
       city: stay?.city ?? '',
@@ -53,7 +50,7 @@ export function useStayForm(params: RootRoutes['StayForm']): StayForm {
       startDate: stay?.startDate ?? '',
       endDate: stay?.endDate ?? '',
     },
-    mode: 'onChange',
+    mode: 'onTouched',
   });
 
   // Runs after the render that disables the unsaved-changes guard.

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -19,6 +23,15 @@ interface StayDateFieldsProps {
   control: Control<StayFormValues>;
   /** Called with the fields' offset when the end date's error appears, possibly off screen. */
   onScrollRequest(offsetY: number): void;
+}
+
+/** A picked date is complete, so it is validated at once. */
+function commitDate(
+  field: Pick<ControllerRenderProps, 'onChange' | 'onBlur'>,
+  date: string,
+): void {
+  field.onChange(date);
+  field.onBlur();
 }
 
 export function StayDateFields({
@@ -54,7 +67,7 @@ export function StayDateFields({
           value={startDate}
           suggestedDate={endDate}
           error={start.fieldState.error?.message}
-          onChange={start.field.onChange}
+          onChange={date => commitDate(start.field, date)}
         />
       </View>
       <View style={cellStyle}>
@@ -68,7 +81,7 @@ export function StayDateFields({
               : undefined
           }
           error={end.fieldState.error?.message}
-          onChange={end.field.onChange}
+          onChange={date => commitDate(end.field, date)}
         />
       </View>
     </View>
