@@ -9,6 +9,7 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text, event, func
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.exc import DisconnectionError
@@ -138,6 +139,7 @@ async def open_engine(
         "postgresql+asyncpg://",
         async_creator=lambda: open_pooled_connection(settings, timeout_seconds),
         isolation_level=isolation_level,
+        json_deserializer=from_json,
         pool_size=pool_size,
         max_overflow=0,
         # Bound parameters hold coordinates and message text, which must not reach the logs.
