@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaFrameContext,
@@ -11,6 +11,9 @@ import { StatusBarButton } from './StatusBarButton';
 import { useDeviceState } from './useDeviceState';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 20, left: 0, right: 0 };
+
+/** As on a phone, a change of the device, such as a vibration, does not render the app again. */
+const MemoizedApp = memo(App);
 
 interface PhoneProps {
   controls: PreviewControls;
@@ -34,7 +37,7 @@ export function Phone({
         >
           <SafeAreaFrameContext value={frame}>
             <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
-              <App runtime={runtime} />
+              <MemoizedApp runtime={runtime} />
             </SafeAreaInsetsContext>
           </SafeAreaFrameContext>
         </View>
