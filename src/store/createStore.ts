@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { deferRenderingOnAlert } from './deferRenderingOnAlert';
 import type { Dependencies } from './Dependencies';
 import { createMonitoredStorage } from './monitoredStorage';
 import { createRootReducer } from './rootReducer';
@@ -22,7 +23,8 @@ export function createStore(dependencies: Dependencies): AppStore {
         .prepend(createListenerMiddleware().middleware)
         .concat(baseApi.middleware),
     // Batching waits for an animation frame, and there is none in the background.
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: false }),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: false }).concat(deferRenderingOnAlert),
   });
   return store;
 }

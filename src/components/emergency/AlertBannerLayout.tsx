@@ -27,7 +27,7 @@ export function AlertBannerLayout({
   const insets = useSafeAreaInsets();
   const { alert: latestAlert, dismissClosedAlert } =
     useBannerAlert(isBannerAllowed);
-  // The banner renders every screen again. Deferred, that happens after a new alert's request.
+  // The banner renders every screen again. Deferred, that does not delay the Emergency screen.
   const alert = useDeferredValue(latestAlert);
   const [bannerHeight, setBannerHeight] = useState(0);
   return (
