@@ -3,13 +3,13 @@
 from datetime import timedelta
 
 from pydantic import BaseModel
-from sqlalchemy import select, update
+from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
-from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, Thread
+from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, MessageKind, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.messages.receipts import IS_RECEIPT_OVERDUE
 from havenline.outbox.channels import Channels
@@ -42,13 +42,15 @@ async def queue_fallback_mails(db: AsyncSession) -> None:
 
 
 async def send_fallback_mail(db: AsyncSession, channels: Channels, mail: FallbackMail) -> None:
-    """Send nothing if the message is now confirmed or erased, or its warning has ended."""
+    """Send nothing if the message is now confirmed or erased, or is a warning that has ended."""
+    # An officer can write again in the thread of an ended warning.
+    is_current = or_(Message.kind == MessageKind.TEXT, build_active_filter())
     query = (
         MESSAGE_QUERY.add_columns(User.email, ClientCompany.hotline_number)
         .join_from(Thread, User)
         .join_from(User, ClientCompany)
         .where(Message.id == mail.message_id, Message.received_at.is_(None))
-        .where(User.active, ClientCompany.active, build_active_filter())
+        .where(User.active, ClientCompany.active, is_current)
     )
     if message := (await db.execute(query)).first():
         subject = f"CRITICAL: {message.title or 'A message from your security team'}"

@@ -3,7 +3,13 @@ from datetime import timedelta
 import pytest
 
 from havenline.outbox.channels import TemporaryDeliveryError
-from tests.support.messages import close_warning, confirm_receipt, send_staff_message, send_warning
+from tests.support.messages import (
+    close_warning,
+    confirm_receipt,
+    list_messages,
+    send_staff_message,
+    send_warning,
+)
 from tests.support.worker import get_mail_part
 
 
@@ -70,3 +76,17 @@ async def test_mail_has_the_escaped_text_and_hotline(traveller, officer, worker,
     html = get_mail_part(worker.mails[0], "html")
     assert "&lt;b&gt;Leave&lt;/b&gt;" in html
     assert "tel:+442079460000" in html
+
+
+async def test_new_message_of_a_closed_warning_is_mailed(
+    traveller, officer, worker, run_jobs_after
+):
+    await close_warning(officer, await send_warning(officer, traveller))
+    thread_id = (await list_messages(traveller))[0]["threadId"]
+    message = {"id": "new-message", "body": "Leave now.", "severity": "critical"}
+    await officer.post(f"/staff/threads/{thread_id}/messages", message)
+
+    await run_jobs_after(61)
+
+    [mail] = worker.mails
+    assert "Leave now." in get_mail_part(mail)
