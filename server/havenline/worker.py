@@ -10,6 +10,7 @@ from functools import partial
 import httpx2
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from havenline.alerts.notices import FAN_OUT_TASK
 from havenline.core.clock import get_current_time
 from havenline.core.database import open_database
 from havenline.core.scheduling import JobContext
@@ -89,6 +90,9 @@ async def start_worker(settings: Settings) -> AsyncIterator[None]:
         for queue, consumer_count in MAX_CONSUMER_COUNTS.items():
             drain_queue = partial(consumer.drain_queue, queue)
             runner.schedule_job(f"drain_{queue}", drain_queue, OUTBOX_POLL_INTERVAL, consumer_count)
+        # The fan-out creates an alert's webhook, so it must not wait behind a slow SMTP server.
+        fan_out_notices = partial(consumer.drain_queue, FAN_OUT_TASK.queue, FAN_OUT_TASK.name)
+        runner.schedule_job("fan_out_notices", fan_out_notices, OUTBOX_POLL_INTERVAL)
         for job in PERIODIC_JOBS:
             runner.schedule_job(job.name, partial(job.handler, context), job.interval)
         try:

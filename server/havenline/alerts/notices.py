@@ -5,7 +5,7 @@ entry per recipient, so that each is retried separately. Payloads hold ids only:
 read when it is sent and so has the latest position.
 """
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -34,6 +34,11 @@ class StaffNotice(Notice):
     staff_id: UUID
 
 
+class WebhookNotice(Notice):
+    # None in an entry that version 1.0.0 stored.
+    delivery_id: str | None = None
+
+
 def build_notice_entry(alert_id: UUID, event_type: AlertEventType) -> dict[str, object]:
     return build_entry(FAN_OUT_TASK, Notice(alert_id=alert_id, event_type=event_type))
 
@@ -60,7 +65,9 @@ async def fan_out_notice(db: AsyncSession, _channels: Channels, notice: Notice) 
         db, MAIL_TASK, *(StaffNotice(**dict(notice), staff_id=staff.id) for staff in recipients)
     )
     if (await get_client(db, alert.client_id)).webhook_url:
-        await enqueue_task(db, WEBHOOK_TASK, notice)
+        await enqueue_task(
+            db, WEBHOOK_TASK, WebhookNotice(**dict(notice), delivery_id=str(uuid4()))
+        )
 
 
 async def send_notice_mail(db: AsyncSession, channels: Channels, notice: StaffNotice) -> None:
@@ -82,15 +89,14 @@ async def send_notice_mail(db: AsyncSession, channels: Channels, notice: StaffNo
         await record_alert_reads(db, staff, [alert])
 
 
-async def post_notice_webhook(db: AsyncSession, channels: Channels, notice: Notice) -> None:
+async def post_notice_webhook(db: AsyncSession, channels: Channels, notice: WebhookNotice) -> None:
     alert = await db.get_one(EmergencyAlert, notice.alert_id)
     client = await get_client(db, alert.client_id)
     if not client.webhook_url or not client.webhook_secret:
         return
     [content] = await attach_travellers(db, [alert])
-    body = AlertWebhookBody(
-        delivery_id=f"{alert.id}:{notice.event_type}", event=notice.event_type, alert=content
-    )
+    delivery_id = notice.delivery_id or f"{alert.id}:{notice.event_type}"
+    body = AlertWebhookBody(delivery_id=delivery_id, event=notice.event_type, alert=content)
     await channels.post_webhook(
         WebhookRequest(client.webhook_url, client.webhook_secret, body.model_dump_json().encode())
     )
@@ -99,5 +105,5 @@ async def post_notice_webhook(db: AsyncSession, channels: Channels, notice: Noti
 
 FAN_OUT_TASK = OutboxTask("alert_notice", OutboxQueue.ALERT, Notice, fan_out_notice)
 MAIL_TASK = OutboxTask("alert_mail", OutboxQueue.ALERT, StaffNotice, send_notice_mail)
-WEBHOOK_TASK = OutboxTask("alert_webhook", OutboxQueue.WEBHOOK, Notice, post_notice_webhook)
+WEBHOOK_TASK = OutboxTask("alert_webhook", OutboxQueue.WEBHOOK, WebhookNotice, post_notice_webhook)
 ALERT_TASKS = (FAN_OUT_TASK, MAIL_TASK, WEBHOOK_TASK)

@@ -35,15 +35,18 @@ def schedule_retry(entry: OutboxEntry) -> None:
     entry.next_attempt_at = min(retry_time, entry.expires_at)
 
 
-async def claim_due_entry(db: AsyncSession, queue: OutboxQueue) -> OutboxEntry | None:
+async def claim_due_entry(
+    db: AsyncSession, queue: OutboxQueue, task_name: str | None = None
+) -> OutboxEntry | None:
     """The row lock lasts for the attempt, so the entry of a crashed worker is claimed again."""
-    return await db.scalar(
+    query = (
         select(OutboxEntry)
         .where(OutboxEntry.queue == queue, OutboxEntry.next_attempt_at <= get_current_time())
         .order_by(OutboxEntry.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
+    return await db.scalar(query.filter_by(task_name=task_name) if task_name else query)
 
 
 @dataclass
@@ -53,10 +56,11 @@ class OutboxConsumer:
     tasks: Sequence[OutboxTask[Any]]
     is_stopping: bool = False
 
-    async def drain_queue(self, queue: OutboxQueue) -> None:
+    async def drain_queue(self, queue: OutboxQueue, task_name: str | None = None) -> None:
+        """With `task_name`, leave the entries of other tasks to other consumers."""
         while not self.is_stopping:
             async with self.session_factory.begin() as db:
-                entry = await claim_due_entry(db, queue)
+                entry = await claim_due_entry(db, queue, task_name)
                 if entry is None:
                     return
                 await db.execute(SET_LOCK_DURATION_LIMIT)

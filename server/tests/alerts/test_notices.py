@@ -6,6 +6,7 @@ import pytest
 
 from havenline.core.clock import get_current_time
 from havenline.outbox.channels import PermanentDeliveryError, TemporaryDeliveryError
+from tests.support.accounts import AuthClient
 from tests.support.alerts import cancel_alert, list_timeline_types, raise_alert, reply_to_alert
 from tests.support.worker import get_mail_part
 
@@ -143,3 +144,27 @@ async def test_acknowledged_alert_does_not_escalate(traveller, officer, worker, 
     await worker.run_jobs()
 
     assert worker.list_subjects(officer) == [RAISED_SUBJECT]
+
+
+async def test_repeated_event_has_a_new_delivery_id(traveller, anonymous, worker, clock):
+    await raise_alert(traveller)
+    for _ in range(2):
+        await AuthClient(anonymous, worker, traveller.account.email).start_session()
+        clock.shift(timedelta(seconds=31))
+
+    await worker.run_jobs()
+
+    assert len({json.loads(request.body)["deliveryId"] for request in worker.webhooks}) == 3
+
+
+async def test_webhook_entry_of_the_first_release_is_posted(traveller, worker, database, clock):
+    worker.webhook_error = TemporaryDeliveryError("status 500")
+    alert = await raise_alert(traveller)
+    await worker.run_jobs()
+    await database.execute_sql("UPDATE outbox_entries SET payload = payload - 'delivery_id'")
+    worker.webhook_error = None
+    clock.shift(timedelta(seconds=5))
+
+    await worker.run_jobs()
+
+    assert json.loads(worker.webhooks[0].body)["deliveryId"] == f"{alert['id']}:raised"

@@ -1,6 +1,7 @@
 import asyncio
 
 from benchmarks.support.waiting import wait_until
+from havenline.alerts.notices import FAN_OUT_TASK
 from havenline.outbox.models import OutboxEntry, OutboxQueue
 from havenline.worker import MAX_CONSUMER_COUNTS
 from tests.support.alerts import raise_alert
@@ -40,4 +41,24 @@ async def test_alert_mail_does_not_wait_for_a_thread(
     await wait_until(lambda: sink.list_mails(officer.account.email))
 
     # An attempt count of 1 means that a blocked mail timed out and released its thread.
+    assert await database.list_rows(OutboxEntry, attempt_count=1) == []
+
+
+async def test_alert_is_fanned_out_while_smtp_blocks_its_queue(
+    worker_process, sink, traveller, factory, client_company, database
+):
+    consumer_count = MAX_CONSUMER_COUNTS[OutboxQueue.ALERT]
+    officers = [await factory.create_officer(client_company) for _ in range(consumer_count)]
+    emails = [officer.account.email for officer in officers]
+    sink.confirmation_events = dict.fromkeys(emails, asyncio.Event())
+    await raise_alert(traveller)
+    await wait_until(lambda: len(sink.mails) >= consumer_count)
+
+    async def is_fanned_out():
+        return not await database.list_rows(OutboxEntry, task_name=FAN_OUT_TASK.name)
+
+    await raise_alert(traveller)
+    await wait_until(is_fanned_out)
+
+    # An attempt count of 1 means that a blocked mail timed out and released its consumer.
     assert await database.list_rows(OutboxEntry, attempt_count=1) == []
