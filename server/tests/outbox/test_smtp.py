@@ -32,9 +32,9 @@ def create_tls_context(tmp_path, monkeypatch):
 
 @pytest.fixture
 def send_notice(settings):
-    async def send_notice(smtp_url, subject="Notice"):
+    async def send_notice(smtp_url, subject="Notice", recipient=RECIPIENT):
         context = {"explanation": "Åsa needs help.", "facts": {}, "is_urgent": True}
-        mail = render_mail(RECIPIENT, subject, "staff_notice", context)
+        mail = render_mail(recipient, subject, "staff_notice", context)
         await send_mail(build_settings(str(settings.database_url), smtp_url), mail)
 
     return send_notice
@@ -107,3 +107,9 @@ async def test_stopped_server_is_temporary(sink, send_notice):
 
     with pytest.raises(TemporaryDeliveryError, match="ConnectionRefusedError"):
         await send_notice(sink.url)
+
+
+async def test_internationalised_domain_needs_no_smtputf8(sink, send_notice):
+    await send_notice(sink.url, recipient="dana@müller.example")
+
+    assert len(sink.list_mails("dana@xn--mller-kva.example")) == 1
