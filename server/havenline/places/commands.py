@@ -28,7 +28,7 @@ def import_places(
     path: FileArgument,
     place_type: Annotated[
         PlaceType | None,
-        typer.Option("--type", case_sensitive=False, help="For rows that state none of these."),
+        typer.Option("--type", case_sensitive=False, help="For rows without a recognised type."),
     ] = None,
     country: CountryOption = None,
     client_id: Annotated[

@@ -50,6 +50,7 @@ def test_country_is_recognised(text, expected_code):
         ("Private Hospital", None, "hospital"),
         ("Consulate General", None, "embassy"),
         ("Hotel", "hospital", "hotel"),
+        ("Consulate", "hospital", "embassy"),
         ("Day clinic", "hospital", "hospital"),
     ],
 )

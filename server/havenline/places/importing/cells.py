@@ -52,13 +52,15 @@ def parse_coordinate(text: str, axis: Literal["latitude", "longitude"]) -> float
 
 
 def parse_place_type(text: str, default_type: PlaceType | None) -> PlaceType:
-    """An exact type wins, then `default_type`, then a description such as "Private Hospital"."""
+    """An exact type wins, then a description such as "Private Hospital", then `default_type`."""
     description = collapse_whitespace(text).casefold().rstrip(".")
-    if place_type := PLACE_TYPES.get(description, default_type):
-        return place_type
+    if description in PLACE_TYPES:
+        return PLACE_TYPES[description]
     for place_type, pattern in PLACE_TYPE_PATTERNS.items():
         if pattern.search(description):
             return place_type
+    if default_type:
+        return default_type
     raise ValueError(
         f"type {text[:60]!r} is not one of {', '.join(PlaceType)}; see the type option"
     )
