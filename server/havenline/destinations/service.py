@@ -1,3 +1,5 @@
+import structlog
+from pydantic import ValidationError
 from sqlalchemy import case, delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -18,23 +20,31 @@ from havenline.destinations.schemas import (
 
 RISK_CONTENT_COLUMNS = ("level", "summary", "sections", "emergency_numbers")
 
+logger = structlog.get_logger()
+
+
+def build_summary(country_code: str, level: int | None, numbers: object) -> CountrySummary:
+    """Unreadable `numbers`, which a console can write with SQL, must not fail the whole list."""
+    try:
+        return CountrySummary(
+            country_code=country_code,
+            level=level,
+            emergency_numbers=numbers or get_default_numbers(country_code),
+        )
+    except ValidationError:
+        logger.warning("emergency_numbers_invalid", country_code=country_code)
+        default_numbers = get_default_numbers(country_code)
+        return CountrySummary(
+            country_code=country_code, level=level, emergency_numbers=default_numbers
+        )
+
 
 async def list_countries(db: AsyncSession) -> list[CountrySummary]:
     rows = await db.execute(
         select(CountryRisk.country_code, CountryRisk.level, CountryRisk.emergency_numbers)
     )
     risks = {code: (level, numbers) for code, level, numbers in rows}
-    summaries = []
-    for code in sorted(COUNTRY_CODES):
-        level, numbers = risks.get(code, (None, []))
-        summaries.append(
-            CountrySummary(
-                country_code=code,
-                level=level,
-                emergency_numbers=numbers or get_default_numbers(code),
-            )
-        )
-    return summaries
+    return [build_summary(code, *risks.get(code, (None, None))) for code in sorted(COUNTRY_CODES)]
 
 
 async def get_risk(db: AsyncSession, country_code: str) -> RiskRead:

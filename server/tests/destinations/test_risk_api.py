@@ -127,3 +127,13 @@ async def test_country_list_accepts_any_stored_emergency_number(traveller, datab
     countries = await list_countries(traveller)
 
     assert countries["KE"]["emergencyNumbers"] == [{"label": "Police", "number": str(number)}]
+
+
+@pytest.mark.parametrize("numbers", [{"Police": "999"}, ["999"], [{"label": "Police"}]])
+async def test_unreadable_emergency_numbers_give_the_general_ones(traveller, database, numbers):
+    general_numbers = (await list_countries(traveller))["KE"]["emergencyNumbers"]
+    await database.insert_row(
+        CountryRisk(country_code="KE", level=3, summary="Summary", emergency_numbers=numbers)
+    )
+
+    assert (await list_countries(traveller))["KE"]["emergencyNumbers"] == general_numbers
