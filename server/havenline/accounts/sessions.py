@@ -103,6 +103,12 @@ async def supersede_sessions(db: AsyncSession, user: User) -> None:
         await revoke_sessions(db, user)
 
 
+async def require_latest_session(db: AsyncSession, session_id: UUID) -> None:
+    """Refuse a phone that was replaced during an open alert, because it may be stolen."""
+    if await db.scalar(select(UserSession.superseded_at).filter_by(id=session_id)):
+        raise ApiError(409, "signed_in_elsewhere", "The traveller has signed in on another phone.")
+
+
 async def revoke_sessions(db: AsyncSession, user: User) -> None:
     await db.execute(delete(UserSession).where(UserSession.user_id == user.id))
     user.push_token = None

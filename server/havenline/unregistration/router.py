@@ -1,6 +1,10 @@
 from fastapi import APIRouter
 
-from havenline.accounts.sessions import authenticate_traveller, decode_session_token
+from havenline.accounts.sessions import (
+    authenticate_traveller,
+    decode_session_token,
+    require_latest_session,
+)
 from havenline.core.dependencies import AppSettings, BearerCredentials, Database
 from havenline.unregistration import service
 
@@ -18,4 +22,5 @@ async def delete_account(bearer: BearerCredentials, settings: AppSettings, db: D
     if user_id and not await service.is_user_registered(db, user_id):
         return
     traveller = await authenticate_traveller(db, settings, bearer.credentials)
+    await require_latest_session(db, traveller.session_id)
     await service.unregister_user(db, traveller.user_id)

@@ -145,3 +145,10 @@ async def test_a_new_invitation_restores_access_to_the_same_account(
     await create_phone(email, await invite_address(officer, worker, email)).start_session()
 
     assert (await create_phone(email).start_session())["user"]["id"] == str(traveller.account.id)
+
+
+async def test_the_previous_session_cannot_unregister(new_phone, traveller):
+    await raise_alert(traveller)
+    await new_phone.start_session()
+
+    assert get_error(await traveller.delete("/me")) == (409, "signed_in_elsewhere")
