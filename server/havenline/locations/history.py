@@ -47,10 +47,14 @@ def build_history_filter(user_id: UUID) -> ColumnElement[bool]:
 
 
 async def list_points(
-    db: AsyncSession, user_id: UUID, time_range: TimeRange, page: PageRequest
+    db: AsyncSession,
+    user_id: UUID,
+    time_range: TimeRange,
+    page: PageRequest,
+    *conditions: ColumnElement[bool],
 ) -> Page:
     columns = list_field_columns(LocationPoint, LocationPointRead)
-    query = select(*columns).where(build_history_filter(user_id))
+    query = select(*columns).where(build_history_filter(user_id), *conditions)
     if time_range.since:
         query = query.where(LocationPoint.recorded_at >= time_range.since)
     if time_range.before:

@@ -1,24 +1,51 @@
 """Which positions staff may see."""
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
 
 from havenline.accounts.models import User
+from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
-from havenline.locations.models import RETENTION_PERIOD, LatestPosition
-
-IS_SHARING = and_(
-    User.active,
-    # A traveller of an inactive client is signed out, and so can no longer switch tracking off.
-    User.client_id.in_(select(ClientCompany.id).where(ClientCompany.active)),
-    or_(User.tracking_opt_in, User.has_open_alert),
+from havenline.locations.models import (
+    RETENTION_PERIOD,
+    LatestPosition,
+    LocationPoint,
+    TrackingChange,
 )
+
+
+def build_sharing_filter(model: type[LocationPoint | LatestPosition]) -> ColumnElement[bool]:
+    """Match the rows of `model` that their `User` shares now.
+
+    An open alert shares the history too, except what a switch-off before the alert withdrew. A
+    later switch-off hides nothing, because someone else may be holding the phone.
+    """
+    alert_start = func.least(EmergencyAlert.created_at, EmergencyAlert.received_at)
+    is_withdrawn = (
+        exists()
+        .where(TrackingChange.user_id == User.id, ~TrackingChange.is_enabled)
+        .where(TrackingChange.changed_at.between(model.recorded_at, alert_start))
+        .correlate_except(TrackingChange)
+    )
+    is_shared_by_alert = (
+        exists()
+        .where(EmergencyAlert.user_id == User.id, IS_OPEN_ALERT, ~is_withdrawn)
+        .correlate_except(EmergencyAlert)
+    )
+    return and_(
+        User.id == model.user_id,
+        User.active,
+        # A traveller of an inactive client is signed out, and so can no longer switch tracking off.
+        User.client_id.in_(select(ClientCompany.id).where(ClientCompany.active)),
+        or_(User.tracking_opt_in, is_shared_by_alert),
+    )
+
+
+IS_POINT_SHARED = build_sharing_filter(LocationPoint)
+SHARED_POSITIONS = select(LatestPosition).join(User, build_sharing_filter(LatestPosition))
 
 
 def select_shared_positions() -> Select[LatestPosition]:
     """Select the latest position of each traveller who shares it now, joined to `User`."""
-    return (
-        select(LatestPosition)
-        .join(User, User.id == LatestPosition.user_id)
-        .where(IS_SHARING, LatestPosition.recorded_at >= get_current_time() - RETENTION_PERIOD)
-    )
+    oldest_time = get_current_time() - RETENTION_PERIOD
+    return SHARED_POSITIONS.where(LatestPosition.recorded_at >= oldest_time)

@@ -13,7 +13,7 @@ from havenline.locations.access_log import record_position_reads
 from havenline.locations.history import TimeRange, list_points
 from havenline.locations.models import AccessContext, LatestPosition
 from havenline.locations.schemas import LocationPointRead, StaffTravellerList, StaffTravellerRead
-from havenline.locations.shared_positions import IS_SHARING, select_shared_positions
+from havenline.locations.shared_positions import IS_POINT_SHARED, select_shared_positions
 from havenline.staff.models import StaffMember
 from havenline.staff.service import build_client_filter
 
@@ -46,9 +46,7 @@ async def list_shared_points(
     db: AsyncSession, staff: StaffMember, user_id: UUID, time_range: TimeRange, page: PageRequest
 ) -> Page:
     user = await get_user_for_staff(db, staff, user_id)
-    if not await db.scalar(select(User.id).where(User.id == user.id, IS_SHARING)):
-        return Page([], None)
-    points = await list_points(db, user.id, time_range, page)
+    points = await list_points(db, user.id, time_range, page, IS_POINT_SHARED)
     if points.items:
         await record_position_reads(db, staff, [user.id], AccessContext.HISTORY)
     return points

@@ -5,7 +5,14 @@ import pytest
 from havenline.core.clock import get_current_time
 from tests.support.alerts import cancel_alert, get_alert_detail, raise_alert, resolve_alert
 from tests.support.api import get_error
-from tests.support.locations import format_past_time, list_ids, set_tracking, share_point
+from tests.support.locations import (
+    build_point,
+    format_past_time,
+    list_ids,
+    set_tracking,
+    share_point,
+    upload_points,
+)
 from tests.support.worker import get_mail_part
 
 
@@ -72,11 +79,11 @@ async def test_traveller_of_an_inactive_client_shares_nothing(traveller, officer
 
 
 async def test_open_alert_shares_only_its_own_traveller(traveller, officer, colleague):
-    for account in (traveller, colleague):
-        await share_point(account)
-        await set_tracking(account, False)
+    await share_point(colleague)
+    await set_tracking(colleague, False)
 
     await raise_alert(traveller)
+    await upload_points(traveller, build_point(reason="emergency"))
 
     sharing_travellers = [item for item in await list_travellers(officer) if item["position"]]
     assert list_ids(sharing_travellers) == [str(traveller.account.id)]
@@ -171,3 +178,22 @@ async def test_console_reads_the_switch_from_the_tracking_enabled_column(travell
     await set_tracking(traveller, True)
 
     assert (await database.execute_sql("SELECT tracking_enabled FROM users")).scalar() is True
+
+
+async def test_alert_does_not_share_withdrawn_positions(traveller, officer):
+    await share_point(traveller)
+    await set_tracking(traveller, False)
+
+    await raise_alert(traveller)
+
+    assert [item["position"] for item in await list_travellers(officer)] == [None]
+    assert (await request_locations(officer, traveller)).json()["items"] == []
+
+
+async def test_switching_off_during_an_alert_hides_nothing(traveller, officer):
+    point = await share_point(traveller)
+    await raise_alert(traveller)
+
+    await set_tracking(traveller, False)
+
+    assert list_ids((await request_locations(officer, traveller)).json()["items"]) == [point["id"]]
