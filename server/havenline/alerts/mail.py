@@ -47,7 +47,8 @@ WORDING_BY_EVENT_TYPE = {
     ),
     AlertEventType.CHECKED_IN_LATE: Wording(
         "Please confirm: {name} checked in late",
-        "The check-in reached us after the deadline. Check with {name}, then resolve the alert.",
+        "The check-in reached us after the deadline. If the alert is still open, check with "
+        "{name} before you resolve it.",
     ),
     AlertEventType.SIGNED_IN_ELSEWHERE: Wording(
         "Open alert: {name} signed in on another phone",

@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from havenline.alerts.models import AlertEventType, AlertState, EmergencyAlert
+from havenline.alerts.models import AlertEventType, AlertKind, AlertState, EmergencyAlert
 from havenline.alerts.notices import announce_event
 from havenline.alerts.timeline import record_event
 from havenline.core.clock import get_current_time
@@ -56,6 +56,9 @@ async def resolve_alert(db: AsyncSession, alert: EmergencyAlert, staff_name: str
 
 
 async def cancel_alert(db: AsyncSession, alert: EmergencyAlert, cancelled_at: datetime) -> None:
+    if alert.kind is AlertKind.MISSED_CHECK_IN:
+        # Whoever holds the phone must not be able to end it. A late check-in leaves it open too.
+        raise ApiError(409, "cancel_window_expired", "A missed check-in cannot be cancelled.")
     if not is_within_cancel_window(alert.created_at, cancelled_at):
         raise ApiError(
             409, "cancel_window_expired", "cancelledAt is more than 60 seconds after createdAt."

@@ -1,7 +1,8 @@
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Date, DateTime, Select, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,6 +12,7 @@ from havenline.stays.models import Stay
 from havenline.stays.schemas import StayWrite
 
 MAX_STAYS_PER_USER = 2000
+SOLAR_TIME_PER_DEGREE = timedelta(minutes=4)
 
 
 def select_user_stays(user_id: UUID) -> Select[Stay]:
@@ -22,11 +24,14 @@ async def list_stays(db: AsyncSession, user_id: UUID) -> Sequence[Stay]:
 
 
 def select_current_stay(user_id: UUID) -> Select[Stay]:
-    """Select the stay that covers today's UTC date. Among several, the latest start wins."""
-    today = get_current_time().date()
-    return (
-        select_user_stays(user_id).where(Stay.start_date <= today, Stay.end_date >= today).limit(1)
-    )
+    """Select the stay that covers today's date at its longitude. The latest start wins a tie.
+
+    A stay has no time zone, so solar time approximates it. Without coordinates, UTC does.
+    """
+    now = literal(get_current_time(), DateTime(timezone=True))
+    utc_offset = func.coalesce(Stay.lng, 0) * SOLAR_TIME_PER_DEGREE
+    today = cast(func.timezone("UTC", now + utc_offset), Date)
+    return select_user_stays(user_id).where(today.between(Stay.start_date, Stay.end_date)).limit(1)
 
 
 async def get_stay(db: AsyncSession, user_id: UUID, stay_id: UUID) -> Stay:

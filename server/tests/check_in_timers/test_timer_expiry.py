@@ -1,5 +1,5 @@
 import asyncio
-from datetime import timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -7,7 +7,8 @@ from havenline.alerts.models import EmergencyAlert
 from havenline.check_in_timers.models import CheckInTimer
 from havenline.core.clock import get_current_time
 from havenline.locations.models import LocationPoint, LocationReason
-from tests.support.alerts import resolve_alert
+from tests.support.alerts import cancel_alert, resolve_alert
+from tests.support.api import get_error
 from tests.support.check_in_timers import (
     TIMER_DURATION,
     TIMER_NOTE,
@@ -168,3 +169,28 @@ async def test_ended_timer_is_deleted_after_30_days(traveller, worker, database,
     await worker.run_jobs()
 
     assert await database.list_rows(CheckInTimer) == []
+
+
+async def test_alert_cannot_be_cancelled(traveller, pass_deadline):
+    await start_timer(traveller)
+    await pass_deadline()
+    [alert] = (await traveller.get("/alerts")).json()["items"]
+
+    assert get_error(await cancel_alert(traveller, alert)) == (409, "cancel_window_expired")
+
+
+async def test_alert_names_the_stay_of_the_local_date(
+    traveller, factory, database, clock, pass_deadline
+):
+    # 19:00 on 20 January in Mexico City.
+    clock.move_to(datetime(2026, 1, 21, 1, tzinfo=UTC))
+    for city, lng, first_day, last_day in [("Mexico City", -99, 15, 20), ("Bogotá", -74, 21, 25)]:
+        dates = {"start_date": date(2026, 1, first_day), "end_date": date(2026, 1, last_day)}
+        await factory.create_stay(traveller, city=city, lat=10, lng=lng, **dates)
+    await start_timer(traveller)
+
+    await pass_deadline()
+
+    assert [alert.stay_city for alert in await database.list_rows(EmergencyAlert)] == [
+        "Mexico City"
+    ]
