@@ -12,6 +12,7 @@ import { contentIndexReducer } from './slices/contentIndexSlice';
 import { contentReducer } from './slices/contentSlice';
 import { countriesReducer } from './slices/countriesSlice';
 import { deviceReducer } from './slices/deviceSlice';
+import { draftsReducer } from './slices/draftsSlice';
 import { feedbackReducer } from './slices/feedbackSlice';
 import { messagesReducer } from './slices/messagesSlice';
 import { navigationReducer } from './slices/navigationSlice';
@@ -38,6 +39,7 @@ const PERSISTED_REDUCERS = {
   checkIn: checkInReducer,
   contentIndex: contentIndexReducer,
   countries: countriesReducer,
+  drafts: draftsReducer,
   position: positionReducer,
   registration: registrationReducer,
   serviceItems: serviceItemsReducer,

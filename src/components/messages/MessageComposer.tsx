@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { draftChanged, selectDraft } from '../../store/slices/messagesSlice';
+import { draftChanged, selectDraft } from '../../store/slices/draftsSlice';
 import { sendMessage } from '../../store/thunks/messageThunks';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';

@@ -21,8 +21,6 @@ interface MessagesState {
   isSocketReady: boolean;
   /** The time against which selectors compare `expiresAt`. */
   expiryCheckedAt: number;
-  /** Unsent text, by thread id. */
-  drafts: Record<string, string>;
 }
 
 type StoredMessages = Pick<MessagesState, 'chunks' | 'syncedAt'>;
@@ -34,7 +32,6 @@ const initialState: MessagesState = {
   syncError: null,
   isSocketReady: false,
   expiryCheckedAt: 0,
-  drafts: {},
 };
 
 /** After a gap the cursor stays, so that the next catch-up fetches the missing messages. */
@@ -88,12 +85,6 @@ const messagesSlice = createSlice({
     expiryChecked(state, { payload: now }: PayloadAction<number>) {
       state.expiryCheckedAt = now;
     },
-    draftChanged(
-      state,
-      { payload }: PayloadAction<{ threadId: string; text: string }>,
-    ) {
-      state.drafts[payload.threadId] = payload.text;
-    },
   },
   extraReducers: builder =>
     builder
@@ -112,7 +103,6 @@ const messagesSlice = createSlice({
     selectMessageSyncError: state => state.syncError,
     selectIsSocketReady: state => state.isSocketReady,
     selectExpiryCheckedAt: state => state.expiryCheckedAt,
-    selectDraft: (state, threadId: string) => state.drafts[threadId] ?? '',
   },
 });
 
@@ -126,7 +116,6 @@ export const {
   messagesChanged,
   socketReadinessChanged,
   expiryChecked,
-  draftChanged,
 } = messagesSlice.actions;
 export const {
   selectMessageChunks,
@@ -136,5 +125,4 @@ export const {
   selectMessageSyncError,
   selectIsSocketReady,
   selectExpiryCheckedAt,
-  selectDraft,
 } = messagesSlice.selectors;
