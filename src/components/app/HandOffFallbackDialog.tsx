@@ -20,6 +20,8 @@ export function HandOffFallbackDialog(): ReactElement | null {
   return (
     fallback && (
       <ConfirmDialog
+        // A hand-off can start in a sheet, which then stays open.
+        isUrgent
         icon="cellphone-off"
         tone="warning"
         title={fallback.title}

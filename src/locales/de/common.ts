@@ -51,7 +51,7 @@ export const common = {
     restart: 'Zurück zur App',
   },
   handOff: {
-    callTitle: 'Dieses Telefon kann nicht anrufen',
+    callTitle: 'Der Anruf wurde nicht gestartet',
     callMessage: 'Wählen Sie diese Nummer von einem beliebigen Telefon.',
     linkTitle: 'Der Link lässt sich nicht öffnen',
     linkMessage:

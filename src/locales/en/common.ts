@@ -51,7 +51,7 @@ export const common = {
     restart: 'Back to the app',
   },
   handOff: {
-    callTitle: 'This phone cannot place the call',
+    callTitle: 'The call did not start',
     callMessage: 'Dial this number from any phone.',
     linkTitle: 'This phone cannot open the link',
     linkMessage: 'Copy the address and open it in another app.',
