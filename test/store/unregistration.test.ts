@@ -51,6 +51,17 @@ test('unregistering clears the storage, the keychain and the tracker', async () 
   });
 });
 
+test('a replaced phone is told to unregister on the new one', async () => {
+  const phone = await startRegisteredPhone();
+  phone.api.handleRoute('DELETE /me', () =>
+    createErrorResponse(409, 'signed_in_elsewhere'),
+  );
+
+  const failure = await phone.dispatchAction(unregisterAccount());
+
+  expect(failure).toBe('signedInElsewhere');
+});
+
 test('a queued point is never sent after unregistering', async () => {
   const phone = await startRegisteredPhone();
   phone.api.handleRoute(POINTS_ROUTE, failRequest);

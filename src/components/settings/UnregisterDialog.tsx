@@ -10,7 +10,9 @@ import {
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { Dialog } from '../common/Dialog';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 
@@ -68,6 +70,18 @@ export function UnregisterDialog({
     onConfirm: confirmUnregistration,
     onClose: () => !isBusy && onClose(),
   };
+  if (failure === 'signedInElsewhere') {
+    return (
+      <Dialog
+        icon="cellphone-link"
+        tone="warning"
+        title={t(`settings.unregister.failure.${failure}.title`)}
+        message={t(`settings.unregister.failure.${failure}.message`)}
+        onClose={onClose}
+        footer={<Button label={t('common.close')} onPress={onClose} />}
+      />
+    );
+  }
   if (failure) {
     return (
       <ConfirmDialog

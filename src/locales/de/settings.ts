@@ -128,6 +128,11 @@ export const settings = {
         message:
           'Ihr Alarm hat Ihr Team noch nicht erreicht, wir senden ihn weiter. Nach der Zustellung können Sie Ihr Konto löschen.',
       },
+      signedInElsewhere: {
+        title: 'Es wurde nichts gelöscht',
+        message:
+          'Sie sind auf einem anderen Telefon angemeldet. Löschen Sie Ihr Konto dort. Dieses Telefon wird abgemeldet, sobald Ihr Alarm beendet ist.',
+      },
       unconfirmed: {
         title: 'Noch nicht bestätigt',
         message:

@@ -122,6 +122,11 @@ export const settings = {
         message:
           'Your alert has not reached your team, and we keep sending it. You can unregister once it is delivered.',
       },
+      signedInElsewhere: {
+        title: 'Nothing was deleted',
+        message:
+          'You have signed in on another phone, so unregister there. This phone signs out when your alert is closed.',
+      },
       unconfirmed: {
         title: 'Not confirmed yet',
         message:

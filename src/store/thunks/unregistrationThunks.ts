@@ -20,7 +20,7 @@ import { deliverCheckIn } from './checkInThunks';
 import { flushWriteQueue } from './writeQueueThunks';
 
 export type UnregistrationFailure =
-  'alertUndelivered' | 'unreachable' | 'unconfirmed';
+  'alertUndelivered' | 'unreachable' | 'unconfirmed' | 'signedInElsewhere';
 
 /** Clears the phone, once the server has erased the account. */
 function eraseLocalData(): AppThunk<Promise<void>> {
@@ -76,6 +76,9 @@ function requestAccountDeletion(): AppThunk<
       await dispatch(eraseLocalData());
     } else if (isPermanentError(error)) {
       dispatch(unregistrationFailed());
+    }
+    if (error?.code === 'signed_in_elsewhere') {
+      return 'signedInElsewhere';
     }
     return selectUserId(getState()) === null ? null : 'unconfirmed';
   };
