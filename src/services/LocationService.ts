@@ -12,6 +12,8 @@ export interface TrackingOptions {
   distanceMeters: number;
   /** Keeps the app and the GPS running while the phone is stationary, at a cost in battery. */
   isContinuous: boolean;
+  /** Without it, only continuous tracking works, and only if it starts in the foreground. */
+  hasBackgroundPermission: boolean;
   notice: OngoingNotice;
 }
 

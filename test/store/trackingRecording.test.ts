@@ -6,7 +6,8 @@ import {
   setTrackingOptIn,
 } from '../../src/store/thunks/trackingThunks';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/time';
-import { buildServerAlert } from '../support/alerts';
+import { acceptAlert, buildServerAlert, RAISE_ROUTE } from '../support/alerts';
+import { failRequest } from '../support/FakeApi';
 import {
   listSentPoints,
   moveDeviceNorth,
@@ -120,6 +121,37 @@ test.each([
     expect(listSentPoints(phone)).toHaveLength(expectedCount);
   },
 );
+
+describe('an undelivered alert without the background permission', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await startConnectedPhone({
+      permissions: { location: 'granted', backgroundLocation: 'requestable' },
+    });
+    phone.api.handleRoute(RAISE_ROUTE, failRequest);
+    await phone.dispatchAction(raiseAlert());
+    await updateDevice(phone, { isForeground: false });
+  });
+
+  it('runs the tracker, which keeps the app running', () => {
+    expect(phone.device.state.isTrackerRunning).toBe(true);
+  });
+
+  it('records no point in the background', async () => {
+    await jest.advanceTimersByTimeAsync(3 * MINUTE_MS);
+
+    expect(phone.state.tracking.pendingPoints).toHaveLength(1);
+  });
+
+  it('stops the tracker on delivery', async () => {
+    phone.api.handleRoute(RAISE_ROUTE, acceptAlert);
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(phone.device.state.isTrackerRunning).toBe(false);
+  });
+});
 
 test('a fix from before the switch-on is not recorded', async () => {
   const phone = await startTrackingPhone({ position: null });

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundService } from '../BackgroundService';
 import { beginBackgroundTask } from './backgroundTask';
@@ -16,12 +16,27 @@ async function runWakeTask(taskId: string): Promise<void> {
   }
 }
 
+/** An iOS task that has expired grants no more time, so each return to the app begins a new one. */
+function beginRenewedBackgroundTask(): () => Promise<void> {
+  let endTask = beginBackgroundTask();
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      endTask();
+      endTask = beginBackgroundTask();
+    }
+  });
+  return () => {
+    subscription.remove();
+    return endTask();
+  };
+}
+
 export const nativeBackground: BackgroundService = {
   // On iOS, location tracking keeps the app running during an alert once the task has expired.
   keepRunning: notice =>
     Platform.OS === 'android'
       ? acquireForegroundService(notice)
-      : beginBackgroundTask(),
+      : beginRenewedBackgroundTask(),
 
   onWake(task) {
     wakeTask = task;

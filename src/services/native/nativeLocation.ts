@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import BackgroundGeolocation, {
   type Location,
 } from 'react-native-background-geolocation';
@@ -21,7 +21,12 @@ import { buildTrackingConfig } from './trackingConfig';
 const FIX_TIMEOUT_MS = 15_000;
 const MAX_CACHED_FIX_AGE_MS = 10_000;
 
+/** iOS ignores the interval of continuous tracking, and delivers about one fix a second. */
+const MIN_CONTINUOUS_FIX_INTERVAL_MS = 50_000;
+
 let positionListener: TrackedPositionListener | undefined;
+let isContinuous = false;
+let lastFixTime = 0;
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 function buildPosition(
@@ -53,11 +58,24 @@ function convertTrackedFix(location: Location): Position {
   return buildPosition(location.coords, receivedAt - location.age * 1000);
 }
 
+/** Keeps the system from suspending the app before `task` has uploaded its point. */
+async function runBackgroundTask(task: () => Promise<void>): Promise<void> {
+  const endBackgroundTask = beginBackgroundTask();
+  await task().finally(endBackgroundTask);
+}
+
 async function reportLocation(location: Location): Promise<void> {
+  const isTooSoon =
+    isContinuous &&
+    Math.abs(Date.now() - lastFixTime) < MIN_CONTINUOUS_FIX_INTERVAL_MS;
   // Samples are the intermediate fixes of one request.
-  if (!location.sample) {
-    await positionListener?.(convertTrackedFix(location));
+  if (location.sample || isTooSoon) {
+    return;
   }
+  lastFixTime = Date.now();
+  await runBackgroundTask(async () =>
+    positionListener?.(convertTrackedFix(location)),
+  );
 }
 
 /** A heartbeat event carries only the last known position, so this requests a new one. */
@@ -70,12 +88,6 @@ async function reportStationaryPosition(): Promise<void> {
   if (location) {
     await reportLocation(location);
   }
-}
-
-/** Keeps the system from suspending the app before `task` has uploaded its point. */
-async function runBackgroundTask(task: () => Promise<void>): Promise<void> {
-  const endBackgroundTask = beginBackgroundTask();
-  await task().finally(endBackgroundTask);
 }
 
 /** Runs operations in call order, so that a slow start cannot complete after a later stop. */
@@ -122,6 +134,10 @@ export const nativeLocation: LocationService = {
 
   onProviderChange(listener) {
     BackgroundGeolocation.onProviderChange(() => listener());
+    // That event starts with the tracker. Android's quick settings change no app state but `focus`.
+    if (Platform.OS === 'android') {
+      AppState.addEventListener('focus', () => listener());
+    }
   },
 
   openProviderSettings: () =>
@@ -135,14 +151,17 @@ export const nativeLocation: LocationService = {
       // registers the library's events again.
       await BackgroundGeolocation.ready(buildTrackingConfig(options));
       await BackgroundGeolocation.start();
-      if (options.isContinuous) {
-        await BackgroundGeolocation.changePace(true);
+      if (options.isContinuous || isContinuous) {
+        await BackgroundGeolocation.changePace(options.isContinuous);
       }
+      isContinuous = options.isContinuous;
     }),
 
   stopTracking: () =>
     enqueueOperation(async () => {
       await BackgroundGeolocation.stop();
+      isContinuous = false;
+      lastFixTime = 0;
       await BackgroundGeolocation.destroyLocations();
       await BackgroundGeolocation.logger.destroyLog();
     }),
@@ -150,7 +169,7 @@ export const nativeLocation: LocationService = {
   onTrackedPosition(listener) {
     positionListener = listener;
     BackgroundGeolocation.onLocation(
-      location => runBackgroundTask(() => reportLocation(location)),
+      reportLocation,
       // Without an error callback, the library passes errors to the location callback.
       () => undefined,
     );

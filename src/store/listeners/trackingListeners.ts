@@ -1,5 +1,8 @@
 import type { LocationReason } from '../../api/generatedApi';
-import { selectHasUndeliveredAlert } from '../selectors/alertSelectors';
+import {
+  selectHasPendingAlertRequest,
+  selectHasUndeliveredAlert,
+} from '../selectors/alertSelectors';
 import {
   isBlockingProblem,
   selectHasPendingUpload,
@@ -44,7 +47,15 @@ function selectBackgroundReason(
   if (reason && statuses.includes(undefined)) {
     return undefined;
   }
-  return statuses.every(status => status === 'granted') ? reason : null;
+  const [canLocate, canLocateInBackground] = statuses.map(
+    status => status === 'granted',
+  );
+  // Only the tracker keeps iOS from suspending the retries of an alert, and wakes Android's CPU.
+  const isRetryingAlert =
+    reason === 'emergency' && selectHasPendingAlertRequest(state);
+  return canLocate && (canLocateInBackground || isRetryingAlert)
+    ? reason
+    : null;
 }
 
 /** The tracking reason, while the phone is able to take a fix. */
@@ -72,7 +83,7 @@ function startProviderListeners({ store, services }: ListenerContext): void {
   });
 }
 
-/** Without the background permission no tracker runs, and points come from foreground fixes. */
+/** Without the background permission, points come from foreground fixes only. */
 function startRecordingListeners({
   store,
   services,

@@ -22,7 +22,8 @@ import {
   pointRecorded,
   serverOptInReceived,
 } from '../slices/trackingSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
+import { deliverAlerts } from './alertDeliveryThunks';
 import { requestPermission } from './permissionThunks';
 import { receivePosition, refreshPosition } from './positionThunks';
 import { uploadTracking } from './trackingUploadThunks';
@@ -62,21 +63,33 @@ export function receiveServerOptIn(isEnabled: boolean): AppThunk {
   };
 }
 
+/** A permission that has not been checked yet, as at a start in the background, counts as granted. */
+function selectHasBackgroundPermission(state: RootState): boolean {
+  return (
+    (selectPermission(state, 'backgroundLocation') ?? 'granted') === 'granted'
+  );
+}
+
 /** Starts the background tracker for `reason`, or stops it if `reason` is null. */
 export function configureTracker(
   reason: LocationReason | null,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { location }, i18n }) => {
+  return async (dispatch, getState, { services: { location }, i18n }) => {
+    const hasBackgroundPermission = selectHasBackgroundPermission(getState());
+    const notice = hasBackgroundPermission
+      ? {
+          title: i18n.t('tracking.status.sharing'),
+          body: i18n.t('tracking.backgroundNotice'),
+        }
+      : i18n.t('emergency.backgroundNotice', { returnObjects: true });
     const [{ status }] = await Promise.allSettled([
       reason
         ? location.startTracking({
             intervalSeconds: POINT_INTERVALS_MS[reason] / 1000,
             distanceMeters: POINT_DISTANCE_METERS,
             isContinuous: reason === 'emergency',
-            notice: {
-              title: i18n.t('tracking.status.sharing'),
-              body: i18n.t('tracking.backgroundNotice'),
-            },
+            hasBackgroundPermission,
+            notice,
           })
         : location.stopTracking(),
     ]);
@@ -110,8 +123,11 @@ export function recordPoint(position: Position, intervalMs?: number): AppThunk {
 export function receiveTrackedPosition(
   position: Position,
 ): AppThunk<Promise<void>> {
-  return async dispatch => {
-    if (dispatch(receivePosition(position))) {
+  return async (dispatch, getState) => {
+    if (!selectHasBackgroundPermission(getState())) {
+      // The tracker then runs only for the retries of an alert, and its fixes are discarded.
+      await dispatch(deliverAlerts());
+    } else if (dispatch(receivePosition(position))) {
       // The tracker has its own interval. Skipping one of its fixes would double the gap.
       dispatch(recordPoint(position, MINUTE_MS));
       await dispatch(uploadTracking());

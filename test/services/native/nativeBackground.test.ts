@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import BackgroundGeolocation from 'react-native-background-geolocation';
 import {
@@ -31,6 +32,14 @@ test('ends the iOS background task that it began', async () => {
   await endTask();
 
   expect(BackgroundGeolocation.stopBackgroundTask).toHaveBeenCalledWith(7);
+});
+
+test('begins a new iOS background task on return to the app', () => {
+  nativeBackground.keepRunning({ title: 'A', body: 'B' });
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(BackgroundGeolocation.startBackgroundTask).toHaveBeenCalledTimes(2);
 });
 
 test('finishes a background refresh whose task fails', async () => {
