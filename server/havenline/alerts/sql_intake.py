@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from havenline.accounts.models import User
 from havenline.alerts.escalation import get_escalation_time
 from havenline.alerts.models import IS_OPEN_ALERT, AlertEventType, AlertState, EmergencyAlert
 from havenline.alerts.notices import announce_event
@@ -21,8 +20,7 @@ async def add_known_location(db: AsyncSession, alert: EmergencyAlert, user_id: U
     if not alert.stay_city and (stay := await db.scalar(select_current_stay(user_id))):
         alert.stay_city = stay.city
         alert.stay_country_code = stay.country_code
-    if await db.scalar(select(User.tracking_opt_in).filter_by(id=user_id)):
-        await update_open_alert_positions(db, user_id)
+    await update_open_alert_positions(db, user_id)
 
 
 async def complete_inserted_alerts(db: AsyncSession) -> None:

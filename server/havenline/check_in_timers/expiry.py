@@ -32,7 +32,6 @@ def build_alert_values(timer: CheckInTimer, position: LatestPosition | None) -> 
 
 async def raise_missed_check_in_alerts(db: AsyncSession, timers: Sequence[CheckInTimer]) -> None:
     """The caller holds the row locks of `timers`."""
-    # Read first: an open alert counts as sharing, which would expose an earlier alert's position.
     positions = await db.scalars(
         select_shared_positions().where(
             LatestPosition.user_id.in_([timer.user_id for timer in timers])

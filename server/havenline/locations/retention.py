@@ -3,11 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Delete, Update, delete, exists, func, select, update
+from sqlalchemy import ColumnElement, Delete, Update, delete, exists, select, update
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
-from havenline.alerts.position import EMPTY_POSITION
+from havenline.alerts.position import EMPTY_POSITION, POSITION_TIME
 from havenline.core.clock import get_current_time
 from havenline.core.scheduling import JobContext, PeriodicJob
 from havenline.locations.models import (
@@ -41,10 +41,8 @@ def build_retention_statements(cutoff: datetime) -> list[Delete | Update]:
     expired_changes = build_batch_filter(
         TrackingChange.id, TrackingChange.changed_at < cutoff, is_change_superseded
     )
-    # An alert that a console inserted with SQL can have a position without its time.
-    position_time = func.coalesce(EmergencyAlert.position_recorded_at, EmergencyAlert.received_at)
     expired_alerts = build_batch_filter(
-        EmergencyAlert.id, ~IS_OPEN_ALERT, EmergencyAlert.lat.is_not(None), position_time < cutoff
+        EmergencyAlert.id, ~IS_OPEN_ALERT, EmergencyAlert.lat.is_not(None), cutoff > POSITION_TIME
     )
     return [
         delete(LocationPoint).where(expired_points),

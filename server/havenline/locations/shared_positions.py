@@ -1,6 +1,7 @@
 """Which positions staff may see."""
 
 from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy.orm import aliased
 
 from havenline.accounts.models import User
 from havenline.alerts.models import IS_OPEN_ALERT, EmergencyAlert
@@ -10,26 +11,40 @@ from havenline.locations.models import (
     RETENTION_PERIOD,
     LatestPosition,
     LocationPoint,
+    LocationReason,
     TrackingChange,
 )
 
+PositionModel = type[LocationPoint | LatestPosition]
 
-def build_sharing_filter(model: type[LocationPoint | LatestPosition]) -> ColumnElement[bool]:
-    """Match the rows of `model` that their `User` shares now.
 
-    An open alert shares the history too, except what a switch-off before the alert withdrew. A
-    later switch-off hides nothing, because someone else may be holding the phone.
+def build_withdrawal_filter(model: PositionModel) -> ColumnElement[bool]:
+    """Match the rows of `model` whose sharing ended before the enclosing `EmergencyAlert`.
+
+    A later switch-off withdraws nothing, because someone else may be holding the phone.
     """
-    alert_start = func.least(EmergencyAlert.created_at, EmergencyAlert.received_at)
-    is_withdrawn = (
+    switch_off = (
         exists()
         .where(TrackingChange.user_id == User.id, ~TrackingChange.is_enabled)
-        .where(TrackingChange.changed_at.between(model.recorded_at, alert_start))
+        .where(TrackingChange.changed_at.between(model.recorded_at, EmergencyAlert.received_at))
         .correlate_except(TrackingChange)
     )
+    earlier_alert = aliased(EmergencyAlert)
+    alert_start = func.least(EmergencyAlert.created_at, EmergencyAlert.received_at)
+    earlier_closure = (
+        exists()
+        .where(earlier_alert.user_id == User.id)
+        .where(earlier_alert.closed_at.between(model.recorded_at, alert_start))
+        .correlate_except(earlier_alert)
+    )
+    return or_(and_(model.reason == LocationReason.TRACKING, switch_off), earlier_closure)
+
+
+def build_sharing_filter(model: PositionModel) -> ColumnElement[bool]:
+    """Match the rows of `model` that their `User` shares now."""
     is_shared_by_alert = (
         exists()
-        .where(EmergencyAlert.user_id == User.id, IS_OPEN_ALERT, ~is_withdrawn)
+        .where(EmergencyAlert.user_id == User.id, IS_OPEN_ALERT, ~build_withdrawal_filter(model))
         .correlate_except(EmergencyAlert)
     )
     return and_(

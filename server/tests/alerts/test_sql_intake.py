@@ -4,7 +4,7 @@ import pytest
 
 from havenline.alerts.models import EmergencyAlert
 from tests.support.alerts import get_alert_detail, reply_to_alert, resolve_alert
-from tests.support.locations import set_tracking, share_point
+from tests.support.locations import format_past_time, set_tracking, share_point
 
 
 @pytest.fixture
@@ -77,3 +77,21 @@ async def test_position_is_deleted_after_30_days(inserted_alert, officer, worker
     await worker.run_jobs()
 
     assert [alert.lat for alert in await database.list_rows(EmergencyAlert)] == [None]
+
+
+async def test_two_alerts_of_one_traveller_are_completed(traveller, officer, database, worker):
+    await share_point(traveller)
+    await database.execute_sql(
+        "INSERT INTO emergency_alerts (user_id, created_at) VALUES (:id, now()), (:id, now())",
+        id=traveller.account.id,
+    )
+
+    await worker.run_jobs()
+
+    assert len(worker.list_subjects(officer)) == 2
+
+
+async def test_older_point_does_not_replace_the_position(inserted_alert, traveller, officer):
+    await share_point(traveller, recordedAt=format_past_time(hours=9))
+
+    assert (await get_alert_detail(officer, inserted_alert))["lat"] == inserted_alert["lat"]

@@ -6,11 +6,13 @@ from havenline.core.clock import get_current_time
 from tests.support.alerts import cancel_alert, get_alert_detail, raise_alert, resolve_alert
 from tests.support.api import get_error
 from tests.support.locations import (
+    build_change,
     build_point,
     format_past_time,
     list_ids,
     set_tracking,
     share_point,
+    upload_changes,
     upload_points,
 )
 from tests.support.worker import get_mail_part
@@ -197,3 +199,31 @@ async def test_switching_off_during_an_alert_hides_nothing(traveller, officer):
     await set_tracking(traveller, False)
 
     assert list_ids((await request_locations(officer, traveller)).json()["items"]) == [point["id"]]
+
+
+async def test_slow_device_clock_does_not_share_withdrawn_positions(traveller, officer):
+    await share_point(traveller)
+    await set_tracking(traveller, False)
+
+    await raise_alert(traveller, createdAt=format_past_time(hours=1))
+
+    assert (await request_locations(officer, traveller)).json()["items"] == []
+
+
+async def test_withdrawn_point_is_not_copied_to_an_alert(traveller, officer):
+    await upload_changes(traveller, build_change(True, hours=5), build_change(False, hours=2))
+    alert = await raise_alert(traveller, lat=None, lng=None)
+
+    await upload_points(traveller, build_point(recordedAt=format_past_time(hours=3)))
+
+    assert (await get_alert_detail(officer, alert))["lat"] is None
+
+
+async def test_alert_does_not_share_the_points_of_a_closed_one(traveller, officer):
+    closed_alert = await raise_alert(traveller)
+    await upload_points(traveller, build_point(reason="emergency"))
+    await resolve_alert(officer, closed_alert)
+
+    await raise_alert(traveller)
+
+    assert (await request_locations(officer, traveller)).json()["items"] == []
