@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, Select, cast, func, literal, select
+from sqlalchemy import Date, DateTime, Select, and_, case, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,8 @@ from havenline.stays.schemas import StayWrite
 
 MAX_STAYS_PER_USER = 2000
 SOLAR_TIME_PER_DEGREE = timedelta(minutes=4)
+# Where these countries have a western longitude, they keep the date of the eastern hemisphere.
+DATE_LINE_COUNTRY_CODES = ("FJ", "KI", "NZ", "RU", "TK", "TO", "WF", "WS")
 
 
 def select_user_stays(user_id: UUID) -> Select[Stay]:
@@ -29,7 +31,9 @@ def select_current_stay(user_id: UUID) -> Select[Stay]:
     A stay has no time zone, so solar time approximates it. Without coordinates, UTC does.
     """
     now = literal(get_current_time(), DateTime(timezone=True))
-    utc_offset = func.coalesce(Stay.lng, 0) * SOLAR_TIME_PER_DEGREE
+    is_past_antimeridian = and_(Stay.country_code.in_(DATE_LINE_COUNTRY_CODES), Stay.lng < 0)
+    degrees_east = case((is_past_antimeridian, Stay.lng + 360), else_=func.coalesce(Stay.lng, 0))
+    utc_offset = degrees_east * SOLAR_TIME_PER_DEGREE
     today = cast(func.timezone("UTC", now + utc_offset), Date)
     return select_user_stays(user_id).where(today.between(Stay.start_date, Stay.end_date)).limit(1)
 

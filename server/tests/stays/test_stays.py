@@ -1,5 +1,5 @@
 import asyncio
-from datetime import date
+from datetime import UTC, date, datetime
 from uuid import uuid4
 
 import pytest
@@ -7,6 +7,7 @@ from sqlalchemy.exc import IntegrityError
 
 from havenline.stays import service
 from havenline.stays.models import Stay
+from tests.support.alerts import raise_alert
 from tests.support.api import get_error
 
 STAY = {
@@ -105,3 +106,12 @@ async def test_stay_limit_applies_to_new_stays_only(traveller, factory, monkeypa
 
     assert get_error(await traveller.post("/stays", STAY)) == (409, "stay_limit_reached")
     assert (await traveller.put(f"/stays/{stay.id}", STAY)).status_code == 200
+
+
+async def test_first_day_in_samoa_follows_the_date_line(traveller, factory, clock):
+    # 18:00 on 11 January in Apia.
+    clock.move_to(datetime(2026, 1, 11, 5, tzinfo=UTC))
+    dates = {"start_date": date(2026, 1, 11), "end_date": date(2026, 1, 14)}
+    await factory.create_stay(traveller, country_code="WS", city="Apia", lat=-14, lng=-172, **dates)
+
+    assert (await raise_alert(traveller, lat=None, lng=None))["stayCity"] == "Apia"
