@@ -3,20 +3,20 @@
 from datetime import timedelta
 
 from pydantic import BaseModel
-from sqlalchemy import or_, select, update
+from sqlalchemy import func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
-from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, MessageKind, Thread
+from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.messages.receipts import IS_RECEIPT_OVERDUE
 from havenline.outbox.channels import Channels
 from havenline.outbox.mail import format_time, render_mail
 from havenline.outbox.models import OutboxQueue
 from havenline.outbox.service import OutboxTask, enqueue_task
-from havenline.warnings.models import build_active_filter
+from havenline.warnings.models import ThreatWarning, build_active_filter
 
 BATCH_SIZE = 2000
 
@@ -42,9 +42,10 @@ async def queue_fallback_mails(db: AsyncSession) -> None:
 
 
 async def send_fallback_mail(db: AsyncSession, channels: Channels, mail: FallbackMail) -> None:
-    """Send nothing if the message is now confirmed or erased, or is a warning that has ended."""
+    """Send nothing if the message is now confirmed or erased, or its warning has ended since."""
     # An officer can write again in the thread of an ended warning.
-    is_current = or_(Message.kind == MessageKind.TEXT, build_active_filter())
+    end_time = func.least(ThreatWarning.closed_at, ThreatWarning.expires_at)
+    is_current = or_(build_active_filter(), Message.sent_at > end_time)
     query = (
         MESSAGE_QUERY.add_columns(User.email, ClientCompany.hotline_number)
         .join_from(Thread, User)

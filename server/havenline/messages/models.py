@@ -82,7 +82,7 @@ class Thread(Base):
     created_at: Mapped[InsertTime]
     # Kept current by a trigger on `messages`.
     last_message_at: Mapped[datetime] = mapped_column(server_default=func.now())
-    # The traveller's latest quick reply, or `text` if they only wrote.
+    # The traveller's latest quick reply, or `text` if they only wrote. A new warning resets it.
     reply_kind: Mapped[MessageKind | None]
 
 

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import exists, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.alerts.acknowledgement import acknowledge_answered_alerts
 from havenline.core.errors import IdConflictError
 from havenline.messages import threads
-from havenline.messages.models import Message, MessageKind, SenderRole, Thread
+from havenline.messages.models import Message, MessageKind, SenderRole, Severity, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.messages.receipts import mark_messages_read
 from havenline.messages.schemas import MessageCreate, MessageRead, StaffMessageCreate
@@ -36,12 +36,30 @@ async def store_message(
 
 
 async def record_reply(db: AsyncSession, reply: MessageRead) -> None:
+    sequence = reply.sequence if reply.answered_sequence is None else reply.answered_sequence
     statement = update(Thread).where(Thread.id == reply.thread_id).values(reply_kind=reply.kind)
     if reply.kind is MessageKind.TEXT:
         statement = statement.where(Thread.reply_kind.is_(None))
+    if reply.kind is not MessageKind.NEEDS_HELP:
+        # A reply that was queued offline does not answer what an officer has warned of since.
+        later_warning = exists().where(
+            Message.thread_id == reply.thread_id,
+            Message.sequence > sequence,
+            Message.kind == MessageKind.TEXT,
+            Message.severity != Severity.INFO,
+        )
+        statement = statement.where(~later_warning)
     await db.execute(statement)
-    sequence = reply.sequence if reply.answered_sequence is None else reply.answered_sequence
     await mark_messages_read(db, reply.thread_id, sequence)
+
+
+async def require_new_reply(db: AsyncSession, thread_id: UUID) -> None:
+    """An earlier "I'm safe" does not answer a new warning. A call for help stays."""
+    await db.execute(
+        update(Thread)
+        .where(Thread.id == thread_id, Thread.reply_kind != MessageKind.NEEDS_HELP)
+        .values(reply_kind=None)
+    )
 
 
 async def send_traveller_message(
@@ -71,7 +89,7 @@ async def send_staff_message(
     # For another client's traveller `get_thread` raises, which rolls the conversation back.
     await threads.create_missing_conversation(db, thread_id)
     await threads.get_thread(db, threads.select_staff_threads(staff), thread_id)
-    message, _is_new = await store_message(
+    message, is_new = await store_message(
         db,
         thread_id=thread_id,
         sender_role=SenderRole.OFFICER,
@@ -79,4 +97,6 @@ async def send_staff_message(
         **dict(values),
     )
     await acknowledge_answered_alerts(db, thread_id)
+    if is_new and message.severity is not Severity.INFO:
+        await require_new_reply(db, thread_id)
     return message

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.core.clock import get_current_time
 from havenline.core.scheduling import JobContext, PeriodicJob
-from havenline.messages.models import Message, MessageKind, Severity, Thread
+from havenline.messages.models import Message, MessageKind, SenderRole, Severity, Thread
 from havenline.warnings.broadcast import insert_messages
 from havenline.warnings.delivery import deliver_warning, select_active_warning
 from havenline.warnings.models import ThreatWarning, build_active_filter
@@ -35,8 +35,9 @@ async def deliver_active_warnings(context: JobContext) -> None:
 
 
 async def insert_due_reminders(db: AsyncSession, warning: ThreatWarning) -> None:
-    reminder_count = select(func.count()).where(
-        Message.thread_id == Thread.id, Message.kind == MessageKind.REMINDER
+    reply_or_reminder_count = select(func.count()).where(
+        Message.thread_id == Thread.id,
+        or_(Message.sender_role == SenderRole.TRAVELLER, Message.kind == MessageKind.REMINDER),
     )
     await insert_messages(
         db,
@@ -44,7 +45,7 @@ async def insert_due_reminders(db: AsyncSession, warning: ThreatWarning) -> None
         MessageKind.REMINDER,
         Thread.reply_kind.is_(None),
         Thread.created_at <= get_current_time() - REMINDER_DELAY,
-        reminder_count.scalar_subquery() == 0,
+        reply_or_reminder_count.scalar_subquery() == 0,
     )
 
 

@@ -6,9 +6,9 @@ from havenline.outbox.channels import TemporaryDeliveryError
 from tests.support.messages import (
     close_warning,
     confirm_receipt,
-    list_messages,
     send_staff_message,
     send_warning,
+    write_in_latest_thread,
 )
 from tests.support.worker import get_mail_part
 
@@ -82,11 +82,19 @@ async def test_new_message_of_a_closed_warning_is_mailed(
     traveller, officer, worker, run_jobs_after
 ):
     await close_warning(officer, await send_warning(officer, traveller))
-    thread_id = (await list_messages(traveller))[0]["threadId"]
-    message = {"id": "new-message", "body": "Leave now.", "severity": "critical"}
-    await officer.post(f"/staff/threads/{thread_id}/messages", message)
+    await write_in_latest_thread(officer, traveller, body="Leave now.", severity="critical")
 
     await run_jobs_after(61)
 
     [mail] = worker.mails
     assert "Leave now." in get_mail_part(mail)
+
+
+async def test_message_before_the_all_clear_is_dropped(traveller, officer, worker, run_jobs_after):
+    warning = await send_warning(officer, traveller)
+    await write_in_latest_thread(officer, traveller, severity="critical")
+    await close_warning(officer, warning)
+
+    await run_jobs_after(61)
+
+    assert worker.mails == []

@@ -55,6 +55,13 @@ async def send_staff_message(staff, traveller, **fields):
     )
 
 
+async def write_in_latest_thread(staff, traveller, **fields):
+    thread_id = (await list_messages(traveller))[-1]["threadId"]
+    message = {"id": str(uuid4()), "body": "Are you still safe?"} | fields
+    response = await staff.post(f"/staff/threads/{thread_id}/messages", message)
+    assert response.status_code == 201, response.text
+
+
 async def confirm_receipt(traveller, sequence=1):
     response = await traveller.post("/messages/received", {"sequence": sequence})
     assert response.status_code == 204, response.text

@@ -6,9 +6,11 @@ from tests.support.alerts import get_alert_detail, raise_alert
 from tests.support.messages import (
     confirm_receipt,
     get_warning_detail,
+    list_message_kinds,
     reply_to_latest_message,
     send_message,
     send_warning,
+    write_in_latest_thread,
 )
 
 
@@ -86,3 +88,42 @@ async def test_safe_reply_leaves_an_alert_open(traveller, officer):
     await send_message(traveller, threadId=alert["threadId"], kind="safe")
 
     assert (await get_alert_detail(officer, alert))["state"] == "sent"
+
+
+@pytest.mark.parametrize(
+    ("reply_kind", "severity", "expected_status"),
+    [
+        ("safe", "critical", "unanswered"),
+        ("safe", "info", "safe"),
+        ("needs_help", "critical", "needs_help"),
+    ],
+)
+async def test_status_after_an_officer_writes_again(
+    traveller, officer, reply_kind, severity, expected_status
+):
+    warning = await send_warning(officer, traveller)
+    await reply_to_latest_message(traveller, kind=reply_kind)
+
+    await write_in_latest_thread(officer, traveller, severity=severity)
+
+    assert await list_statuses(officer, warning) == [expected_status]
+
+
+async def test_delayed_reply_does_not_answer_a_later_warning(traveller, officer):
+    warning = await send_warning(officer, traveller)
+    await write_in_latest_thread(officer, traveller, severity="critical")
+
+    await reply_to_latest_message(traveller, kind="safe", answeredSequence=1)
+
+    assert await list_statuses(officer, warning) == ["unanswered"]
+
+
+async def test_later_warning_causes_no_reminder(traveller, officer, worker, clock):
+    await send_warning(officer, traveller)
+    await reply_to_latest_message(traveller, kind="safe")
+    await write_in_latest_thread(officer, traveller, severity="critical")
+    clock.shift(timedelta(minutes=16))
+
+    await worker.run_jobs()
+
+    assert "reminder" not in await list_message_kinds(traveller)
