@@ -24,6 +24,8 @@ from havenline.warnings.models import ThreatWarning
 MAX_POSITION_AGE = timedelta(hours=24)
 MIN_UTC_OFFSET = timedelta(hours=-12)
 MAX_UTC_OFFSET = timedelta(hours=14)
+# A stay's coordinates are those of its city's centre, and an area can be any district of the city.
+CITY_RADIUS_DEGREES = 0.2
 
 logger = structlog.get_logger()
 
@@ -93,6 +95,7 @@ async def find_users_in_areas(
     users: Select[UUID],
     model: type[Stay | LatestPosition],
     area_filter: ColumnElement[bool],
+    margin_degrees: float = 0,
 ) -> set[UUID]:
     """Return the `users` whose row of `model` lies in an area that matches `area_filter`."""
     query = users.add_columns(model.lng, model.lat).where(
@@ -105,7 +108,7 @@ async def find_users_in_areas(
     return {
         rows[index].user_id
         for area in await db.scalars(select(SecurityArea).where(area_filter))
-        for index in points.query(build_stored_geometry(area), predicate="intersects")
+        for index in points.query(build_stored_geometry(area), "dwithin", margin_degrees)
     }
 
 
@@ -137,7 +140,9 @@ async def find_area_recipients(
     """A stay without coordinates counts for every area of its country."""
     area_filter = SecurityArea.id == area.id
     staying_users = select_staying_users(warning, area.country_code)
-    staying_user_ids = await find_users_in_areas(db, staying_users, Stay, area_filter)
+    staying_user_ids = await find_users_in_areas(
+        db, staying_users, Stay, area_filter, CITY_RADIUS_DEGREES
+    )
     staying_user_ids.update(
         await fetch_ids(db, staying_users.where(or_(Stay.lat.is_(None), Stay.lng.is_(None))))
     )

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -75,9 +75,20 @@ async def get_retried_warning(
     db: AsyncSession, staff: StaffMember, values: WarningCreate
 ) -> ThreatWarning:
     content = values.model_dump(include={"id", "title", "body", "severity"})
-    warning = await db.scalar(select(ThreatWarning).filter_by(**content, sender_id=staff.id))
+    audience = values.audience.model_dump(by_alias=False, include={"country_code", "area_id"})
+    warning = await db.scalar(
+        select(ThreatWarning).filter_by(**content, **audience, sender_id=staff.id)
+    )
     if warning is None:
         raise ApiError(409, "id_conflict", f"id {values.id} is another warning's; send a new id.")
+    if values.audience.user_ids:
+        # The first request's list is not kept for a comparison, so this one is delivered too.
+        await db.execute(
+            update(ThreatWarning)
+            .filter_by(id=warning.id, pending_user_ids=None)
+            .values(pending_user_ids=values.audience.user_ids)
+            .execution_options(synchronize_session=False)
+        )
     return warning
 
 

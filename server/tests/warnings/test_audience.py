@@ -5,10 +5,18 @@ import pytest
 from havenline.core.clock import get_current_time
 from havenline.locations.models import AccessContext, LocationAccess
 from havenline.places.models import SecurityArea
+from tests.support.api import get_error
 from tests.support.locations import set_tracking, share_point
-from tests.support.messages import close_warning, list_message_kinds, list_messages, send_warning
+from tests.support.messages import (
+    build_warning_request,
+    close_warning,
+    list_message_kinds,
+    list_messages,
+    send_warning,
+)
 
 INSIDE_AREA = {"lat": -1.29, "lng": 36.82}
+NEAR_AREA = {"lat": -1.29, "lng": 36.97}
 OUTSIDE_AREA = {"lat": -4.05, "lng": 39.67}
 
 
@@ -160,3 +168,32 @@ async def test_invalid_stored_area_does_not_stop_a_country_warning(
     await share_point(traveller)
 
     assert (await send_warning(officer))["recipientCount"] == 1
+
+
+async def test_area_warning_selects_a_stay_in_the_same_city(
+    traveller, officer, factory, area_audience
+):
+    await factory.create_stay(traveller, **NEAR_AREA)
+
+    assert (await send_warning(officer, audience=area_audience))["recipientCount"] == 1
+
+
+async def test_area_warning_skips_a_position_beside_the_area(traveller, officer, area_audience):
+    await share_point(traveller, **NEAR_AREA)
+
+    assert (await send_warning(officer, audience=area_audience))["recipientCount"] == 0
+
+
+async def test_reused_id_with_another_country_is_refused(officer):
+    warning = await send_warning(officer)
+    request = build_warning_request(id=warning["id"], audience={"countryCode": "TZ"})
+
+    assert get_error(await officer.post("/staff/warnings", request)) == (409, "id_conflict")
+
+
+async def test_reused_id_reaches_further_travellers(traveller, colleague, officer):
+    warning = await send_warning(officer, traveller)
+
+    await send_warning(officer, colleague, id=warning["id"])
+
+    assert await list_message_kinds(colleague) == ["warning"]
