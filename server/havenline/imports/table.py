@@ -66,13 +66,15 @@ def normalize_column_name(name: str) -> str:
 
 
 def match_columns(column_names: Sequence[str], aliases: ColumnAliases) -> dict[str, int]:
-    """Return the column index of each field that has a column."""
+    """Return the column index of each field that has a column. An exact name has priority."""
+    exact_indexes = {name.casefold(): index for index, name in enumerate(column_names)}
     indexes = {normalize_column_name(name): index for index, name in enumerate(column_names)}
     column_indexes = {}
     for field, names in aliases.items():
-        for name in map(normalize_column_name, names):
-            if name in indexes:
-                column_indexes[field] = indexes[name]
+        for name in names:
+            index = exact_indexes.get(name.casefold(), indexes.get(normalize_column_name(name)))
+            if index is not None:
+                column_indexes[field] = index
                 break
     return column_indexes
 
@@ -117,9 +119,12 @@ def open_workbook_table(file: ImportFile, aliases: ColumnAliases) -> tuple[Heade
     return tables[titles[0]]
 
 
-def reject_duplicate_columns(file: ImportFile, header: Header) -> None:
-    names = [normalize_column_name(cell) for cell in header.cells]
-    for index in header.column_indexes.values():
+def reject_duplicate_columns(file: ImportFile, header: Header, aliases: ColumnAliases) -> None:
+    for field, index in header.column_indexes.items():
+        is_exact = header.cells[index].casefold() in map(str.casefold, aliases[field])
+        names = [
+            cell.casefold() if is_exact else normalize_column_name(cell) for cell in header.cells
+        ]
         if names.count(names[index]) > 1:
             raise InvalidFileError(
                 f"{file.name} has more than one column named {header.cells[index]!r}. Rename one."
@@ -157,7 +162,7 @@ def read_table(
         raise InvalidFileError(f"{file.name} is empty.")
     if headerless_field and not header.column_indexes:
         header = Header(0, [headerless_field], {headerless_field: 0})
-    reject_duplicate_columns(file, header)
+    reject_duplicate_columns(file, header, aliases)
     for field in required_fields:
         if field not in header.column_indexes:
             raise InvalidFileError(describe_missing_column(file, field, aliases, header.cells))

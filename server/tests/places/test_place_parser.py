@@ -143,3 +143,42 @@ def test_arbitrary_cells_do_not_affect_a_valid_row(cells):
         reject()
 
     assert parsed.records[0].name == "Valid"
+
+
+def parse_kenyan_hospital(column_names, cells, **options):
+    file = build_text_file(f"lat,lng,{column_names}\n-1.26,36.82,{cells}")
+    options = PlaceImportOptions(type="hospital", country="KE", **options)
+    [place] = parse_places(file, options).records
+    return place
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_code"), [("N/A", "KE"), ("#N/A", "KE"), ("n.a.", "KE"), ("NA", "NA")]
+)
+def test_only_its_code_means_namibia(text, expected_code):
+    assert parse_kenyan_hospital("name,country", f"Aga Khan,{text}").country_code == expected_code
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "(+254) 20 366 2000",
+        "+254 20 366 2000; +254 711 092000",
+        "+254 20 366 2000 / +254 711 092000",
+        "+254 20 366 2000 ext. 12",
+    ],
+)
+def test_first_phone_number_is_used(text):
+    assert parse_kenyan_hospital("name,phone", f"Aga Khan,{text}").phone == "+254 20 366 2000"
+
+
+def test_further_phone_numbers_are_kept_as_a_note():
+    place = parse_kenyan_hospital("name,phone", "Aga Khan,020 366 2000 or 0711 092000")
+
+    assert place.notes == "Phone: 020 366 2000 or 0711 092000"
+
+
+def test_column_option_distinguishes_bracketed_names():
+    column_names = "Name (English),Name (local)"
+
+    assert parse_kenyan_hospital(column_names, "A,B", name_column="Name (English)").name == "A"

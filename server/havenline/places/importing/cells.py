@@ -4,6 +4,9 @@ import re
 from datetime import datetime, time
 from typing import Literal
 
+from pydantic import TypeAdapter, ValidationError
+
+from havenline.core.schemas import PhoneNumber
 from havenline.imports.values import parse_timestamp
 from havenline.places.models import PlaceType
 
@@ -32,7 +35,15 @@ PLACE_TYPE_PATTERNS = {
 }
 PLACE_TYPES = {place_type.value: place_type for place_type in PlaceType}
 
-EMPTY_VALUE_MARKERS = frozenset(["", "-", "--", "n/a", "#n/a", "na", "none", "null", "unknown"])
+PHONE_NUMBER_ADAPTER = TypeAdapter(PhoneNumber)
+# What can follow a cell's first phone number: another number or an extension.
+PHONE_SUFFIX_PATTERN = re.compile(
+    r" ?(?:[;,|]|/ ?(?=\(?\+)|\b(?:or|oder|ext|x(?= ?\d)))", re.IGNORECASE
+)
+
+EMPTY_VALUE_MARKERS = frozenset(
+    ["", "-", "--", "n/a", "#n/a", "n.a.", "n.a", "na", "none", "null", "unknown"]
+)
 
 
 def parse_coordinate(text: str, axis: Literal["latitude", "longitude"]) -> float:
@@ -66,11 +77,18 @@ def parse_place_type(text: str, default_type: PlaceType | None) -> PlaceType:
     )
 
 
-def parse_phone(text: str) -> str | None:
+def parse_phone(text: str) -> tuple[str | None, str | None]:
+    """Return the first number of `text`, and a note with all of `text` if it holds more."""
     if text.casefold() in EMPTY_VALUE_MARKERS:
-        return None
+        return None, None
     # Spreadsheet users type an apostrophe to keep a leading plus sign or zero.
-    return re.sub(r"[\u2010-\u2015]", "-", collapse_whitespace(text).lstrip("'"))
+    text = re.sub(r"[\u2010-\u2015]", "-", collapse_whitespace(text).lstrip("'"))
+    number, *suffixes = PHONE_SUFFIX_PATTERN.split(text, maxsplit=1)
+    try:
+        number = PHONE_NUMBER_ADAPTER.validate_python(re.sub(r"^\((\+\d+)\)", r"\1", number))
+    except ValidationError as error:
+        raise ValueError(f"phone {text[:60]!r} is not a phone number") from error
+    return number, f"Phone: {text}" if suffixes else None
 
 
 def collapse_whitespace(text: str) -> str:

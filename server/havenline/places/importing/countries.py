@@ -7,12 +7,18 @@ import pycountry
 from pydantic import AfterValidator
 
 from havenline.imports.countries import find_country_code
+from havenline.places.importing.cells import EMPTY_VALUE_MARKERS
 
 COUNTRY_COLUMNS = [
     *("country code", "country", "iso2", "iso a2", "iso3", "iso a3", "iso code", "iso"),
     *("country name", "addr country", "land", "iso 3166 2", "geo subdivision", "subdivision code"),
 ]
 SUBDIVISION_CODE_PATTERN = re.compile(r"([A-Z]{2})-[A-Z0-9]{1,3}", re.IGNORECASE)
+
+
+def is_country_missing(text: str) -> bool:
+    """Of the markers for an empty cell, only "NA" is Namibia."""
+    return text.casefold() in EMPTY_VALUE_MARKERS - {"na"}
 
 
 def find_cell_country_code(text: str) -> str | None:
@@ -29,7 +35,7 @@ def parse_country(text: str) -> str:
 
 
 def resolve_country(text: str, default_code: str | None) -> str:
-    if text:
+    if not is_country_missing(text):
         return parse_country(text)
     if default_code is None:
         raise ValueError("country is missing; add it or set the country option")

@@ -17,6 +17,7 @@ from havenline.places.importing.countries import (
     COUNTRY_COLUMNS,
     CountryCodeOrName,
     find_cell_country_code,
+    is_country_missing,
     resolve_country,
 )
 from havenline.places.importing.feature_table import read_spatial_table
@@ -114,6 +115,9 @@ def parse_position(values: RowValues) -> tuple[float, float]:
 
 def fill_missing_countries(table: Table) -> None:
     """In a single-country file, a row within the other rows' convex hull is in that country."""
+    for row in table.rows:
+        if is_country_missing(row.values["country"]):
+            row.values["country"] = ""
     country_texts = {row.values["country"] for row in table.rows}
     country_codes = {find_cell_country_code(text) for text in country_texts if text}
     if "" not in country_texts or len(country_codes) != 1:
@@ -144,6 +148,7 @@ def parse_place(values: RowValues, options: PlaceImportOptions) -> ImportedPlace
         raise ValueError("latitude and longitude are both 0, a placeholder for missing coordinates")
     if not values["name"]:
         raise ValueError("name is missing")
+    phone, phone_note = parse_phone(values["phone"])
     return ImportedPlace(
         client_id=options.client_id,
         source=get_place_source(options.client_id),
@@ -153,8 +158,8 @@ def parse_place(values: RowValues, options: PlaceImportOptions) -> ImportedPlace
         lat=lat,
         lng=lng,
         address_text=build_address(values),
-        phone=parse_phone(values["phone"]),
-        notes=values["notes"] or None,
+        phone=phone,
+        notes="\n".join(filter(None, [values["notes"], phone_note])) or None,
     )
 
 
