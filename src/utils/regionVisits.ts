@@ -1,15 +1,30 @@
-import { MINUTE_MS } from './time';
+import { POINT_INTERVALS_MS } from './trackingRules';
 
 /** Twice the tracking interval, so that fixes that alternate across an edge are one visit. */
-const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
+const VISIT_TIMEOUT_MS = 2 * POINT_INTERVALS_MS.tracking;
 
-/** By region key. `exitedAt` is the time of the first fix outside, or null while inside. */
-export type RegionVisits = Record<string, { exitedAt: number | null }>;
+interface RegionVisit {
+  /** Null while inside. */
+  exitedAt: number | null;
+  /** The time of the last fix inside. Version 1.0.0 did not store it. */
+  lastInsideAt?: number;
+}
+
+/** By region key. */
+export type RegionVisits = Record<string, RegionVisit>;
 
 interface VisitUpdate {
   visits: RegionVisits;
   /** The keys whose visit starts with this fix. */
   enteredKeys: string[];
+}
+
+/** Days can pass between two fixes, so the first fix outside can be long after the exit. */
+function estimateExitTime(visit: RegionVisit, now: number): number {
+  return Math.min(
+    now,
+    (visit.lastInsideAt ?? now) + POINT_INTERVALS_MS.tracking,
+  );
 }
 
 /** Applies a fix at time `now` that lies in the regions `currentKeys`. */
@@ -20,7 +35,9 @@ export function updateRegionVisits(
 ): VisitUpdate {
   const visits: RegionVisits = {};
   for (const [key, visit] of Object.entries(previousVisits)) {
-    const exitedAt = visit.exitedAt ?? now;
+    const exitedAt =
+      visit.exitedAt ??
+      (currentKeys.includes(key) ? now : estimateExitTime(visit, now));
     // The absolute value ends a visit when the clock is set back, instead of extending it.
     if (Math.abs(now - exitedAt) < VISIT_TIMEOUT_MS) {
       visits[key] = { exitedAt };
@@ -28,7 +45,7 @@ export function updateRegionVisits(
   }
   const enteredKeys = currentKeys.filter(key => !(key in visits));
   for (const key of currentKeys) {
-    visits[key] = { exitedAt: null };
+    visits[key] = { exitedAt: null, lastInsideAt: now };
   }
   return { visits, enteredKeys };
 }

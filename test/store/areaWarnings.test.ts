@@ -1,5 +1,6 @@
 import { selectCurrentWarningAreas } from '../../src/store/selectors/areaWarningSelectors';
 import { clockOffsetMeasured } from '../../src/store/slices/deviceSlice';
+import { raiseAlert } from '../../src/store/thunks/alertThunks';
 import { refreshCountryContent } from '../../src/store/thunks/contentThunks';
 import { receivePosition } from '../../src/store/thunks/positionThunks';
 import { HOUR_MS, MINUTE_MS } from '../../src/utils/time';
@@ -123,6 +124,23 @@ describe('an area', () => {
     await reportFix(INSIDE, HOUR_MS);
 
     expect(countNotices()).toBe(2);
+  });
+
+  it('warns again when the last fix inside is days old', async () => {
+    await reportFix(INSIDE);
+    await reportFix(OUTSIDE, 96 * HOUR_MS);
+
+    await reportFix(INSIDE, 10 * MINUTE_MS);
+
+    expect(countNotices()).toBe(2);
+  });
+
+  it('makes no sound during an open alert', async () => {
+    await phone.dispatchAction(raiseAlert());
+
+    await reportFix(INSIDE);
+
+    expect(getLatestNotification().channel).toBe('silent');
   });
 
   it('warns again when its level rises around the traveller', async () => {

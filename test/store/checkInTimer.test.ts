@@ -4,6 +4,7 @@ import {
 } from '../../src/store/slices/checkInSlice';
 import { sessionEnded } from '../../src/store/slices/sessionSlice';
 import { receiveServerAlert } from '../../src/store/thunks/alertDeliveryThunks';
+import { raiseAlert } from '../../src/store/thunks/alertThunks';
 import {
   extendCheckInTimer,
   refreshCheckInTimer,
@@ -132,6 +133,16 @@ describe('the reminder', () => {
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(listNotificationTitles()).toEqual(['Time to check in']);
+  });
+
+  it('makes no sound during an open alert', async () => {
+    await phone.dispatchAction(raiseAlert());
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(phone.device.state.notifications).toMatchObject([
+      { channel: 'silent' },
+    ]);
   });
 
   it('is not repeated by a refresh', async () => {

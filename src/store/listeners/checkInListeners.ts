@@ -1,5 +1,8 @@
 import { isAlertOpen, RETRY_INTERVAL_MS } from '../../utils/localAlert';
-import { selectOwnAlerts } from '../selectors/alertSelectors';
+import {
+  selectHasOpenAlert,
+  selectOwnAlerts,
+} from '../selectors/alertSelectors';
 import {
   selectCheckInTimer,
   selectHasPendingCheckIn,
@@ -34,6 +37,7 @@ export function startCheckInListeners(context: ListenerContext): void {
   }
   observeState(store, selectCheckInTimer, updateReminders);
   observeState(store, selectHasPendingCheckIn, updateReminders);
+  observeState(store, selectHasOpenAlert, updateReminders);
 
   retryWhilePending(
     store,

@@ -9,6 +9,7 @@ import {
 } from '../../utils/areaWarningText';
 import { getCountryName } from '../../utils/countryNames';
 import { updateRegionVisits } from '../../utils/regionVisits';
+import { selectHasOpenAlert } from '../selectors/alertSelectors';
 import {
   selectCurrentWarningAreas,
   selectWarningCountryCodes,
@@ -41,11 +42,12 @@ function notifyEnteredAreas(position: Position, now: number): AppThunk {
     // Overlapping areas that are entered together give one notification, for the highest level.
     const area = areas.find(entry => enteredKeys.includes(getVisitKey(entry)));
     if (area) {
+      const channel = area.level === 5 ? 'critical' : 'warning';
       services.notifications.displayNotification({
         id: `area-${area.id}`,
         title: formatAreaTitle(i18n.t, area, position),
         body: `${area.label} · ${formatRiskLevel(i18n.t, area.level)}`,
-        channel: area.level === 5 ? 'critical' : 'warning',
+        channel: selectHasOpenAlert(getState()) ? 'silent' : channel,
         target: {
           name: 'Tabs',
           params: {
@@ -84,7 +86,7 @@ function notifyArrival(countryCode: string, now: number): AppThunk {
         country: getCountryName(countryCode, resolveLanguage([i18n.language])),
       }),
       body: bodyLines.filter(Boolean).join('\n'),
-      channel: 'info',
+      channel: selectHasOpenAlert(getState()) ? 'silent' : 'info',
       target: { name: 'DestinationDetail', params: { countryCode } },
     });
   };

@@ -1,6 +1,7 @@
 import { resolveLanguage } from '../../locales/createI18n';
 import { REMINDER_LEAD_TIME_MS, roundToMinute } from '../../utils/checkInTimer';
 import { createFormatters } from '../../utils/formatters';
+import { selectHasOpenAlert } from '../selectors/alertSelectors';
 import type { AppThunk } from '../types';
 
 /** Each reminder has the text of the phase that the timer is in when it is displayed. */
@@ -45,7 +46,8 @@ export function updateCheckInReminders(): AppThunk {
             id,
             title: i18n.t(`extras.checkIn.phase.${textKey}.title`, { time }),
             body: i18n.t(`extras.checkIn.phase.${textKey}.summary`, { time }),
-            channel: 'critical',
+            // During an alert the traveller may be hiding.
+            channel: selectHasOpenAlert(getState()) ? 'silent' : 'critical',
             target: { name: 'CheckInTimer' },
           },
           displayTime,
