@@ -87,8 +87,12 @@ function buildThread(messages: ThreadMessages, now: number): MessageThread {
     )
     .sort(compareUrgency);
   const answeredSequence = getAnsweredSequence(messages);
+  // A reminder repeats the thread's first warning, so any reply answers it.
   const unansweredWarning = activeWarnings.find(
-    warning => warning.sequence > answeredSequence,
+    ({ kind: messageKind, sequence }) =>
+      messageKind === 'reminder'
+        ? answeredSequence < 0
+        : sequence > answeredSequence,
   );
   const hasUnopenedMessage = messages.some(isUnopened);
   return {

@@ -62,6 +62,16 @@ it('does not let a delayed reply answer a later warning', async () => {
   expect(getThread().unansweredWarning.id).toBe('later');
 });
 
+it('lets a delayed reply answer the reminder of its warning', async () => {
+  await server.pushMessage();
+  phone.api.handleRoute('POST /messages', failRequest);
+  await phone.dispatchAction(replySafe('protest'));
+
+  await server.pushMessage({ id: 'reminder', kind: 'reminder' });
+
+  expect(getThread().unansweredWarning).toBeUndefined();
+});
+
 it('unpins a warning on its all-clear', async () => {
   await server.pushMessage();
 
