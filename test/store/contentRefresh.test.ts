@@ -99,6 +99,19 @@ test('does not wait 24 hours for an assessment whose level has changed', async (
   expect(getRiskCopy(phone).data.level).toBe(5);
 });
 
+test('retries an assessment whose level has changed', async () => {
+  serveWithEtag(phone, '/countries', {
+    items: [{ countryCode: 'KE', level: 5, emergencyNumbers: [] }],
+  });
+  phone.api.handleRoute(RISK_ROUTE, failRequest);
+  await syncAfterDelay(HOUR_MS);
+  serveCountry(phone, 'KE', { risk: buildRisk({ level: 5 }) });
+
+  await syncAfterDelay(HOUR_MS);
+
+  expect(getRiskCopy(phone).data.level).toBe(5);
+});
+
 test('a missing assessment keeps the default numbers of the country list', async () => {
   const summary = {
     countryCode: 'KE',

@@ -5,6 +5,8 @@ import { isSignOutAction } from './sessionSlice';
 
 export interface IndexEntry extends ContentVersion {
   characterCount: number;
+  /** Set until the next download, when the server is known to have other content. */
+  isOutdated?: boolean;
 }
 
 /** Which country content is in storage. Unlike the content, this is small enough to load at start. */
@@ -27,6 +29,12 @@ const contentIndexSlice = createSlice({
       const entries = (state.countries[id.countryCode] ??= {});
       entries[id.resource] = entry;
     },
+    contentOutdated(state, { payload: id }: PayloadAction<ContentId>) {
+      const entry = state.countries[id.countryCode]?.[id.resource];
+      if (entry) {
+        entry.isOutdated = true;
+      }
+    },
     contentReadFailed(state, { payload: id }: PayloadAction<ContentId>) {
       delete state.countries[id.countryCode]?.[id.resource];
     },
@@ -45,6 +53,7 @@ const contentIndexSlice = createSlice({
 });
 
 export const contentIndexReducer = contentIndexSlice.reducer;
-export const { contentStored, contentReadFailed } = contentIndexSlice.actions;
+export const { contentStored, contentOutdated, contentReadFailed } =
+  contentIndexSlice.actions;
 export const { selectContentIndex, selectIndexEntry } =
   contentIndexSlice.selectors;

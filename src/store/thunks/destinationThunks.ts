@@ -6,7 +6,11 @@ import {
   selectCurrentCountry,
   selectPinnedCountryCodes,
 } from '../selectors/countrySelectors';
-import { selectIndexEntry } from '../slices/contentIndexSlice';
+import {
+  contentOutdated,
+  selectContentIndex,
+  selectIndexEntry,
+} from '../slices/contentIndexSlice';
 import {
   countriesConfirmed,
   countriesReceived,
@@ -56,10 +60,7 @@ export const downloadPinnedCountries = serializeThunk(
   },
 );
 
-/**
- * Refreshes every country's level and emergency numbers, and each cached assessment whose level has
- * changed.
- */
+/** Refreshes every country's level and emergency numbers. A new level outdates the assessment. */
 function refreshCountries(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { data, error } = await dispatch(
@@ -69,19 +70,30 @@ function refreshCountries(): AppThunk<Promise<void>> {
       dispatch(countriesRefreshFailed());
       return;
     }
-    const changedCountries = (data?.items ?? []).filter(
-      ({ countryCode, level }) =>
-        selectIndexEntry(getState(), { countryCode, resource: 'risk' }) &&
-        selectCountrySummary(getState(), countryCode)?.level !== level,
-    );
+    for (const { countryCode, level } of data?.items ?? []) {
+      const id = { countryCode, resource: 'risk' } as const;
+      if (
+        selectIndexEntry(getState(), id) &&
+        selectCountrySummary(getState(), countryCode)?.level !== level
+      ) {
+        dispatch(contentOutdated(id));
+      }
+    }
     if (data) {
       dispatch(countriesReceived(data));
     }
     dispatch(countriesConfirmed(Date.now()));
+  };
+}
+
+function refreshOutdatedAssessments(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     await Promise.all(
-      changedCountries.map(({ countryCode }) =>
-        dispatch(refreshCountryContent(countryCode, 'risk')),
-      ),
+      Object.entries(selectContentIndex(getState()))
+        .filter(([, entries]) => entries?.risk?.isOutdated)
+        .map(([countryCode]) =>
+          dispatch(refreshCountryContent(countryCode, 'risk')),
+        ),
     );
   };
 }
@@ -89,6 +101,7 @@ function refreshCountries(): AppThunk<Promise<void>> {
 export function refreshDestinations(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(refreshCountries());
+    await dispatch(refreshOutdatedAssessments());
     await dispatch(downloadPinnedCountries());
   };
 }
