@@ -2,9 +2,8 @@ import type { TFunction } from 'i18next';
 import type { AreaRead, CountrySummary } from '../api/generatedApi';
 import type { Position } from '../services/LocationService';
 import { isRiskLevel } from '../theme/riskLevels';
+import { isPositionApproximate } from './distanceOrigin';
 import { formatServiceLabel } from './emergencyServices';
-
-const MAX_PRECISE_ACCURACY_M = 500;
 
 /** An approximate `position` does not prove that the traveller is inside `area`. */
 export function formatAreaTitle(
@@ -12,8 +11,9 @@ export function formatAreaTitle(
   area: AreaRead,
   position: Position,
 ): string {
-  const certainty =
-    position.accuracyM <= MAX_PRECISE_ACCURACY_M ? 'inside' : 'possiblyInside';
+  const certainty = isPositionApproximate(position)
+    ? 'possiblyInside'
+    : 'inside';
   return t(`extras.area.${certainty}.${area.level === 5 ? 'extreme' : 'high'}`);
 }
 

@@ -37,6 +37,15 @@ test('lists the nearest hospital and the next two', async () => {
   ]);
 });
 
+test('says when the position is approximate', async () => {
+  await openNearestHospital({
+    places: [buildHospital(2)],
+    deviceState: { isLocationPrecise: false },
+  });
+
+  expect(screen.getByText(/can be off by 2.0 km/)).toBeOnTheScreen();
+});
+
 test('counts only hospitals that the provider chose', async () => {
   await openNearestHospital({
     places: [

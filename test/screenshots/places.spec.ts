@@ -124,6 +124,15 @@ test('the nearest hospital across a border', async ({ phone, scenario }) => {
   await captureHospital(phone, 'hospital-border');
 });
 
+test('the nearest hospital from an approximate position', async ({
+  phone,
+  scenario,
+}) => {
+  await phone.openSignedIn(scenario.session, { isLocationPrecise: false });
+  await openNearestHospital(phone);
+  await captureHospital(phone, 'hospital-approximate');
+});
+
 test('the nearest hospital from the stay', async ({ phone, scenario }) => {
   await phone.openSignedIn(scenario.session, LOCATION_DENIED);
   await openNearestHospital(phone);

@@ -24,3 +24,10 @@ test.each([
     ).toBe(expectedSource);
   },
 );
+
+test('an old fix from another country than the stay is no origin', () => {
+  const newYork = { lat: 40.64, lng: -73.78, accuracyM: 10, recordedAt: 0 };
+  const stay = { ...STAYS.unlocated, countryCode: 'KE' };
+
+  expect(resolveDistanceOrigin(newYork, stay, 90 * MINUTE_MS)).toBeNull();
+});

@@ -6,13 +6,13 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLocateAction } from '../../hooks/useLocateAction';
 import { Notice } from '../common/Notice';
 
-/** Names the `origin` of the distances, unless it is the current position. */
+/** Names the `origin` of the distances, unless it is the current and precise position. */
 export function OriginNotice({
   origin,
   isLocating,
 }: DistanceOriginResult): ReactElement | null {
   const { t } = useTranslation();
-  const { formatAge } = useFormatters();
+  const { formatAge, formatDistance } = useFormatters();
   const now = useCurrentTime();
   const { label, isBusy, requestPosition } = useLocateAction();
   const isWaiting = isLocating || isBusy;
@@ -30,6 +30,18 @@ export function OriginNotice({
 
   if (origin?.source === 'position') {
     return null;
+  }
+  if (origin?.source === 'approximatePosition') {
+    return (
+      <Notice
+        icon="crosshairs-question"
+        tone="warning"
+        title={t('places.origin.approximateTitle')}
+        message={t('places.origin.approximatePosition', {
+          distance: formatDistance(origin.point.accuracyM),
+        })}
+      />
+    );
   }
   return (
     <Notice

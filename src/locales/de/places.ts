@@ -35,6 +35,7 @@ export const places = {
   },
   distanceFrom: {
     position: '{{distance}} entfernt',
+    approximatePosition: 'Etwa {{distance}} entfernt',
     stalePosition: '{{distance}} vom letzten Standort',
     stay: '{{distance}} vom Aufenthaltsort',
   },
@@ -42,6 +43,9 @@ export const places = {
     title: 'Kein aktueller Standort',
     stay: 'Entfernungen gelten ab Ihrem Aufenthalt in {{city}}.',
     stalePosition: 'Entfernungen gelten ab Ihrem letzten Standort ({{age}}).',
+    approximateTitle: 'Ungefährer Standort',
+    approximatePosition:
+      'Entfernungen können um {{distance}} abweichen. Ein anderer Ort kann näher sein.',
     none: 'Entfernungen erscheinen, sobald Ihr Standort bekannt ist.',
   },
   locate: {
@@ -64,6 +68,7 @@ export const places = {
     inside: 'Innerhalb des Gebiets',
     contains: {
       position: 'Sie sind in diesem Gebiet',
+      approximatePosition: 'Sie sind möglicherweise in diesem Gebiet',
       stalePosition: 'Ihr letzter Standort liegt in diesem Gebiet',
       stay: 'Ihr Aufenthalt liegt in diesem Gebiet',
     },

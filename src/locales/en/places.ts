@@ -35,6 +35,7 @@ export const places = {
   },
   distanceFrom: {
     position: '{{distance}} away',
+    approximatePosition: 'About {{distance}} away',
     stalePosition: '{{distance}} from your last position',
     stay: '{{distance}} from your stay',
   },
@@ -42,6 +43,9 @@ export const places = {
     title: 'No current position',
     stay: 'Distances are measured from your stay in {{city}}.',
     stalePosition: 'Distances are measured from where you were {{age}}.',
+    approximateTitle: 'Approximate position',
+    approximatePosition:
+      'Distances can be off by {{distance}}, so another place may be nearer.',
     none: 'Distances appear once your position is known.',
   },
   locate: {
@@ -63,6 +67,7 @@ export const places = {
     inside: 'Inside this area',
     contains: {
       position: 'You are inside this area',
+      approximatePosition: 'You may be inside this area',
       stalePosition: 'Your last position is inside this area',
       stay: 'Your stay is inside this area',
     },
