@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { selectProfile } from '../../src/store/selectors/profileSelectors';
+import { createErrorResponse, failRequest } from '../support/FakeApi';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { enterText, pressButton, restartApp } from '../support/userActions';
 import { buildSession, startSignedInPhone } from '../support/TestPhone';
@@ -82,6 +83,31 @@ describe('Edit profile', () => {
 
     expect(selectProfile(phone.state).name).toBe('Maya Berg');
     expect(screen.queryByLabelText('Full name')).toBeNull();
+  });
+
+  test('does not call an undelivered edit saved', async () => {
+    const phone = await openEditProfile();
+    phone.api.handleRoute('PATCH /me', failRequest);
+    await enterText('Full name', 'Maya Berg');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Saved on this phone/)).toBeOnTheScreen();
+  });
+
+  test('is offered again after a rejected edit', async () => {
+    const phone = await openEditProfile();
+    phone.api.handleRoute('PATCH /me', () =>
+      createErrorResponse(500, 'internal_error'),
+    );
+    await enterText('Full name', 'Maya Berg');
+
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(
+      screen.getByText(/does not have your latest profile/),
+    ).toBeOnTheScreen();
   });
 
   test('asks before it discards an edit', async () => {

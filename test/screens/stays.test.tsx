@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { selectStays } from '../../src/store/selectors/staySelectors';
+import { updateDevice } from '../support/tracking';
 import { renderApp } from '../support/renderApp';
 import { buildStay, loadStays } from '../support/stays';
 import { startSignedInPhone } from '../support/TestPhone';
@@ -94,6 +95,19 @@ describe('the stay form', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('says that an offline deletion is pending', async () => {
+    await openStays([buildStay()]);
+    await act(() => updateDevice(phone, { isAirplaneMode: true }));
+    await pressButton(/Nairobi, Kenya/);
+    await pressButton('Delete stay');
+
+    await pressButton('Delete');
+
+    expect(
+      screen.getByText(/still sees the stay you deleted/),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the stay when its deletion is cancelled', async () => {

@@ -142,6 +142,18 @@ test('a postponed profile, edited offline', async ({ phone, scenario }) => {
   await pressButton(phone, 'common.save');
   await editButton.click();
   await captureWhenShown(phone, 'profile.queued', 'edit-profile');
+
+  await phone.page.route('**/api/me', route =>
+    route.continue({ postData: { mobile: 'invalid' } }),
+  );
+  await phone.updateDevice({ isAirplaneMode: false });
+  await pressButton(phone, 'common.back');
+  await pressButton(phone, 'common.back');
+  await captureWhenShown(
+    phone,
+    'profile.rejectedReminder',
+    'reminder-rejected',
+  );
 });
 
 test('the invitation mail', async ({ page, scenario, officerApi }) => {

@@ -41,6 +41,19 @@ test('the list with pending and rejected writes', async ({
   await captureScreen(page, 'stays-delete');
 });
 
+test('a stay deleted offline', async ({ page, phone, scenario }) => {
+  await phone.openSignedIn(scenario.session);
+  await openStays(phone);
+  await phone.getButton(/^Monterrey/).click();
+  await phone.updateDevice({ isAirplaneMode: true });
+  await phone.getButton(phone.t('stays.deletion.action')).click();
+  await phone.getButton(phone.t('common.delete')).click();
+  await expect(
+    phone.getText(phone.t('stays.pendingDeletion', { count: 1 })),
+  ).toBeVisible();
+  await captureScreen(page, 'stays-deleted-offline');
+});
+
 test('a first stay', async ({ page, phone, scenario, travellerApi }) => {
   await deleteAllStays(travellerApi);
   await phone.openSignedIn(scenario.session);

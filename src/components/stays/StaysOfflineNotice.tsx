@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../store/hooks';
+import { selectPendingDeletionCount } from '../../store/selectors/staySelectors';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
 import {
   selectStaysFetchedAt,
@@ -17,6 +18,7 @@ export function StaysOfflineNotice(): ReactElement | null {
   const isOnline = useAppSelector(selectIsOnline);
   const fetchedAt = useAppSelector(selectStaysFetchedAt);
   const refreshError = useAppSelector(selectStaysRefreshError);
+  const deletionCount = useAppSelector(selectPendingDeletionCount);
   if (fetchedAt === null || (isOnline && !refreshError)) {
     return null;
   }
@@ -28,7 +30,11 @@ export function StaysOfflineNotice(): ReactElement | null {
         title={t(isOnline ? 'common.asOf' : 'common.offlineAsOf', {
           time: formatDateTime(fetchedAt),
         })}
-        message={t('stays.offline')}
+        message={
+          deletionCount > 0
+            ? t('stays.pendingDeletion', { count: deletionCount })
+            : t('stays.offline')
+        }
       />
     </View>
   );

@@ -191,6 +191,8 @@ export const registration = {
     saved: 'Profil gespeichert',
     queued:
       'Auf diesem Telefon gespeichert. Ihre Änderungen werden gesendet, sobald Sie online sind.',
+    rejectedReminder:
+      'Ihr Team hat Ihr aktuelles Profil nicht. Prüfen und speichern Sie es erneut.',
     rejected:
       'Ihre letzten Änderungen wurden nicht angenommen. Prüfen und speichern Sie sie erneut.',
   },

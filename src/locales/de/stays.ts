@@ -3,6 +3,10 @@ export const stays = {
   add: 'Aufenthalt hinzufügen',
   offline:
     'Änderungen sind weiter möglich. Wir senden sie, sobald Sie verbunden sind.',
+  pendingDeletion_one:
+    'Ihr Team sieht den gelöschten Aufenthalt noch, bis Sie verbunden sind.',
+  pendingDeletion_other:
+    'Ihr Team sieht die {{count}} gelöschten Aufenthalte noch, bis Sie verbunden sind.',
   dayOfStay: 'Tag {{day}} von {{dayCount}}',
   startsIn_one: 'morgen',
   startsIn_other: 'in {{count}} Tagen',

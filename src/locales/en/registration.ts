@@ -188,6 +188,8 @@ export const registration = {
     finish: 'Finish your profile',
     saved: 'Profile saved',
     queued: 'Saved on this phone. Your changes are sent once you are online.',
+    rejectedReminder:
+      'Your team does not have your latest profile. Check it and save again.',
     rejected: 'Your last changes were not accepted. Check them and save again.',
   },
   permissions: {

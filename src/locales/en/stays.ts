@@ -2,6 +2,10 @@ export const stays = {
   title: 'Stays',
   add: 'Add a stay',
   offline: 'You can still make changes. We send them once you are connected.',
+  pendingDeletion_one:
+    'Your team still sees the stay you deleted until you are connected.',
+  pendingDeletion_other:
+    'Your team still sees the {{count}} stays you deleted until you are connected.',
   dayOfStay: 'day {{day}} of {{dayCount}}',
   startsIn_one: 'tomorrow',
   startsIn_other: 'in {{count}} days',

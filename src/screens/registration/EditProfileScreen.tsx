@@ -9,16 +9,13 @@ import { useProfileForm } from '../../hooks/useProfileForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfileWrites } from '../../store/selectors/profileSelectors';
-import { selectIsOnline } from '../../store/slices/deviceSlice';
-import { toastShown } from '../../store/slices/feedbackSlice';
-import { saveProfile } from '../../store/thunks/profileThunks';
+import { editProfile } from '../../store/thunks/profileThunks';
 
 export function EditProfileScreen({
   navigation,
 }: RootScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
   const unsentWrite = useAppSelector(selectProfileWrites).at(-1);
   const form = useProfileForm();
   const { isDirty, isSubmitSuccessful } = form.formState;
@@ -31,16 +28,7 @@ export function EditProfileScreen({
   }, [isSubmitSuccessful, navigation]);
 
   const submitForm = form.handleSubmit(values => {
-    dispatch(saveProfile(values));
-    dispatch(
-      toastShown(
-        t(
-          isOnline
-            ? 'registration.profile.saved'
-            : 'registration.profile.queued',
-        ),
-      ),
-    );
+    dispatch(editProfile(values));
   });
 
   return (

@@ -30,3 +30,7 @@ export function selectIsProfileIncomplete(state: RootState): boolean {
   const profile = selectProfile(state);
   return profile !== null && !isProfileComplete(profile);
 }
+
+export function selectIsProfileRejected(state: RootState): boolean {
+  return Boolean(selectProfileWrites(state).at(-1)?.rejection);
+}

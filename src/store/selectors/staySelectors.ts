@@ -75,3 +75,9 @@ export function selectCurrentStay(
   const today = formatCalendarDate(now);
   return selectStays(state).find(stay => getStayPeriod(stay, today) === 'now');
 }
+
+export function selectPendingDeletionCount(state: RootState): number {
+  return selectStayWrites(state).filter(
+    write => write.endpoint === 'deleteStay' && !write.rejection,
+  ).length;
+}
