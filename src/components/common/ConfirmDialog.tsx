@@ -4,10 +4,11 @@ import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 
 interface ConfirmDialogProps extends Omit<DialogProps, 'footer'> {
-  confirmLabel: string;
+  /** Without it, the dialog can only be closed. iOS may not present a Modal that replaces another. */
+  confirmLabel?: string;
   cancelLabel?: string;
   isBusy?: boolean;
-  onConfirm(): void;
+  onConfirm?(): void;
 }
 
 export function ConfirmDialog({
@@ -23,15 +24,17 @@ export function ConfirmDialog({
       {...dialogProps}
       footer={
         <>
-          <Button
-            label={confirmLabel}
-            variant={dialogProps.tone === 'danger' ? 'danger' : 'primary'}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
+          {confirmLabel && onConfirm && (
+            <Button
+              label={confirmLabel}
+              variant={dialogProps.tone === 'danger' ? 'danger' : 'primary'}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
+          )}
           <Button
             label={cancelLabel ?? t('common.cancel')}
-            variant="plain"
+            variant={confirmLabel ? 'plain' : 'primary'}
             onPress={dialogProps.onClose}
           />
         </>

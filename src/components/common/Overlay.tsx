@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -43,6 +44,13 @@ export function Overlay({
     () => screenNavigation?.addListener('blur', () => onClose()),
     [screenNavigation, onClose],
   );
+
+  // Unlike a Modal, the urgent layer on iOS leaves the keyboard open, above its buttons.
+  useEffect(() => {
+    if (isUrgent) {
+      Keyboard.dismiss();
+    }
+  }, [isUrgent]);
 
   const layer = (
     <KeyboardAvoidingView

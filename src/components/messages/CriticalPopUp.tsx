@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePopUpMessage } from '../../hooks/usePopUpMessage';
@@ -30,7 +30,6 @@ export function CriticalPopUp(): ReactElement | null {
 
   useEffect(() => {
     if (messageId) {
-      Keyboard.dismiss();
       haptics.playPattern('impact');
     }
   }, [haptics, messageId]);

@@ -5,9 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHasOpenAlert } from '../../store/selectors/alertSelectors';
 import { toastShown } from '../../store/slices/feedbackSlice';
 import { deleteTrackingHistory } from '../../store/thunks/trackingThunks';
-import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { Dialog } from '../common/Dialog';
 import { Notice } from '../common/Notice';
 
 interface DeleteHistoryDialogProps {
@@ -40,14 +38,13 @@ export function DeleteHistoryDialog({
 
   if (hasOpenAlert || error?.code === 'alert_open') {
     return (
-      <Dialog
+      <ConfirmDialog
         icon="lock-outline"
         title={t('settings.history.deletion.unavailableTitle')}
         message={t('settings.history.deletion.unavailable')}
+        cancelLabel={t('common.close')}
         onClose={onClose}
-      >
-        <Button label={t('common.close')} onPress={onClose} />
-      </Dialog>
+      />
     );
   }
   return (

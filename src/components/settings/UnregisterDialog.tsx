@@ -10,9 +10,7 @@ import {
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeContext';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
-import { Dialog } from '../common/Dialog';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 
@@ -70,27 +68,16 @@ export function UnregisterDialog({
     onConfirm: confirmUnregistration,
     onClose: () => !isBusy && onClose(),
   };
-  if (failure === 'signedInElsewhere') {
-    return (
-      <Dialog
-        icon="cellphone-link"
-        tone="warning"
-        title={t(`settings.unregister.failure.${failure}.title`)}
-        message={t(`settings.unregister.failure.${failure}.message`)}
-        onClose={onClose}
-        footer={<Button label={t('common.close')} onPress={onClose} />}
-      />
-    );
-  }
   if (failure) {
+    const canRetry = failure !== 'signedInElsewhere';
     return (
       <ConfirmDialog
         {...sharedProps}
-        icon="cloud-off-outline"
+        icon={canRetry ? 'cloud-off-outline' : 'cellphone-link'}
         tone="warning"
         title={t(`settings.unregister.failure.${failure}.title`)}
         message={t(`settings.unregister.failure.${failure}.message`)}
-        confirmLabel={t('common.retry')}
+        confirmLabel={canRetry ? t('common.retry') : undefined}
         cancelLabel={t('common.close')}
       />
     );

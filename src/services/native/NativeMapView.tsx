@@ -1,5 +1,13 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  memo,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   Marker,
   Polygon,
@@ -99,8 +107,9 @@ function NativePolygonView({
 
 const NativePolygon = memo(NativePolygonView);
 
-function ThemedMapView({
+function MapInstance({
   frame,
+  initialBounds,
   insets,
   markers,
   polygons,
@@ -110,10 +119,10 @@ function ThemedMapView({
   isAnimated,
   onViewportChange,
   onPress,
-}: MapViewProps): ReactElement {
+}: MapViewProps & { initialBounds: Bounds }): ReactElement {
   const mapRef = useRef<MapView>(null);
   const appliedFrameRef = useRef(frame);
-  const [initialRegion] = useState(() => convertToRegion(frame));
+  const [initialRegion] = useState(() => convertToRegion(initialBounds));
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -180,7 +189,47 @@ function ThemedMapView({
   );
 }
 
+/** Counts the returns to the enclosing screen, which Android detaches while it is hidden. */
+function useReattachCount(): number {
+  const navigation = useContext(NavigationContext);
+  const [reattachCount, setReattachCount] = useState(0);
+  useEffect(() => {
+    if (!navigation || Platform.OS !== 'android') {
+      return;
+    }
+    let wasHidden = false;
+    const removers = [
+      navigation.addListener('blur', () => {
+        wasHidden = true;
+      }),
+      navigation.addListener('focus', () => {
+        if (wasHidden) {
+          setReattachCount(count => count + 1);
+        }
+      }),
+    ];
+    return () => removers.forEach(removeListener => removeListener());
+  }, [navigation]);
+  return reattachCount;
+}
+
+/**
+ * Android reads `userInterfaceStyle` only when it creates the map, and gives a reattached map
+ * outdated polygons, or none. Both get a new map, which starts at the last viewport.
+ */
 export function NativeMapView(props: MapViewProps): ReactElement {
-  // Android reads `userInterfaceStyle` only when it creates the map.
-  return <ThemedMapView key={String(props.isDark)} {...props} />;
+  const { frame, isDark, onViewportChange } = props;
+  const reattachCount = useReattachCount();
+  const [viewport, setViewport] = useState({ frame, bounds: frame });
+  return (
+    <MapInstance
+      {...props}
+      key={`${isDark}:${reattachCount}`}
+      initialBounds={viewport.frame === frame ? viewport.bounds : frame}
+      onViewportChange={bounds => {
+        setViewport({ frame, bounds });
+        onViewportChange?.(bounds);
+      }}
+    />
+  );
 }

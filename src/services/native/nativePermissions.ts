@@ -53,20 +53,31 @@ function combineStatuses(statuses: LibraryStatus[]): PermissionStatus {
   return statuses.includes('blocked') ? 'blocked' : 'unavailable';
 }
 
+/** Android reports `blocked` only in answer to a request, and `requestable` to a later check. */
+const blockedNames = new Set<PermissionName>();
+
 export const nativePermissions: PermissionService = {
   async checkPermission(name) {
-    return combineStatuses(
+    const status = combineStatuses(
       name === 'notifications'
         ? [(await checkNotifications()).status]
         : Object.values(await checkMultiple(getPlatformPermissions(name))),
     );
+    if (status === 'granted') {
+      blockedNames.delete(name);
+    }
+    return blockedNames.has(name) ? 'blocked' : status;
   },
   async requestPermission(name) {
-    return combineStatuses(
+    const status = combineStatuses(
       name === 'notifications'
         ? [(await requestNotifications(['alert', 'badge', 'sound'])).status]
         : Object.values(await requestMultiple(getPlatformPermissions(name))),
     );
+    if (status === 'blocked' && Platform.OS === 'android') {
+      blockedNames.add(name);
+    }
+    return status;
   },
   openSystemSettings: () => openSettings(),
 };

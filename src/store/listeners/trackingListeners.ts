@@ -111,6 +111,11 @@ function startRecordingListeners({
     }
   });
   observeState(store, selectBackgroundReason, updateTracker);
+  observeState(
+    store,
+    state => selectPermission(state, 'backgroundLocation'),
+    updateTracker,
+  );
   // The system can stop the tracker, and Android detaches its events with the activity.
   observeAction(
     store,

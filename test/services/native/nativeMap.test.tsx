@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
@@ -84,6 +85,29 @@ test("corrects Android's negative longitudeDelta across the antimeridian", () =>
     north: 2,
     east: 181,
   });
+});
+
+test('a return to its screen on Android creates a map at the last viewport', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const navigation = { addListener: jest.fn(() => jest.fn()) };
+  const region = {
+    latitude: 1,
+    longitude: 11,
+    latitudeDelta: 1,
+    longitudeDelta: 1,
+  };
+  render(
+    <NavigationContext value={navigation}>
+      <nativeMap.MapView {...DEFAULT_PROPS} />
+    </NavigationContext>,
+  );
+  emitMapEvent('onRegionChangeComplete', region);
+  const { blur, focus } = Object.fromEntries(navigation.addListener.mock.calls);
+
+  act(blur);
+  act(focus);
+
+  expect(screen.root.props.initialRegion).toEqual(region);
 });
 
 test('does not report a press on a marker as a press on the map', () => {

@@ -44,3 +44,13 @@ test.each([
     expect(requestMultiple).toHaveBeenLastCalledWith(expectedPermissions);
   },
 );
+
+test('a check on Android keeps the blocked status of a request', async () => {
+  Platform.OS = 'android';
+  requestMultiple.mockResolvedValueOnce({ camera: 'blocked' });
+  await nativePermissions.requestPermission('camera');
+
+  checkMultiple.mockResolvedValueOnce({ camera: 'denied' });
+
+  expect(await nativePermissions.checkPermission('camera')).toBe('blocked');
+});
