@@ -87,6 +87,26 @@ test('an alert without background location, then without a connection', async ({
   await captureScreen(page, 'emergency-unanswered-offline');
 });
 
+test('an alert with an approximate position, then with location off', async ({
+  page,
+  phone,
+  scenario,
+}) => {
+  await phone.openSignedIn(scenario.session);
+  await phone.holdEmergencyButton();
+  for (const [problem, changes] of Object.entries({
+    approximate: { isLocationPrecise: false },
+    servicesOff: { isLocationEnabled: false },
+  })) {
+    await phone.updateDevice(changes);
+    const text = phone.getText(
+      phone.t(`emergency.step.locationProblem.${problem}`),
+    );
+    await text.scrollIntoViewIfNeeded();
+    await captureScreen(page, `emergency-location-${problem}`);
+  }
+});
+
 test('a second alert that is cancelled', async ({ page, phone, scenario }) => {
   await phone.openSignedIn(scenario.session);
   await phone.holdEmergencyButton();

@@ -9,6 +9,7 @@ import {
   waitForCachedAreas,
 } from '../e2e/support/extras';
 import { expect, test } from '../e2e/support/fixtures';
+import { getTrackingSwitch } from '../e2e/support/tracking';
 import { captureScreen } from './captureScreen';
 
 async function captureWithText(phone, text, name) {
@@ -74,6 +75,21 @@ test('a check-in timer from its form to a missed deadline', async ({
   await makeTimerOverdue(database, scenario.session.user.id);
   await phone.getText(phone.t('extras.checkIn.phase.missed.summary')).click();
   await captureScreen(page, 'check-in-missed');
+});
+
+test('a check-in timer before the first shared position', async ({
+  phone,
+  scenario,
+}) => {
+  await phone.openSignedIn(scenario.session, { position: null });
+  await getTrackingSwitch(phone).click();
+  await phone.getButton(phone.t('tracking.consent.confirm')).click();
+  await openTimerForm(phone);
+  await captureWithText(
+    phone,
+    phone.t('extras.checkIn.fact.nothingShared.title'),
+    'check-in-nothing-shared',
+  );
 });
 
 test('a check-in timer in airplane mode', async ({ phone, scenario }) => {

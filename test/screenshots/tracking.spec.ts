@@ -118,7 +118,7 @@ test('Settings without data and without a connection', async ({
   );
 });
 
-test('Settings during an alert', async ({ phone, scenario }) => {
+test('Settings during an alert', async ({ phone, scenario, database }) => {
   await phone.openSignedIn(scenario.session);
   await phone.holdEmergencyButton();
   await pressButton(phone, 'emergency.minimise');
@@ -138,5 +138,15 @@ test('Settings during an alert', async ({ phone, scenario }) => {
     phone,
     'settings.unregister.openAlertTitle',
     'alert-unregister',
+  );
+  await database.query(
+    'UPDATE user_sessions SET superseded_at = now() WHERE user_id = $1',
+    [scenario.session.user.id],
+  );
+  await pressButton(phone, 'settings.unregister.confirm');
+  await captureWithText(
+    phone,
+    'settings.unregister.failure.signedInElsewhere.message',
+    'alert-unregister-replaced',
   );
 });
