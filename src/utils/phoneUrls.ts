@@ -1,20 +1,31 @@
 import type { PhonePlatform } from '../services/LinkService';
 
-/** In "030/123456" the slash follows an area code. In "999 / 112" it starts another number. */
-const AREA_CODE_SLASH_PATTERN =
-  /^(\(?[+0](?:[ ()-]*\d){1,7}[ )]*)\/(?=(?:[ -]*\d){4})/;
+const MAX_SHORT_CODE_LENGTH = 4;
+/** More digits than any country code and area code have together. */
+const MIN_FULL_NUMBER_LENGTH = 8;
 
-function getFirstNumber(phoneNumbers: string): string {
-  return phoneNumbers
-    .replace(AREA_CODE_SLASH_PATTERN, '$1')
-    .replace(/[/;,].*/, '');
+function countDigits(text: string): number {
+  return text.replace(/\D/g, '').length;
+}
+
+/** A slash groups the digits of "030/123456", but starts another number in "999 / 112". */
+function getFirstNumber(text: string): string {
+  const parts = text.split('/');
+  const [firstPart = text] = parts;
+  const areShortCodes =
+    !text.includes('+') &&
+    parts.every(part => countDigits(part) <= MAX_SHORT_CODE_LENGTH);
+  return areShortCodes || countDigits(firstPart) >= MIN_FULL_NUMBER_LENGTH
+    ? firstPart
+    : text;
 }
 
 /** "+44 (0)20 7946-0000" gives "+442079460000": "(0)" is not dialled after a country code. */
 function normalizeDialString(phoneNumber: string): string {
-  return getFirstNumber(phoneNumber)
+  const text = phoneNumber
     .replace(/^(\s*\+\d+\s*)\(0\)/, '$1')
-    .replace(/[^\d+]/g, '');
+    .replace(/[;,].*/, '');
+  return getFirstNumber(text).replace(/[^\d+]/g, '');
 }
 
 export function buildCallUrl(phoneNumber: string): string {
