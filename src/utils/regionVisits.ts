@@ -1,7 +1,7 @@
-import { POINT_INTERVALS_MS } from './trackingRules';
+import { MINUTE_MS } from './time';
 
 /** Twice the tracking interval, so that fixes that alternate across an edge are one visit. */
-const VISIT_TIMEOUT_MS = 2 * POINT_INTERVALS_MS.tracking;
+const VISIT_TIMEOUT_MS = 30 * MINUTE_MS;
 
 interface RegionVisit {
   /** Null while inside. */
@@ -21,10 +21,7 @@ interface VisitUpdate {
 
 /** Days can pass between two fixes, so the first fix outside can be long after the exit. */
 function estimateExitTime(visit: RegionVisit, now: number): number {
-  return Math.min(
-    now,
-    (visit.lastInsideAt ?? now) + POINT_INTERVALS_MS.tracking,
-  );
+  return Math.min(now, (visit.lastInsideAt ?? now) + VISIT_TIMEOUT_MS);
 }
 
 /** Applies a fix at time `now` that lies in the regions `currentKeys`. */

@@ -106,7 +106,7 @@ describe('an area', () => {
     );
   });
 
-  it.each([1_000, 15 * MINUTE_MS])(
+  it.each([1_000, 15 * MINUTE_MS, 25 * MINUTE_MS])(
     'gives one notice for ten fixes that alternate across its edge every %d ms',
     async intervalMs => {
       for (let index = 0; index < 10; index += 1) {
