@@ -21,7 +21,7 @@ PositionModel = type[LocationPoint | LatestPosition]
 def build_withdrawal_filter(model: PositionModel) -> ColumnElement[bool]:
     """Match the rows of `model` whose sharing ended before the enclosing `EmergencyAlert`.
 
-    A later switch-off withdraws nothing, because someone else may be holding the phone.
+    A switch-off after the alert's arrival withdraws nothing: someone else may hold the phone.
     """
     switch_off = (
         exists()
@@ -37,7 +37,7 @@ def build_withdrawal_filter(model: PositionModel) -> ColumnElement[bool]:
         .where(earlier_alert.closed_at.between(model.recorded_at, alert_start))
         .correlate_except(earlier_alert)
     )
-    return or_(and_(model.reason == LocationReason.TRACKING, switch_off), earlier_closure)
+    return or_(switch_off, and_(model.reason == LocationReason.EMERGENCY, earlier_closure))
 
 
 def build_sharing_filter(model: PositionModel) -> ColumnElement[bool]:

@@ -227,3 +227,13 @@ async def test_alert_does_not_share_the_points_of_a_closed_one(traveller, office
     await raise_alert(traveller)
 
     assert (await request_locations(officer, traveller)).json()["items"] == []
+
+
+async def test_closed_alert_does_not_withdraw_tracked_points(traveller, officer):
+    point = await share_point(traveller)
+    await cancel_alert(traveller, await raise_alert(traveller))
+    await raise_alert(traveller)
+
+    await set_tracking(traveller, False)
+
+    assert list_ids((await request_locations(officer, traveller)).json()["items"]) == [point["id"]]
