@@ -3,13 +3,13 @@
 from datetime import timedelta
 
 from pydantic import BaseModel
-from sqlalchemy import func, or_, select, update
+from sqlalchemy import or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from havenline.accounts.models import User
 from havenline.clients.models import ClientCompany
 from havenline.core.clock import get_current_time
-from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, Thread
+from havenline.messages.models import NEEDS_FALLBACK_MAIL, Message, MessageKind, Thread
 from havenline.messages.queries import MESSAGE_QUERY
 from havenline.messages.receipts import IS_RECEIPT_OVERDUE
 from havenline.outbox.channels import Channels
@@ -42,10 +42,12 @@ async def queue_fallback_mails(db: AsyncSession) -> None:
 
 
 async def send_fallback_mail(db: AsyncSession, channels: Channels, mail: FallbackMail) -> None:
-    """Send nothing if the message is now confirmed or erased, or its warning has ended since."""
-    # An officer can write again in the thread of an ended warning.
-    end_time = func.least(ThreatWarning.closed_at, ThreatWarning.expires_at)
-    is_current = or_(build_active_filter(), Message.sent_at > end_time)
+    """Send nothing if the message is now confirmed or erased, or no longer applies."""
+    # Only a later all-clear ends what an officer writes in a warning's thread.
+    has_no_all_clear = or_(
+        ThreatWarning.closed_at.is_(None), Message.sent_at > ThreatWarning.closed_at
+    )
+    is_current = or_(build_active_filter(), (Message.kind == MessageKind.TEXT) & has_no_all_clear)
     query = (
         MESSAGE_QUERY.add_columns(User.email, ClientCompany.hotline_number)
         .join_from(Thread, User)

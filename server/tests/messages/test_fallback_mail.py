@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from havenline.core.clock import get_current_time
 from havenline.outbox.channels import TemporaryDeliveryError
 from tests.support.messages import (
     close_warning,
@@ -98,3 +99,14 @@ async def test_message_before_the_all_clear_is_dropped(traveller, officer, worke
     await run_jobs_after(61)
 
     assert worker.mails == []
+
+
+async def test_message_shortly_before_expiry_is_mailed(traveller, officer, worker, run_jobs_after):
+    expires_at = get_current_time() + timedelta(seconds=30)
+    await send_warning(officer, traveller, expiresAt=expires_at.isoformat())
+    await write_in_latest_thread(officer, traveller, body="Leave now.", severity="critical")
+
+    await run_jobs_after(61)
+
+    [mail] = worker.mails
+    assert "Leave now." in get_mail_part(mail)
