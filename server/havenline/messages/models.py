@@ -82,7 +82,8 @@ class Thread(Base):
     created_at: Mapped[InsertTime]
     # Kept current by a trigger on `messages`.
     last_message_at: Mapped[datetime] = mapped_column(server_default=func.now())
-    # The traveller's latest quick reply, or `text` if they only wrote. A new warning resets it.
+    # The traveller's latest quick reply, or `text` if they only wrote. A trigger on `messages`
+    # resets it when an officer warns again.
     reply_kind: Mapped[MessageKind | None]
 
 

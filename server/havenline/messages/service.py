@@ -53,15 +53,6 @@ async def record_reply(db: AsyncSession, reply: MessageRead) -> None:
     await mark_messages_read(db, reply.thread_id, sequence)
 
 
-async def require_new_reply(db: AsyncSession, thread_id: UUID) -> None:
-    """An earlier "I'm safe" does not answer a new warning. A call for help stays."""
-    await db.execute(
-        update(Thread)
-        .where(Thread.id == thread_id, Thread.reply_kind != MessageKind.NEEDS_HELP)
-        .values(reply_kind=None)
-    )
-
-
 async def send_traveller_message(
     db: AsyncSession, user_id: UUID, values: MessageCreate
 ) -> MessageRead:
@@ -89,7 +80,7 @@ async def send_staff_message(
     # For another client's traveller `get_thread` raises, which rolls the conversation back.
     await threads.create_missing_conversation(db, thread_id)
     await threads.get_thread(db, threads.select_staff_threads(staff), thread_id)
-    message, is_new = await store_message(
+    message, _is_new = await store_message(
         db,
         thread_id=thread_id,
         sender_role=SenderRole.OFFICER,
@@ -97,6 +88,4 @@ async def send_staff_message(
         **dict(values),
     )
     await acknowledge_answered_alerts(db, thread_id)
-    if is_new and message.severity is not Severity.INFO:
-        await require_new_reply(db, thread_id)
     return message

@@ -127,3 +127,15 @@ async def test_later_warning_causes_no_reminder(traveller, officer, worker, cloc
     await worker.run_jobs()
 
     assert "reminder" not in await list_message_kinds(traveller)
+
+
+async def test_warning_inserted_with_sql_resets_the_status(traveller, officer, database):
+    warning = await send_warning(officer, traveller)
+    await reply_to_latest_message(traveller, kind="safe")
+
+    await database.execute_sql(
+        "INSERT INTO messages (thread_id, sender_role, body, severity) "
+        "SELECT id, 'officer', 'Leave now.', 'critical' FROM threads"
+    )
+
+    assert await list_statuses(officer, warning) == ["unanswered"]
