@@ -15,7 +15,7 @@ from havenline.places.models import SecurityArea
 from havenline.staff.models import StaffMember, StaffRole
 from havenline.staff.service import build_client_filter
 from havenline.warnings.broadcast import insert_messages
-from havenline.warnings.models import ThreatWarning, WarningClient
+from havenline.warnings.models import ThreatWarning, WarningClient, build_active_filter
 from havenline.warnings.schemas import Audience, WarningCreate
 
 ALL_CLEAR_BODY = "This warning has ended."
@@ -83,10 +83,11 @@ async def get_retried_warning(
         raise ApiError(409, "id_conflict", f"id {values.id} is another warning's; send a new id.")
     if values.audience.user_ids:
         # The first request's list is not kept for a comparison, so this one is delivered too.
+        user_ids = bind_ids(values.audience.user_ids)
         await db.execute(
             update(ThreatWarning)
-            .filter_by(id=warning.id, pending_user_ids=None)
-            .values(pending_user_ids=values.audience.user_ids)
+            .where(ThreatWarning.id == warning.id, build_active_filter())
+            .values(pending_user_ids=func.array_cat(ThreatWarning.pending_user_ids, user_ids))
             .execution_options(synchronize_session=False)
         )
     return warning
