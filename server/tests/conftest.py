@@ -7,6 +7,7 @@ import pytest
 import structlog
 import time_machine
 
+from benchmarks.support.database import create_migrated_database
 from benchmarks.support.smtp_sink import SmtpSink
 from dev.database import create_temporary_database
 from dev.embedded_server import serve_app
@@ -67,6 +68,13 @@ async def database(session_factory):
         for table in reversed(Base.metadata.sorted_tables):
             await db.execute(table.delete())
     return DatabaseProbe(session_factory)
+
+
+@pytest.fixture
+async def isolated_settings(settings):
+    """A separate database, so that an outage does not reach the server of the other tests."""
+    async with create_migrated_database(str(settings.smtp_url)) as isolated_settings:
+        yield isolated_settings
 
 
 @pytest.fixture

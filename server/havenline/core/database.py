@@ -28,6 +28,7 @@ from havenline.core.settings import DatabaseSettings
 
 REQUEST_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+CLOSE_TIMEOUT_SECONDS = 2
 # Bounds the wait on a connection that the network dropped without closing it.
 STATEMENT_TIMEOUT_SECONDS = 120
 # JIT compilation takes longer than the statements run. The default page cost models a rotating
@@ -82,6 +83,17 @@ class Base(DeclarativeBase):
     )
 
 
+class BoundedCloseConnection(asyncpg.Connection):  # type: ignore[misc]
+    """After a cancelled statement, asyncpg's `close` waits for the server without a timeout.
+
+    If the connection is lost at that moment, the task and its pool slot would hang forever.
+    """
+
+    async def close(self, **options: float | None) -> None:
+        async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+            await super().close(**options)
+
+
 @asynccontextmanager
 async def guard_connection_setup(connection: asyncpg.Connection) -> AsyncIterator[None]:
     """Close `connection` if the block fails or times out, because no caller receives it then."""
@@ -98,7 +110,10 @@ async def open_connection(
 ) -> asyncpg.Connection:
     """Connect through asyncpg's own URL parser, which accepts libpq options such as `sslmode`."""
     connection = await asyncpg.connect(
-        str(settings.database_url), timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=timeout_seconds
+        str(settings.database_url),
+        timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=timeout_seconds,
+        connection_class=BoundedCloseConnection,
     )
     async with guard_connection_setup(connection):
         # A connection pooler would refuse these settings as startup parameters.

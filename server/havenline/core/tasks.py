@@ -1,8 +1,13 @@
-"""Tasks that last as long as a block."""
+"""The lifetime of asyncio tasks."""
 
 import asyncio
 from collections.abc import AsyncIterator, Coroutine
 from contextlib import asynccontextmanager, suppress
+
+
+def is_current_task_cancelled() -> bool:
+    task = asyncio.current_task()
+    return task is not None and task.cancelling() > 0
 
 
 @asynccontextmanager

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from havenline.core.database import SessionFactory, fill_pool, open_connection, open_engine
 from havenline.core.settings import Settings
-from havenline.core.tasks import run_in_background
+from havenline.core.tasks import is_current_task_cancelled, run_in_background
 from havenline.realtime.hub import Hub
 from havenline.realtime.publishers import PUBLISHERS
 
@@ -60,7 +60,8 @@ class ChangeListener:
             connection.terminate()
 
     async def publish_changes(self, channel: str, payloads: asyncio.Queue[str]) -> None:
-        while True:
+        # SQLAlchemy can swallow a cancellation while it discards a lost connection.
+        while not is_current_task_cancelled():
             row_ids = (await payloads.get()).split(",")
             while not payloads.empty() and len(row_ids) < MAX_BATCH_ID_COUNT:
                 row_ids += payloads.get_nowait().split(",")

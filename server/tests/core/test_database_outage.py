@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 import httpx2
 import pytest
 
-from benchmarks.support.database import create_migrated_database, terminate_connections
+from benchmarks.support.database import terminate_connections
 from benchmarks.support.processes import find_free_port
 from benchmarks.support.waiting import wait_until
 from dev.database import execute_maintenance_statement, quote_database_name
@@ -29,13 +29,6 @@ async def serve_api(settings):
         ) as http_client,
     ):
         yield http_client
-
-
-@pytest.fixture
-async def isolated_settings(settings):
-    """A separate database, so that an outage does not reach the server of the other tests."""
-    async with create_migrated_database(str(settings.smtp_url)) as isolated_settings:
-        yield isolated_settings
 
 
 @pytest.fixture
