@@ -14,6 +14,7 @@ from pydantic import (
     Field,
     NameEmail,
     StringConstraints,
+    TypeAdapter,
 )
 from pydantic.alias_generators import to_camel
 
@@ -76,6 +77,7 @@ RequiredLongText = Annotated[str, StringConstraints(min_length=1, max_length=400
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 SenderAddress = NameEmail
 PhoneNumber = Annotated[str, StringConstraints(pattern=r"^\+?[0-9(][0-9 ()./-]{0,28}[0-9]$")]
+PHONE_NUMBER_ADAPTER = TypeAdapter(PhoneNumber)
 CountryCode = Annotated[str, AfterValidator(normalize_country_code)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]

@@ -1,11 +1,9 @@
 from uuid import UUID
 
-from pydantic import Field, HttpUrl, TypeAdapter, ValidationError, ValidationInfo, field_validator
+from pydantic import Field, HttpUrl, ValidationError, ValidationInfo, field_validator
 
-from havenline.core.schemas import ApiModel, LongText, PhoneNumber, RequiredShortText
+from havenline.core.schemas import PHONE_NUMBER_ADAPTER, ApiModel, LongText, RequiredShortText
 from havenline.service_items.models import ServiceActionType, ServiceCategory
-
-PHONE_NUMBER_ADAPTER = TypeAdapter(PhoneNumber)
 
 
 def parse_phone_number(value: str) -> str:

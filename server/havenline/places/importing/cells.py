@@ -4,9 +4,9 @@ import re
 from datetime import datetime, time
 from typing import Literal
 
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 
-from havenline.core.schemas import PhoneNumber
+from havenline.core.schemas import PHONE_NUMBER_ADAPTER
 from havenline.imports.values import parse_timestamp
 from havenline.places.models import PlaceType
 
@@ -35,7 +35,6 @@ PLACE_TYPE_PATTERNS = {
 }
 PLACE_TYPES = {place_type.value: place_type for place_type in PlaceType}
 
-PHONE_NUMBER_ADAPTER = TypeAdapter(PhoneNumber)
 # What can follow a cell's first phone number: another number or an extension.
 PHONE_SUFFIX_PATTERN = re.compile(
     r" ?(?:[;,|]|/ ?(?=\(?\+)|\b(?:or|oder|ext|x(?= ?\d)))", re.IGNORECASE
